@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { expoModules, reactNativeLibraries } from './autolinking';
+import { read } from './project';
+
+const android = expoModules('android');
+const apple = expoModules('apple');
+
+test('the USB module is linked on Android, by a class that exists', () => {
+  const [project] = android.find(({ packageName }) => packageName === 'usb-serial')?.projects ?? [];
+  const [entry] = project?.modules ?? [];
+  assert.ok(project && entry, 'Autolinking does not find modules/usb-serial.');
+  const source = read(project.sourceDir, 'src/main/java', `${entry.classifier.replaceAll('.', '/')}.kt`);
+  assert.match(source, /^class UsbSerialModule : Module\(\)/m);
+});
+
+test('each local module is left out of the other platform', () => {
+  assert.ok(!apple.some(({ packageName }) => packageName === 'usb-serial'));
+  assert.ok(!android.some(({ packageName }) => packageName === 'backup-exclusion'));
+});
+
+test('the dev client and the splash screen are linked on both platforms', () => {
+  for (const modules of [android, apple]) {
+    const names = modules.map(({ packageName }) => packageName);
+    assert.ok(names.includes('expo-dev-client'));
+    assert.ok(names.includes('expo-splash-screen'));
+  }
+});
+
+test('the socket library is linked on both platforms', () => {
+  for (const platform of ['android', 'ios'] as const) {
+    assert.ok(reactNativeLibraries(platform)['react-native-tcp-socket']?.platforms[platform], platform);
+  }
+});
