@@ -1,0 +1,108 @@
+export type ReadCode = 1 | 2 | 3 | 4;
+export type WriteCode = 5 | 6 | 15 | 16;
+
+export type Order32 = 'abcd' | 'cdab' | 'badc' | 'dcba';
+export type Order64 = 'abcdefgh' | 'ghefcdab' | 'badcfehg' | 'hgfedcba';
+export type ModeId =
+  | 'int16'
+  | 'uint16'
+  | 'hex16'
+  | 'bin16'
+  | `${'int32' | 'uint32' | 'float32'}-${Order32}`
+  | `${'int64' | 'float64'}-${Order64}`;
+
+export type Parity = 'N' | 'E' | 'O';
+
+export interface TcpTarget {
+  type: 'tcp';
+  host: string;
+  port: number;
+}
+
+export interface RtuTarget {
+  type: 'rtu';
+  adapterId: string;
+  baud: number;
+  dataBits: 7 | 8;
+  parity: Parity;
+  stopBits: 1 | 2;
+}
+
+export type Target = TcpTarget | RtuTarget;
+
+export interface Timing {
+  timeoutMs: number;
+  /** The wait between connecting and the first request. */
+  settleMs: number;
+  /** The least time between the end of one request and the next. */
+  gapMs: number;
+}
+
+export interface ConnectionSettings extends Timing {
+  name: string;
+  target: Target;
+  defaultUnit: number;
+}
+
+export type LastStatus = 'ok' | 'error' | 'never';
+
+export interface Connection extends ConnectionSettings {
+  id: string;
+  pollMs: number;
+  createdAt: number;
+  lastStatus: LastStatus;
+}
+
+/** What one read asks for. */
+export interface ReadRange {
+  unitId: number;
+  functionCode: ReadCode;
+  startAddress: number;
+  quantity: number;
+}
+
+export interface RegisterSettings {
+  alias: string;
+  unit: string;
+  displayMode: ModeId | null;
+  formula: string;
+}
+
+export interface BlockSettings extends ReadRange {
+  displayMode: ModeId;
+}
+
+export interface Block extends BlockSettings {
+  id: string;
+  /** By address. A register that the user never edited has no entry. */
+  registers: Partial<Record<number, RegisterSettings>>;
+}
+
+/** A connection with its blocks in polling order. */
+export interface Device extends Connection {
+  blocks: Block[];
+}
+
+export interface LogSession {
+  id: string;
+  connectionId: string;
+  startedAt: number;
+  endedAt: number | null;
+  rowCount: number;
+  /** The size of the session as a CSV file. */
+  byteCount: number;
+}
+
+export type LogRow = [
+  timestamp: string,
+  register: string,
+  alias: string,
+  raw: string,
+  value: string,
+  error: string,
+];
+
+export interface UsbAdapter {
+  id: string;
+  name: string;
+}
