@@ -1,0 +1,54 @@
+import { devicesLoaded } from '../reducers/devices';
+import { createAppStore } from '../reducers/store';
+import type { Services } from '../services';
+import { errorText } from '../services/errorText';
+import { Catalog } from './catalog';
+import { Conditions } from './conditions';
+import type { JobContext } from './context';
+import { LogArchive } from './logArchive';
+import { Scanner } from './scanner';
+import { Writer } from './writer';
+
+export interface Jobs extends JobContext {
+  catalog: Catalog;
+  writer: Writer;
+  archive: LogArchive;
+  scanner: Scanner;
+  /** Ends every poll, write and scan. */
+  dispose(): void;
+}
+
+/** A full disk must not lock the user out of the logs that they could delete. */
+async function tidyLastRun({ logs, files, notify }: Services): Promise<void> {
+  try {
+    // Exports wait until now, as the app that one was shared with may read it much later.
+    files.remove();
+    await logs.endAbandoned();
+  } catch (error) {
+    notify('error', `Could not tidy up storage: ${errorText(error)}`);
+  }
+}
+
+export async function startJobs(services: Services): Promise<Jobs> {
+  const store = createAppStore();
+  store.dispatch(devicesLoaded(await services.devices.load()));
+  await tidyLastRun(services);
+
+  const context = { services, store, conditions: new Conditions(services, store) };
+  await context.conditions.checkNetwork();
+  const catalog = new Catalog(context);
+  const scanner = new Scanner(context);
+  return {
+    ...context,
+    catalog,
+    scanner,
+    writer: new Writer(context, catalog),
+    archive: new LogArchive(context, catalog),
+    dispose() {
+      scanner.cancel('tcp');
+      scanner.cancel('rtu');
+      catalog.dispose();
+      context.conditions.dispose();
+    },
+  };
+}

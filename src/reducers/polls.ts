@@ -1,0 +1,99 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { MAX_SAMPLES } from '../constants/limits';
+import type { AdapterFailure, Failure } from '../modbus/failure';
+import type { Cells } from '../modbus/pdu';
+import type { CycleTiming } from '../modbus/pollLoop';
+import { type Counters, NO_COUNTS } from '../modbus/traffic';
+import type { Device } from '../types/model';
+import { sameRange } from '../values/addressing';
+import { sameTarget } from '../values/describeTarget';
+import { deviceRemoved, deviceSaved } from './devices';
+
+/** How one read of a block ended: with cells, or with a failure. */
+export interface Sample {
+  at: number;
+  cells: Cells | null;
+  failure: Failure | null;
+}
+
+export interface Feed {
+  /** Oldest first, and never empty. */
+  samples: readonly Sample[];
+  lastGood: Sample | null;
+  /** False from a stop or pause until the block has been read again. */
+  live: boolean;
+}
+
+export type PollStatus = 'stopped' | 'starting' | 'polling' | 'paused';
+
+export interface Poll {
+  status: PollStatus;
+  /** What stopped it, if the user did not. */
+  stoppedBy: AdapterFailure | null;
+  counters: Counters;
+  cycle: CycleTiming | null;
+  feeds: Partial<Record<string, Feed>>;
+  log: { id: string; rowCount: number } | null;
+  /** Why the last log ended by itself. It stays until the next one starts. */
+  logEnd: { cause: string; at: number } | null;
+}
+
+export type Polls = Partial<Record<string, Poll>>;
+
+export const IDLE_POLL: Poll = {
+  status: 'stopped',
+  stoppedBy: null,
+  counters: NO_COUNTS,
+  cycle: null,
+  feeds: {},
+  log: null,
+  logEnd: null,
+};
+
+interface PollUpdate extends Partial<Omit<Poll, 'feeds'>> {
+  id: string;
+  samples?: [blockId: string, sample: Sample][];
+}
+
+export const pollUpdated = createAction<PollUpdate>('polls/updated');
+
+function extendFeed(feed: Feed | undefined, sample: Sample): Feed {
+  const samples = feed ? feed.samples.slice(1 - MAX_SAMPLES) : [];
+  samples.push(sample);
+  return { samples, lastGood: sample.cells ? sample : (feed?.lastGood ?? null), live: true };
+}
+
+function update(poll: Poll, { id: _, samples = [], ...changes }: PollUpdate): Poll {
+  const next = { ...poll, ...changes, feeds: { ...poll.feeds } };
+  for (const [blockId, sample] of samples) next.feeds[blockId] = extendFeed(next.feeds[blockId], sample);
+  if (next.status !== 'polling') {
+    for (const [blockId, feed] of Object.entries(next.feeds)) {
+      if (feed?.live) next.feeds[blockId] = { ...feed, live: false };
+    }
+  }
+  return next;
+}
+
+/** History never outlives the target and range that it was read from. */
+function keepValidFeeds(poll: Poll, device: Device, previous: Device): Poll {
+  if (!sameTarget(device.target, previous.target)) return { ...poll, feeds: {} };
+  if (device.blocks === previous.blocks) return poll;
+  const before = new Map(previous.blocks.map((block) => [block.id, block]));
+  const unchanged = device.blocks.filter((block) => sameRange(block, before.get(block.id) ?? block));
+  return { ...poll, feeds: Object.fromEntries(unchanged.map(({ id }) => [id, poll.feeds[id]])) };
+}
+
+/** A plain reducer: this runs every cycle, where Immer's proxies would cost a hundred times more. */
+export function pollsReducer(state: Polls = {}, action: UnknownAction): Polls {
+  if (pollUpdated.match(action)) {
+    const { id } = action.payload;
+    return { ...state, [id]: update(state[id] ?? IDLE_POLL, action.payload) };
+  }
+  if (deviceSaved.match(action)) {
+    const { device, previous } = action.payload;
+    const poll = state[device.id];
+    return poll && previous ? { ...state, [device.id]: keepValidFeeds(poll, device, previous) } : state;
+  }
+  return deviceRemoved.match(action) ? { ...state, [action.payload]: undefined } : state;
+}

@@ -1,0 +1,40 @@
+import { type Clock, systemClock } from '../modbus/clock';
+import { type ExportFiles, exportFiles } from './exportFiles';
+import { type Lifecycle, lifecycle } from './lifecycle';
+import { network, type NetworkService } from './network';
+import { openDatabase } from './storage/database';
+import { type DeviceStorage, deviceStorage } from './storage/deviceStorage';
+import { type LogStorage, logStorage } from './storage/logStorage';
+import { dialTcp } from './tcpSocket';
+import { notify, type Notify } from './toast';
+import { usbService, type UsbService } from './usb';
+import { usbSerialModule } from './usbSerialModule';
+
+/** Everything outside the app, as the jobs see it. */
+export interface Services {
+  clock: Clock;
+  dialTcp: typeof dialTcp;
+  /** Null where there is no USB serial support. */
+  usb: UsbService | null;
+  network: NetworkService;
+  lifecycle: Lifecycle;
+  devices: DeviceStorage;
+  logs: LogStorage;
+  files: ExportFiles;
+  notify: Notify;
+}
+
+export async function openServices(): Promise<Services> {
+  const database = await openDatabase();
+  return {
+    clock: systemClock,
+    dialTcp,
+    usb: usbSerialModule && usbService(usbSerialModule),
+    network,
+    lifecycle,
+    devices: deviceStorage(database),
+    logs: logStorage(database),
+    files: exportFiles,
+    notify,
+  };
+}

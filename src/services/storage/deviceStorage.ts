@@ -1,0 +1,148 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import type {
+  Block,
+  Connection,
+  Device,
+  RegisterSettings,
+  RtuTarget,
+  Target,
+  TcpTarget,
+} from '../../types/model';
+import type { Database } from './database';
+
+export interface DeviceStorage {
+  load(): Promise<Device[]>;
+  /** Writes what differs from `previous`, all of it or none. */
+  save(device: Device, previous: Device | undefined): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+type TargetColumns = Pick<Target, 'type'> & Omit<TcpTarget, 'type'> & Omit<RtuTarget, 'type'>;
+type ConnectionRecord = Omit<Connection, 'target'> & TargetColumns;
+type BlockRecord = Omit<Block, 'registers'> & { connectionId: string };
+type RegisterRecord = RegisterSettings & { blockId: string; address: number };
+
+function toDevice(record: ConnectionRecord): Device {
+  const { type, host, port, adapterId, baud, dataBits, parity, stopBits, ...connection } = record;
+  const target: Target =
+    type === 'tcp' ? { type, host, port } : { type, adapterId, baud, dataBits, parity, stopBits };
+  return { ...connection, target, blocks: [] };
+}
+
+async function load(db: SQLiteDatabase): Promise<Device[]> {
+  const connections = await db.getAllAsync<ConnectionRecord>(
+    `SELECT id, name, type, host, port, adapter_id AS adapterId, baud, data_bits AS dataBits, parity,
+       stop_bits AS stopBits, timeout_ms AS timeoutMs, settle_ms AS settleMs, gap_ms AS gapMs,
+       default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt, last_status AS lastStatus
+     FROM connections ORDER BY rowid`,
+  );
+  const blockRecords = await db.getAllAsync<BlockRecord>(
+    `SELECT id, connection_id AS connectionId, unit_id AS unitId, function_code AS functionCode,
+       start_address AS startAddress, quantity, display_mode AS displayMode
+     FROM blocks ORDER BY position`,
+  );
+  const registers = await db.getAllAsync<RegisterRecord>(
+    'SELECT block_id AS blockId, address, alias, unit, display_mode AS displayMode, formula FROM registers',
+  );
+  const devices = new Map(connections.map((record) => [record.id, toDevice(record)]));
+  const blocks = new Map<string, Block>();
+  for (const { connectionId, ...record } of blockRecords) {
+    const block = { ...record, registers: {} };
+    blocks.set(block.id, block);
+    devices.get(connectionId)?.blocks.push(block);
+  }
+  for (const { blockId, address, ...settings } of registers) {
+    const block = blocks.get(blockId);
+    if (block) block.registers[address] = settings;
+  }
+  return [...devices.values()];
+}
+
+/** An upsert, since REPLACE deletes first, and that would cascade. */
+async function upsert(
+  db: SQLiteDatabase,
+  table: string,
+  values: Record<string, string | number | null>,
+): Promise<void> {
+  const columns = Object.keys(values);
+  const updates = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
+  await db.runAsync(
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
+     ON CONFLICT DO UPDATE SET ${updates.join(', ')}`,
+    Object.values(values),
+  );
+}
+
+function saveConnection(db: SQLiteDatabase, device: Device): Promise<void> {
+  const tcp = device.target.type === 'tcp' ? device.target : null;
+  const rtu = device.target.type === 'rtu' ? device.target : null;
+  return upsert(db, 'connections', {
+    id: device.id,
+    name: device.name,
+    type: device.target.type,
+    host: tcp?.host ?? null,
+    port: tcp?.port ?? null,
+    adapter_id: rtu?.adapterId ?? null,
+    baud: rtu?.baud ?? null,
+    data_bits: rtu?.dataBits ?? null,
+    parity: rtu?.parity ?? null,
+    stop_bits: rtu?.stopBits ?? null,
+    timeout_ms: device.timeoutMs,
+    settle_ms: device.settleMs,
+    gap_ms: device.gapMs,
+    default_unit: device.defaultUnit,
+    poll_ms: device.pollMs,
+    created_at: device.createdAt,
+    last_status: device.lastStatus,
+  });
+}
+
+async function saveRegisters(db: SQLiteDatabase, block: Block): Promise<void> {
+  await db.runAsync('DELETE FROM registers WHERE block_id = ?', block.id);
+  await db.runAsync(
+    `INSERT INTO registers (block_id, address, alias, unit, display_mode, formula)
+     SELECT ?, key, value ->> 'alias', value ->> 'unit', value ->> 'displayMode', value ->> 'formula'
+     FROM json_each(?)`,
+    block.id,
+    JSON.stringify(block.registers),
+  );
+}
+
+async function saveBlocks(db: SQLiteDatabase, device: Device, previous: Block[]): Promise<void> {
+  const dropped = new Map(previous.map((block) => [block.id, block]));
+  for (const [position, block] of device.blocks.entries()) {
+    const before = dropped.get(block.id);
+    dropped.delete(block.id);
+    if (previous[position] === block) continue;
+    await upsert(db, 'blocks', {
+      id: block.id,
+      connection_id: device.id,
+      position,
+      unit_id: block.unitId,
+      function_code: block.functionCode,
+      start_address: block.startAddress,
+      quantity: block.quantity,
+      display_mode: block.displayMode,
+    });
+    if (before?.registers !== block.registers) await saveRegisters(db, block);
+  }
+  for (const id of dropped.keys()) await db.runAsync('DELETE FROM blocks WHERE id = ?', id);
+}
+
+export function deviceStorage(database: Database): DeviceStorage {
+  return {
+    load: () => database.run(load),
+    save: (device, previous) =>
+      database.transaction(async (db) => {
+        await saveConnection(db, device);
+        await saveBlocks(db, device, previous?.blocks ?? []);
+      }),
+    remove: (id) =>
+      database.run(async (db) => {
+        await db.runAsync('DELETE FROM connections WHERE id = ?', id);
+      }),
+  };
+}

@@ -1,0 +1,71 @@
+import TcpSocket from 'react-native-tcp-socket';
+
+import { type ByteLink, type Dial, type LinkEvents, socketFault } from '../modbus/link';
+import type { TcpTarget } from '../types/model';
+
+type Options = Parameters<typeof TcpSocket.createConnection>[0];
+
+function openSocket(options: Options, events: LinkEvents): ByteLink {
+  const socket = new TcpSocket.Socket();
+  let over = false;
+
+  // The first of error, end and close is final: on iOS a close may never follow an error.
+  const onEnd = (error?: unknown): void => {
+    if (over) return;
+    over = true;
+    socket.destroy();
+    events.closed(socketFault(error ? String(error) : ''));
+  };
+  socket.on('error', onEnd);
+  socket.on('end', onEnd);
+  socket.on('close', () => onEnd());
+  socket.on('connect', () => {
+    if (over) return;
+    socket.setNoDelay(true);
+    events.opened();
+  });
+  socket.on('data', (data) => {
+    if (!over && typeof data !== 'string')
+      events.data(new Uint8Array(data.buffer, data.byteOffset, data.length));
+  });
+  socket.connect(options);
+
+  return {
+    write(bytes) {
+      if (!over) socket.write(bytes);
+    },
+    close(abort) {
+      if (over) return;
+      over = true;
+      if (abort) socket.resetAndDestroy();
+      else socket.destroy();
+    },
+  };
+}
+
+/** `viaWifi` is asked at each connect, as the phone's networks change. */
+export function dialTcp({ host, port }: TcpTarget, viaWifi: () => boolean): Dial {
+  return (events, timeoutMs) => {
+    // iOS drops the fraction of a second, and fails at once on zero. The caller keeps the exact time.
+    const options: Options = { host, port, connectTimeout: Math.ceil(timeoutMs / 1000) * 1000 };
+    if (!viaWifi()) return openSocket(options, events);
+
+    let opened = false;
+    let link = openSocket(
+      { ...options, interface: 'wifi' },
+      {
+        data: events.data,
+        opened() {
+          opened = true;
+          events.opened();
+        },
+        closed(fault) {
+          // Wi-Fi has gone, or a VPN forbids going round it.
+          if (!opened && fault.problem === 'no-route') link = openSocket(options, events);
+          else events.closed(fault);
+        },
+      },
+    );
+    return { write: (bytes) => link.write(bytes), close: (abort) => link.close(abort) };
+  };
+}
