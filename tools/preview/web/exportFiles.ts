@@ -1,0 +1,26 @@
+import type { ExportFiles } from '../../../src/services/exportFiles';
+
+const urls = new Map<string, string>();
+
+/** The share sheet is a download. */
+export const exportFiles: ExportFiles = {
+  create(connectionId, logId, name) {
+    const parts: Blob[] = [];
+    return {
+      append: async (text) => void parts.push(new Blob([text])),
+      async share() {
+        exportFiles.remove(connectionId, logId);
+        const href = URL.createObjectURL(new Blob(parts, { type: 'text/csv' }));
+        urls.set(`${connectionId}/${logId}`, href);
+        Object.assign(document.createElement('a'), { href, download: name }).click();
+      },
+    };
+  },
+  remove(...ids) {
+    for (const [key, url] of urls) {
+      if (!key.startsWith(ids.join('/'))) continue;
+      URL.revokeObjectURL(url);
+      urls.delete(key);
+    }
+  },
+};

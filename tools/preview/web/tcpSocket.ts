@@ -1,0 +1,3 @@
+import './tcpSocketsNative';
+
+export { default } from 'react-native-tcp-socket';

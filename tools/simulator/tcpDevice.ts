@@ -1,0 +1,99 @@
+import { joinBytes, NO_BYTES, wordAt } from '../../src/modbus/bytes';
+import { Alarm, type Clock } from '../../src/modbus/clock';
+import { SimulatedDevice } from './device';
+import { Outbox } from './outbox';
+import { type Exchange, mbapFrame, TCP_FAULTS, type TcpFault } from './tcpFaults';
+
+/** The device's end of a socket, real or in memory. */
+export interface Wire {
+  write(bytes: Uint8Array): void;
+  end(): void;
+  reset(): void;
+}
+
+export interface Peer {
+  data(bytes: Uint8Array): void;
+  closed(): void;
+}
+
+export interface SeenRequest {
+  id: number;
+  unit: number;
+  pdu: Uint8Array;
+}
+
+/** A Modbus TCP device that misbehaves on request. It does no I/O itself. */
+export class TcpDevice {
+  readonly device = new SimulatedDevice();
+  /** The faults of the next requests, in order. Null is a good reply. */
+  readonly script: (TcpFault | null)[] = [];
+  /** Asked once the script has run out. */
+  chooseFault: (request: SeenRequest) => TcpFault | null = () => null;
+  onRequest: (request: SeenRequest) => void = () => undefined;
+  chunkSize = Infinity;
+  lateMs = 1500;
+  exceptionCode = 6;
+  /** Closes a socket that has been idle this long. */
+  idleMs = Infinity;
+  requestCount = 0;
+  connectionCount = 0;
+  openCount = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  accept(wire: Wire): Peer {
+    const outbox = new Outbox(this.clock, wire.write, () => this.chunkSize);
+    let input = NO_BYTES;
+    let deaf = false;
+    let stamping = false;
+    let newestId = 0;
+    const stop = (hangUp?: () => void): void => {
+      deaf = true;
+      outbox.clear();
+      idle.cancel();
+      hangUp?.();
+    };
+    const idle = new Alarm(this.clock, () => stop(wire.end));
+    this.connectionCount++;
+    this.openCount++;
+
+    const answer = (request: SeenRequest): void => {
+      const { id, unit } = request;
+      newestId = id;
+      this.requestCount++;
+      this.onRequest(request);
+      idle.set(this.clock.now() + this.idleMs);
+      const pdu = this.device.handle(request.pdu);
+      const exchange: Exchange = {
+        id,
+        unit,
+        pdu,
+        lateMs: this.lateMs,
+        exceptionCode: this.exceptionCode,
+        frame: (changes) => mbapFrame({ id: stamping ? newestId : id, unit, pdu, ...changes }),
+        stampCurrentId: () => void (stamping = true),
+        freeze: () => stop(),
+        close: () => stop(wire.end),
+        reset: () => stop(wire.reset),
+      };
+      const fault = this.script.length > 0 ? this.script.shift() : this.chooseFault(request);
+      outbox.play(fault ? TCP_FAULTS[fault](exchange) : [exchange.frame]);
+    };
+
+    return {
+      data(bytes) {
+        input = deaf ? NO_BYTES : joinBytes(input, bytes);
+        while (!deaf && input.length >= 8 && input.length >= 6 + wordAt(input, 4)) {
+          if (wordAt(input, 2) !== 0 || wordAt(input, 4) < 2) return stop(wire.end);
+          const frame = input.subarray(0, 6 + wordAt(input, 4));
+          input = input.subarray(frame.length);
+          answer({ id: wordAt(frame, 0), unit: frame[6], pdu: frame.subarray(7) });
+        }
+      },
+      closed: () => {
+        stop();
+        this.openCount--;
+      },
+    };
+  }
+}
