@@ -27,9 +27,9 @@ export class ScanRun {
   constructor(
     private readonly context: JobContext,
     private readonly type: Target['type'],
-    total: number,
+    scope: Pick<Scan, 'total' | 'parity'>,
   ) {
-    this.state = { ...IDLE_SCAN, status: 'running', total };
+    this.state = { ...IDLE_SCAN, ...scope, status: 'running' };
     this.alarm = new Alarm(context.services.clock, () => this.publish());
     this.cleanUps = [
       context.conditions.beginWork(),

@@ -1,3 +1,4 @@
+import type { Scan } from '../reducers/scans';
 import type { Target } from '../types/model';
 import type { RtuScanPlan, TcpScanPlan } from '../values/forms';
 import { type JobContext, prepareLink } from './context';
@@ -12,11 +13,15 @@ export class Scanner {
   constructor(private readonly context: JobContext) {}
 
   scanTcp(plan: TcpScanPlan): Promise<void> {
-    return this.start('tcp', tcpScanSize(plan), null, (run) => scanTcp(this.context, run, plan));
+    return this.start('tcp', { total: tcpScanSize(plan), parity: null }, null, (run) =>
+      scanTcp(this.context, run, plan),
+    );
   }
 
   scanRtu(plan: RtuScanPlan): Promise<void> {
-    return this.start('rtu', rtuScanSize(plan), plan.adapterId, (run) => scanRtu(run, plan));
+    return this.start('rtu', { total: rtuScanSize(plan), parity: plan.parity }, plan.adapterId, (run) =>
+      scanRtu(run, plan),
+    );
   }
 
   cancel(type: Target['type']): void {
@@ -25,12 +30,12 @@ export class Scanner {
 
   private async start(
     type: Target['type'],
-    size: number,
+    scope: Pick<Scan, 'total' | 'parity'>,
     adapterId: string | null,
     scan: (run: ScanRun) => Promise<void>,
   ): Promise<void> {
     this.cancel(type);
-    const run = new ScanRun(this.context, type, size);
+    const run = new ScanRun(this.context, type, scope);
     this.runs[type] = run;
     try {
       const failure = await prepareLink(this.context, adapterId);

@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { AdapterFailure } from '../modbus/failure';
-import type { Target } from '../types/model';
+import type { Parity, Target } from '../types/model';
 
 export interface ScanHit {
   target: Target;
@@ -17,12 +17,22 @@ export interface Scan {
   probed: number;
   total: number;
   garbled: number;
+  /** What an RTU scan tried. */
+  parity: Parity | null;
   hits: readonly ScanHit[];
 }
 
 export type Scans = Record<Target['type'], Scan>;
 
-export const IDLE_SCAN: Scan = { status: 'idle', stoppedBy: null, probed: 0, total: 0, garbled: 0, hits: [] };
+export const IDLE_SCAN: Scan = {
+  status: 'idle',
+  stoppedBy: null,
+  probed: 0,
+  total: 0,
+  garbled: 0,
+  parity: null,
+  hits: [],
+};
 
 export const scanUpdated = createAction<{ type: Target['type']; scan: Scan }>('scans/updated');
 

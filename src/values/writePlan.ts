@@ -40,8 +40,15 @@ function parseCoils(run: Row[], text: string): Parsed<EncodedValue[]> {
   return accept(bits.value.map((bit) => ({ words: [bit], rounded: false })));
 }
 
-/** Registers have one text each; coils share one. Errors are keyed by the index of the text. */
-export function planWrite(first: Row, texts: string[], preferMultiple: boolean): Checked<WritePlan> {
+export interface WriteDraft {
+  /** Registers have one text each; coils share one. */
+  texts: string[];
+  /** FC15 or FC16 even for one value, as some devices take nothing else. */
+  preferMultiple: boolean;
+}
+
+/** Errors are keyed by the index of the text. */
+export function planWrite(first: Row, { texts, preferMultiple }: WriteDraft): Checked<WritePlan> {
   const run = writableRun(first);
   const coils = isBitCode(first.block.functionCode);
   const fields = texts.map((text, index): Parsed<EncodedValue[] | EncodedValue> =>

@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { CrashScreen, ErrorBoundary } from './src/components/shared/ErrorBoundary';
+import { paperSettings, paperTheme } from './src/components/shared/paperTheme';
+import { Toasts } from './src/components/shared/Toasts';
+import { JobsContext } from './src/hooks/useJobs';
+import { useStartUp } from './src/hooks/useStartUp';
+import { RootStack } from './src/navigation/RootStack';
+
+export default function App(): ReactNode {
+  const startUp = useStartUp();
+  if (startUp.status === 'loading') return null;
+
+  return (
+    <SafeAreaProvider>
+      {startUp.status === 'failed' ? (
+        <CrashScreen title="The app cannot start" message={startUp.message} onRetry={startUp.retry} />
+      ) : (
+        // Dialogs mount inside PaperProvider, so the store and the jobs must stand outside it.
+        <JobsContext value={startUp.jobs}>
+          <StoreProvider store={startUp.jobs.store}>
+            <ErrorBoundary>
+              <PaperProvider theme={paperTheme} settings={paperSettings}>
+                <RootStack />
+              </PaperProvider>
+            </ErrorBoundary>
+          </StoreProvider>
+        </JobsContext>
+      )}
+      <Toasts />
+      <StatusBar style="light" />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+
+import { useForm } from '../../hooks/useForm';
+import { useJobs } from '../../hooks/useJobs';
+import { addBlock, changeBlock, droppedAddresses } from '../../jobs/deviceEdits';
+import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu';
+import type { Block, BlockSettings, Device } from '../../types/model';
+import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/addressing';
+import { countText } from '../../values/counts';
+import { unitWord } from '../../values/describeTarget';
+import { DEFAULT_MODE, MODES } from '../../values/displayModes';
+import { type BlockDraft, checkBlock } from '../../values/forms';
+import { MODE_CHOICES } from '../shared/choices';
+import { Editor } from '../shared/Editor';
+import { Fields } from '../shared/Fields';
+import { SelectField } from '../shared/SelectField';
+import { TextField } from '../shared/TextField';
+import type { Ask } from '../shared/useQuestion';
+import { AddressHint } from './AddressHint';
+
+const CODE_CHOICES = READ_CODES.map((code) => ({
+  value: code,
+  label: `${codeLabel(code)} ${TABLES[code].name}`,
+}));
+
+function draftOf(device: Device, block: Block | undefined): BlockDraft {
+  return {
+    unitId: String(block?.unitId ?? device.defaultUnit),
+    functionCode: block?.functionCode ?? 3,
+    startAddress: String(block?.startAddress ?? 0),
+    quantity: String(block?.quantity ?? 1),
+    displayMode: block?.displayMode ?? DEFAULT_MODE,
+  };
+}
+
+function rangeHint({ functionCode, startAddress, quantity }: BlockSettings): string {
+  const manual = manualSpanText(functionCode, startAddress, quantity);
+  return `Reads ${spanText(startAddress, quantity)} on the wire, which manuals write as ${manual}.`;
+}
+
+function modeHint({ displayMode, quantity }: BlockSettings): string | undefined {
+  const { words } = MODES[displayMode];
+  return quantity % words === 0
+    ? undefined
+    : `Each value takes ${words} registers, so make the quantity a multiple of ${words}.`;
+}
+
+export function BlockForm({ device, block }: { device: Device; block: Block | undefined }): ReactNode {
+  const { catalog } = useJobs();
+  const { type } = device.target;
+  const form = useForm(draftOf(device, block), (draft) => checkBlock(draft, type));
+  const { draft } = form;
+  const checked = checkBlock(draft, type);
+
+  const save = async (settings: BlockSettings, ask: Ask): Promise<boolean> => {
+    const dropped = block ? droppedAddresses(block, settings) : [];
+    if (dropped.length > 0) {
+      const title = `Drop the settings of ${countText(dropped.length, 'register')}?`;
+      const message = `The new range leaves out ${dropped.join(', ')}. Alias, unit, mode and formula are deleted there.`;
+      if ((await ask({ title, message, yes: 'Drop and save' })) !== 'yes') return false;
+    }
+    await catalog.edit(device.id, block ? changeBlock(block.id, settings) : addBlock(settings));
+    return true;
+  };
+
+  return (
+    <Editor form={form} save={save}>
+      <Fields>
+        <TextField label={`${unitWord(type)} ID`} keys="digits" {...form.bind('unitId')} />
+        <SelectField label="Function code" choices={CODE_CHOICES} {...form.bind('functionCode')} />
+        <TextField
+          label="Start address"
+          keys="symbols"
+          hint={checked.ok ? rangeHint(checked.value) : 'Counted from 0, as on the wire.'}
+          {...form.bind('startAddress')}
+        />
+        <AddressHint typed={draft.startAddress} onAccept={form.change} />
+        <TextField
+          label="Quantity"
+          keys="digits"
+          hint={`1 to ${MAX_QUANTITY[draft.functionCode]}`}
+          {...form.bind('quantity')}
+        />
+        {!isBitCode(draft.functionCode) && (
+          <SelectField
+            label="Display mode"
+            choices={MODE_CHOICES}
+            hint={checked.ok ? modeHint(checked.value) : undefined}
+            {...form.bind('displayMode')}
+          />
+        )}
+      </Fields>
+    </Editor>
+  );
+}

@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+
+import { useForm } from '../../hooks/useForm';
+import { useJobs, useRoutes } from '../../hooks/useJobs';
+import { blocksOnDefaultUnit, changeSettings } from '../../jobs/deviceEdits';
+import type { ConnectionSettings, Device, Target } from '../../types/model';
+import { countText } from '../../values/counts';
+import { unitWord } from '../../values/describeTarget';
+import { checkConnection, connectionDraft } from '../../values/forms';
+import { Action } from '../shared/Action';
+import { Editor } from '../shared/Editor';
+import { FieldPair, Fields } from '../shared/Fields';
+import { TextField } from '../shared/TextField';
+import type { Ask, Question } from '../shared/useQuestion';
+import { RtuFields, TcpFields } from './TargetFields';
+
+interface Props {
+  type: Target['type'];
+  /** The connection to edit, or none for a new one. */
+  device: Device | undefined;
+  known: Partial<ConnectionSettings>;
+}
+
+function moveQuestion(device: Device, newUnit: number): Question | null {
+  const count = blocksOnDefaultUnit(device).length;
+  if (count === 0 || newUnit === device.defaultUnit) return null;
+  const unit = unitWord(device.target.type).toLowerCase();
+  return {
+    title: `Move ${countText(count, 'block')} to ${unit} ${newUnit}?`,
+    message: `Otherwise reads and writes there keep going to ${unit} ${device.defaultUnit}.`,
+    yes: 'Move',
+    no: `Keep on ${unit} ${device.defaultUnit}`,
+  };
+}
+
+export function ConnectionForm({ type, device, known }: Props): ReactNode {
+  const { catalog } = useJobs();
+  const navigation = useRoutes();
+  const form = useForm(connectionDraft(type, device ?? known), checkConnection);
+  const [expanded, setExpanded] = useState(Boolean(device?.settleMs || device?.gapMs));
+  const showAdvanced = expanded || Boolean(form.errors.settleMs ?? form.errors.gapMs);
+
+  const save = async (settings: ConnectionSettings, ask: Ask): Promise<boolean> => {
+    const question = device && moveQuestion(device, settings.defaultUnit);
+    const answer = question ? await ask(question) : 'no';
+    if (answer === 'cancel') return false;
+    await (device
+      ? catalog.edit(device.id, changeSettings(settings, answer === 'yes'))
+      : catalog.add(settings));
+    return true;
+  };
+
+  return (
+    <Editor form={form} save={save} leave={device ? undefined : () => navigation.popToTop()}>
+      <Fields>
+        <TextField label="Name" {...form.bind('name')} />
+        {type === 'tcp' ? <TcpFields form={form} /> : <RtuFields form={form} />}
+        <FieldPair>
+          <TextField
+            label={`Default ${unitWord(type).toLowerCase()} ID`}
+            keys="digits"
+            {...form.bind('defaultUnit')}
+          />
+          <TextField label="Timeout" keys="digits" suffix="ms" {...form.bind('timeoutMs')} />
+        </FieldPair>
+        <Action
+          label="Advanced"
+          icon={showAdvanced ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setExpanded(!showAdvanced)}
+        />
+        {showAdvanced && (
+          <>
+            <TextField
+              label="Wait after connecting"
+              keys="digits"
+              suffix="ms"
+              hint="Some inverters need 1000 to 5000 ms."
+              {...form.bind('settleMs')}
+            />
+            <TextField
+              label="Gap between requests"
+              keys="digits"
+              suffix="ms"
+              hint="Some meters restart without one."
+              {...form.bind('gapMs')}
+            />
+          </>
+        )}
+      </Fields>
+    </Editor>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import type { Form } from '../../hooks/useForm';
+import type { ConnectionSettings } from '../../types/model';
+import type { ConnectionDraft } from '../../values/forms';
+import { parseEndpoint } from '../../values/typedHost';
+import { AdapterField } from '../shared/AdapterField';
+import { PARITY_CHOICES } from '../shared/choices';
+import { FieldPair } from '../shared/Fields';
+import { type Choice, SelectField } from '../shared/SelectField';
+import { TextField } from '../shared/TextField';
+
+interface Props {
+  form: Form<ConnectionDraft, ConnectionSettings>;
+}
+
+export function TcpFields({ form }: Props): ReactNode {
+  const movePastedPort = (): void => {
+    const endpoint = parseEndpoint(form.draft.host);
+    if (endpoint.ok && endpoint.value.port)
+      form.change({ host: endpoint.value.host, port: String(endpoint.value.port) });
+  };
+  return (
+    <>
+      <TextField
+        label="Host"
+        keys="symbols"
+        hint="IP address or host name"
+        onBlur={movePastedPort}
+        {...form.bind('host')}
+      />
+      <TextField label="Port" keys="digits" {...form.bind('port')} />
+    </>
+  );
+}
+
+const DATA_BITS: Choice<7 | 8>[] = [
+  { value: 7, label: '7' },
+  { value: 8, label: '8' },
+];
+const STOP_BITS: Choice<1 | 2>[] = [
+  { value: 1, label: '1' },
+  { value: 2, label: '2' },
+];
+
+export function RtuFields({ form }: Props): ReactNode {
+  const sevenBits = form.draft.dataBits === 7 ? 'Modbus RTU normally needs 8' : undefined;
+  return (
+    <>
+      <AdapterField onDefault={(adapterId) => form.preset({ adapterId })} {...form.bind('adapterId')} />
+      <TextField label="Baud rate" keys="digits" {...form.bind('baud')} />
+      <SelectField label="Parity" choices={PARITY_CHOICES} {...form.bind('parity')} />
+      <FieldPair>
+        <SelectField label="Data bits" choices={DATA_BITS} hint={sevenBits} {...form.bind('dataBits')} />
+        <SelectField label="Stop bits" choices={STOP_BITS} {...form.bind('stopBits')} />
+      </FieldPair>
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useAppState, useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
+import type { Device, Target } from '../../types/model';
+import { describeTarget } from '../../values/describeTarget';
+import { Action, type ActionProps } from '../shared/Action';
+import { SectionBand } from '../shared/Bands';
+import { BottomBar } from '../shared/BottomBar';
+import { EmptyState } from '../shared/EmptyState';
+import { TARGET_ICONS } from '../shared/Icon';
+import { ListRow, RowButton } from '../shared/ListRow';
+import { type MenuItem, MenuSheet } from '../shared/MenuSheet';
+import { layout } from '../shared/textStyles';
+import { useQuestion } from '../shared/useQuestion';
+import { ConnectionStatus } from './ConnectionStatus';
+
+function AddActions(look: Pick<ActionProps, 'look' | 'stacked'>): ReactNode {
+  const navigation = useRoutes();
+  const types: Target['type'][] = useJobs().services.usb ? ['tcp', 'rtu'] : ['tcp'];
+  return types.map((type) => (
+    <Action
+      {...look}
+      key={type}
+      icon={TARGET_ICONS[type]}
+      label={`Add ${type.toUpperCase()}`}
+      onPress={() => navigation.navigate('ConnectionEditor', { type })}
+    />
+  ));
+}
+
+export function ConnectionList(): ReactNode {
+  const { catalog } = useJobs();
+  const navigation = useRoutes();
+  const attempt = useAttempt();
+  const devices = useAppState((state) => state.devices);
+  const [question, ask] = useQuestion();
+  const [menuFor, setMenuFor] = useState<Device | null>(null);
+
+  const menuItems = ({ id, name, target }: Device): MenuItem[] => [
+    {
+      label: 'Edit',
+      icon: 'pencil-outline',
+      run: () => navigation.navigate('ConnectionEditor', { type: target.type, connectionId: id }),
+    },
+    {
+      label: 'Duplicate',
+      icon: 'content-copy',
+      run: () => attempt('duplicate', () => catalog.duplicate(id)),
+    },
+    {
+      label: 'Delete',
+      icon: 'delete-outline',
+      async run() {
+        const message = 'Its blocks, aliases and logs are deleted with it.';
+        const answer = await ask({ title: `Delete “${name}”?`, message, yes: 'Delete' });
+        if (answer === 'yes') await attempt('delete', () => catalog.remove(id));
+      },
+    },
+  ];
+
+  if (devices.length === 0) {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="lan-disconnect"
+          title="No connections yet"
+          advice="Add a device by its address, or scan to find one."
+        >
+          <AddActions look="filled" />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+  return (
+    <View style={layout.fill}>
+      <FlashList
+        data={devices}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={<SectionBand title={`Saved connections: ${devices.length}`} />}
+        renderItem={({ item: device }) => (
+          <ListRow
+            icon={TARGET_ICONS[device.target.type]}
+            title={device.name}
+            detail={`${device.target.type.toUpperCase()} · ${describeTarget(device.target)}`}
+            status={<ConnectionStatus device={device} />}
+            button={
+              <RowButton
+                icon="dots-vertical"
+                label={`Options for ${device.name}`}
+                onPress={() => setMenuFor(device)}
+              />
+            }
+            onPress={() => navigation.navigate('PollTable', { connectionId: device.id })}
+            onLongPress={() => setMenuFor(device)}
+          />
+        )}
+      />
+      <BottomBar>
+        <AddActions stacked />
+      </BottomBar>
+      {menuFor && (
+        <MenuSheet title={menuFor.name} items={menuItems(menuFor)} onClose={() => setMenuFor(null)} />
+      )}
+      {question}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/metrics';
+import { usePoll } from '../../hooks/useJobs';
+import type { Device, LastStatus } from '../../types/model';
+import { ActivityDots } from '../shared/ActivityDots';
+import { Icon, type IconName } from '../shared/Icon';
+import { text } from '../shared/textStyles';
+
+const LAST_STATUS: Record<LastStatus, { label: string; icon: IconName; color: string }> = {
+  ok: { label: 'OK', icon: 'check-circle', color: colors.good },
+  error: { label: 'Error', icon: 'alert-circle', color: colors.failure },
+  never: { label: 'Not polled', icon: 'circle-outline', color: colors.secondaryText },
+};
+
+export function ConnectionStatus({ device }: { device: Device }): ReactNode {
+  const status = usePoll(device.id, (poll) => poll.status);
+  const { label, icon, color } = LAST_STATUS[device.lastStatus];
+  return (
+    <View>
+      <View style={styles.line}>
+        <Icon name={icon} size={16} color={color} />
+        <Text style={[text.detail, { color }]}>{label}</Text>
+      </View>
+      {status !== 'stopped' && <Text style={text.detail}>{status === 'paused' ? 'Paused' : 'Polling'}</Text>}
+      {status === 'polling' && <ActivityDots connectionId={device.id} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: space.tight } });

@@ -1,0 +1,43 @@
+import { memo, type ReactNode } from 'react';
+
+import { usePoll } from '../../hooks/useJobs';
+import { codeLabel } from '../../modbus/pdu';
+import type { Block, Target } from '../../types/model';
+import { spanText, TABLES } from '../../values/addressing';
+import { unitWord } from '../../values/describeTarget';
+import { timeText } from '../../values/durations';
+import { SectionBand } from '../shared/Bands';
+import { RowButton } from '../shared/ListRow';
+
+interface Props {
+  connectionId: string;
+  type: Target['type'];
+  block: Block;
+  onMenu(block: Block): void;
+}
+
+export function blockTitle({ functionCode, startAddress, quantity }: Block): string {
+  return `${TABLES[functionCode].name} ${spanText(startAddress, quantity)}`;
+}
+
+export const BlockHeader = memo(function BlockHeader({
+  connectionId,
+  type,
+  block,
+  onMenu,
+}: Props): ReactNode {
+  const staleSince = usePoll(connectionId, ({ feeds }) => {
+    const feed = feeds[block.id];
+    return feed && !feed.live ? feed.lastGood?.at : undefined;
+  });
+  const stale = staleSince === undefined ? '' : ` · Not live, read at ${timeText(staleSince)}`;
+  const title = blockTitle(block);
+  return (
+    <SectionBand
+      title={title}
+      detail={`${unitWord(type)} ${block.unitId} · ${codeLabel(block.functionCode)}${stale}`}
+    >
+      <RowButton icon="dots-vertical" label={`Options for ${title}`} onPress={() => onMenu(block)} />
+    </SectionBand>
+  );
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
+import { type DeviceEdit, moveBlock, removeBlock } from '../../jobs/deviceEdits';
+import type { Block, Device } from '../../types/model';
+import { type MenuItem, MenuSheet } from '../shared/MenuSheet';
+import type { Ask } from '../shared/useQuestion';
+import { blockTitle } from './BlockHeader';
+
+interface Props {
+  device: Device;
+  block: Block;
+  ask: Ask;
+  onClose(): void;
+}
+
+export function BlockMenu({ device, block, ask, onClose }: Props): ReactNode {
+  const { catalog } = useJobs();
+  const navigation = useRoutes();
+  const attempt = useAttempt();
+  const title = blockTitle(block);
+  const position = device.blocks.indexOf(block);
+  const save = (edit: DeviceEdit): void => void attempt('save', () => catalog.edit(device.id, edit));
+
+  const items: (MenuItem | false)[] = [
+    {
+      label: 'Edit',
+      icon: 'pencil-outline',
+      run: () => navigation.navigate('BlockEditor', { connectionId: device.id, blockId: block.id }),
+    },
+    position > 0 && { label: 'Move up', icon: 'arrow-up', run: () => save(moveBlock(block.id, -1)) },
+    position < device.blocks.length - 1 && {
+      label: 'Move down',
+      icon: 'arrow-down',
+      run: () => save(moveBlock(block.id, 1)),
+    },
+    {
+      label: 'Delete',
+      icon: 'delete-outline',
+      async run() {
+        const message = 'Its aliases and formulas are deleted with it. Logs stay as they are.';
+        if ((await ask({ title: `Delete “${title}”?`, message, yes: 'Delete' })) === 'yes')
+          save(removeBlock(block.id));
+      },
+    },
+  ];
+  return <MenuSheet title={title} items={items.filter((item) => item !== false)} onClose={onClose} />;
+}

@@ -1,0 +1,60 @@
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { space, TOUCH_SIZE } from '../../constants/metrics';
+import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { Action } from '../shared/Action';
+import { Icon } from '../shared/Icon';
+import { layout, text } from '../shared/textStyles';
+
+interface Props {
+  connectionId: string;
+}
+
+function Counter({ connectionId, name }: Props & { name: 'tx' | 'rx' | 'err' }): ReactNode {
+  const count = usePoll(connectionId, (poll) => poll.counters[name]);
+  return (
+    <Text testID={name} style={[text.mono, styles.counter, name === 'err' && count > 0 && styles.errors]}>
+      {`${name.toUpperCase()} ${count}`}
+    </Text>
+  );
+}
+
+export const CounterLine = memo(function CounterLine({ connectionId }: Props): ReactNode {
+  const { catalog } = useJobs();
+  const navigation = useRoutes();
+  return (
+    <View style={styles.line}>
+      <Pressable
+        role="button"
+        testID="counters"
+        accessibilityHint="Opens Diagnostics"
+        onPress={() => navigation.navigate('Diagnostics', { connectionId })}
+        style={({ pressed }) => [styles.link, pressed && layout.pressed]}
+      >
+        <View style={styles.counters}>
+          <Counter connectionId={connectionId} name="tx" />
+          <Counter connectionId={connectionId} name="rx" />
+          <Counter connectionId={connectionId} name="err" />
+        </View>
+        <Icon name="chevron-right" />
+      </Pressable>
+      <Action label="Reset" onPress={() => catalog.session(connectionId).resetCounters()} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', paddingRight: space.medium },
+  link: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.side,
+  },
+  counters: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  counter: { fontSize: 15 },
+  errors: { color: colors.failure },
+});

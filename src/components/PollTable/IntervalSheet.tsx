@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { POLL_MS } from '../../constants/limits';
+import { useForm } from '../../hooks/useForm';
+import { useAttempt, useJobs } from '../../hooks/useJobs';
+import { changeInterval } from '../../jobs/deviceEdits';
+import type { Device } from '../../types/model';
+import { checkFields } from '../../values/parsed';
+import { parseInteger } from '../../values/typedNumber';
+import { Action } from '../shared/Action';
+import { Sheet } from '../shared/Sheet';
+import { TextField } from '../shared/TextField';
+import { useDismissGuard } from '../shared/useQuestion';
+
+export function IntervalSheet({ device, onClose }: { device: Device; onClose(): void }): ReactNode {
+  const { catalog } = useJobs();
+  const attempt = useAttempt();
+  const form = useForm({ pollMs: String(device.pollMs) }, (draft) =>
+    checkFields({ pollMs: parseInteger(draft.pollMs, POLL_MS) }),
+  );
+  const [question, dismiss] = useDismissGuard(form.isDirty, onClose);
+
+  const save = async (): Promise<void> => {
+    const value = form.submit();
+    if (value && (await attempt('save', () => catalog.edit(device.id, changeInterval(value.pollMs)))))
+      onClose();
+  };
+  const actions = (
+    <>
+      <Action look="filled" label="Save" onPress={save} />
+      <Action label="Cancel" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title="How often to poll" onDismiss={dismiss} actions={actions}>
+      <TextField
+        autoFocus
+        label="Poll interval"
+        keys="digits"
+        suffix="ms"
+        hint={`${POLL_MS.min} to ${POLL_MS.max} ms`}
+        onSubmit={save}
+        {...form.bind('pollMs')}
+      />
+      {question}
+    </Sheet>
+  );
+}

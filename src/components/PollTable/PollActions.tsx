@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { MAX_BLOCKS } from '../../constants/limits';
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/metrics';
+import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { TOO_MANY_BLOCKS } from '../../jobs/deviceEdits';
+import type { Device } from '../../types/model';
+import { countText } from '../../values/counts';
+import { Action } from '../shared/Action';
+import { BottomBar } from '../shared/BottomBar';
+import { text } from '../shared/textStyles';
+
+function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
+  const rowCount = usePoll(connectionId, (poll) => poll.log?.rowCount ?? 0);
+  return <Text style={[text.detail, styles.logged]}>{`Logging: ${countText(rowCount, 'row')}`}</Text>;
+}
+
+export function PollActions({ device }: { device: Device }): ReactNode {
+  const { catalog, services } = useJobs();
+  const navigation = useRoutes();
+  const connectionId = device.id;
+  const isPolling = usePoll(connectionId, (poll) => poll.status === 'polling');
+  const isLogging = usePoll(connectionId, (poll) => poll.log !== null);
+
+  const addBlock = (): void => {
+    if (device.blocks.length < MAX_BLOCKS) navigation.navigate('BlockEditor', { connectionId });
+    else services.notify('error', TOO_MANY_BLOCKS);
+  };
+  const toggleLog = (): void => {
+    if (isLogging) catalog.session(connectionId).sink.endLog();
+    else if (isPolling) catalog.session(connectionId).startLog();
+    else services.notify('info', 'Start polling first: a log records what is polled');
+  };
+
+  return (
+    <View>
+      {isLogging && <LoggedRows connectionId={connectionId} />}
+      <BottomBar>
+        <Action stacked icon="plus" label="Add block" onPress={addBlock} />
+        <Action
+          stacked
+          look={isLogging ? 'danger' : 'text'}
+          icon={isLogging ? 'stop-circle-outline' : 'record-circle-outline'}
+          label={isLogging ? 'Stop logging' : 'Start logging'}
+          onPress={toggleLog}
+        />
+        <Action
+          stacked
+          icon="share-variant-outline"
+          label="Export log"
+          onPress={() => navigation.navigate('LogExport', { connectionId })}
+        />
+      </BottomBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  logged: { textAlign: 'center', paddingVertical: space.tight, backgroundColor: colors.band },
+});

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { Text, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { useAttempt, useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import type { PollStatus } from '../../reducers/polls';
+import type { Device } from '../../types/model';
+import { describeTarget } from '../../values/describeTarget';
+import { timeText } from '../../values/durations';
+import { Action } from '../shared/Action';
+import { ActivityDots } from '../shared/ActivityDots';
+import { HeadBand } from '../shared/Bands';
+import { AdapterBanner, Banner, OfflineBanner } from '../shared/Banner';
+import { TARGET_ICONS } from '../shared/Icon';
+import { SwitchPill } from '../shared/SwitchPill';
+import { text } from '../shared/textStyles';
+import { CounterLine } from './CounterLine';
+import { IntervalSheet } from './IntervalSheet';
+
+const STATUS_WORDS: Record<Exclude<PollStatus, 'polling'>, string> = {
+  stopped: 'Stopped',
+  starting: 'Starting',
+  paused: 'Paused',
+};
+
+export function PollHead({ device }: { device: Device }): ReactNode {
+  const { catalog } = useJobs();
+  const navigation = useRoutes();
+  const attempt = useAttempt();
+  const { id: connectionId, target } = device;
+  const status = usePoll(connectionId, (poll) => poll.status);
+  const stoppedBy = usePoll(connectionId, (poll) => poll.stoppedBy);
+  const logEnd = usePoll(connectionId, (poll) => poll.logEnd);
+  const [editingInterval, setEditingInterval] = useState(false);
+  const start = (): void => void attempt('start polling', () => catalog.session(connectionId).start());
+
+  return (
+    <View>
+      <HeadBand
+        icon={TARGET_ICONS[target.type]}
+        title={device.name}
+        detail={describeTarget(target)}
+        status={
+          status === 'polling' ? (
+            <ActivityDots connectionId={connectionId} />
+          ) : (
+            <Text style={text.detail}>{`· ${STATUS_WORDS[status]}`}</Text>
+          )
+        }
+      >
+        <Action
+          label="Edit"
+          accessibilityLabel="Edit connection"
+          onPress={() => navigation.navigate('ConnectionEditor', { type: target.type, connectionId })}
+        />
+      </HeadBand>
+      <SwitchPill
+        label="Polling"
+        value={status !== 'stopped'}
+        onChange={(on) => (on ? start() : catalog.session(connectionId).stop())}
+      >
+        <Action
+          label={`every ${device.pollMs} ms`}
+          accessibilityLabel={`Poll interval, ${device.pollMs} ms`}
+          onPress={() => setEditingInterval(true)}
+        />
+      </SwitchPill>
+      <CounterLine connectionId={connectionId} />
+      {target.type === 'tcp' && <OfflineBanner />}
+      {stoppedBy && <AdapterBanner failure={stoppedBy} onRetry={start} />}
+      {logEnd && <Banner tone="notice" message={`${logEnd.cause}, at ${timeText(logEnd.at)}`} />}
+      {editingInterval && (
+        <Portal>
+          <IntervalSheet device={device} onClose={() => setEditingInterval(false)} />
+        </Portal>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useRoutes } from '../../hooks/useJobs';
+import type { Block, Device } from '../../types/model';
+import { type Row, rowsOf } from '../../values/rows';
+import { EmptyState } from '../shared/EmptyState';
+import { layout } from '../shared/textStyles';
+import { useQuestion } from '../shared/useQuestion';
+import { useWriteSheet } from '../WriteSheet/useWriteSheet';
+import { BlockHeader } from './BlockHeader';
+import { BlockMenu } from './BlockMenu';
+import { PollActions } from './PollActions';
+import { PollHead } from './PollHead';
+import { RegisterRow } from './RegisterRow';
+
+type Item = Block | Row;
+
+/** On a shorter screen, or with larger text, the head scrolls away to leave room for the rows. */
+const MIN_HEIGHT_FOR_FIXED_HEAD = 640;
+/** Every mounted row renders on every reply, so few are kept beyond the screen's edges. */
+const DRAW_DISTANCE = 100;
+
+const isRow = (item: Item): item is Row => 'block' in item;
+const keyOf = (item: Item): string => (isRow(item) ? `${item.block.id}:${item.address}` : item.id);
+const typeOf = (item: Item): string => (isRow(item) ? 'row' : 'header');
+
+const NO_BLOCKS = (
+  <EmptyState
+    icon="table-plus"
+    title="No blocks yet"
+    advice="Tap Add block to choose the registers or coils to read."
+  />
+);
+
+export function PollTable({ device }: { device: Device }): ReactNode {
+  const navigation = useRoutes();
+  const { height, fontScale } = useWindowDimensions();
+  const { id: connectionId, blocks } = device;
+  const { type } = device.target;
+  const items = useMemo(() => blocks.flatMap((block): Item[] => [block, ...rowsOf(block)]), [blocks]);
+  const [menuFor, setMenuFor] = useState<Block | null>(null);
+  const [question, ask] = useQuestion();
+  const [writeSheet, openWriteSheet] = useWriteSheet(connectionId);
+
+  const openDetail = useCallback(
+    ({ block, address }: Row) =>
+      navigation.navigate('RegisterDetail', { connectionId, blockId: block.id, address }),
+    [navigation, connectionId],
+  );
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item }) =>
+      isRow(item) ? (
+        <RegisterRow connectionId={connectionId} row={item} onOpen={openDetail} onWrite={openWriteSheet} />
+      ) : (
+        <BlockHeader connectionId={connectionId} type={type} block={item} onMenu={setMenuFor} />
+      ),
+    [connectionId, type, openDetail, openWriteSheet],
+  );
+
+  const head = <PollHead device={device} />;
+  const isHeadFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEAD;
+  return (
+    <View style={layout.fill}>
+      {isHeadFixed && head}
+      <FlashList
+        testID="registers"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        drawDistance={DRAW_DISTANCE}
+        ListHeaderComponent={isHeadFixed ? null : head}
+        ListEmptyComponent={NO_BLOCKS}
+      />
+      <PollActions device={device} />
+      {menuFor && <BlockMenu device={device} block={menuFor} ask={ask} onClose={() => setMenuFor(null)} />}
+      {writeSheet}
+      {question}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useForm } from '../../hooks/useForm';
+import { useJobs } from '../../hooks/useJobs';
+import { changeRegister } from '../../jobs/deviceEdits';
+import { isBitCode } from '../../modbus/pdu';
+import type { Device, RegisterSettings } from '../../types/model';
+import { manualSpanText, spanText, TABLES } from '../../values/addressing';
+import { unitWord } from '../../values/describeTarget';
+import { MODES } from '../../values/displayModes';
+import { checkRegister } from '../../values/forms';
+import { parseFormula } from '../../values/formulaParser';
+import { BLANK_REGISTER, isWritable, type Row, rowAt } from '../../values/rows';
+import { Action } from '../shared/Action';
+import { HeadBand } from '../shared/Bands';
+import { MODE_CHOICES } from '../shared/choices';
+import { Editor } from '../shared/Editor';
+import { FieldPair, Fields } from '../shared/Fields';
+import { SelectField } from '../shared/SelectField';
+import { TextField } from '../shared/TextField';
+import { useWriteSheet } from '../WriteSheet/useWriteSheet';
+import { FormulaPreview } from './FormulaPreview';
+import { History } from './History';
+
+const LACKS_PARTNERS =
+  'This mode needs the next registers too. Enlarge the block, or choose a narrower mode.';
+
+export function RegisterForm({ device, row }: { device: Device; row: Row }): ReactNode {
+  const { catalog, services } = useJobs();
+  const { block, address } = row;
+  const form = useForm(block.registers[address] ?? BLANK_REGISTER, checkRegister);
+  const { draft } = form;
+  const [writeSheet, openWriteSheet] = useWriteSheet(device.id);
+  const hasModes = !isBitCode(block.functionCode);
+  const formula = parseFormula(draft.formula);
+
+  // The row as it would be after saving, so that the chart and the preview follow the typing.
+  const drafted = useMemo(
+    () => rowAt({ ...block, registers: { ...block.registers, [address]: draft } }, address) ?? row,
+    [block, address, draft, row],
+  );
+  const modeChoices = useMemo(
+    () => [{ value: null, label: `As the block: ${MODES[block.displayMode].label}` }, ...MODE_CHOICES],
+    [block.displayMode],
+  );
+
+  const save = async (settings: RegisterSettings): Promise<boolean> => {
+    await catalog.edit(device.id, changeRegister(block.id, address, settings));
+    return true;
+  };
+  // A write uses the saved mode and formula, which must be the ones on screen.
+  const write = (): void =>
+    form.isDirty ? services.notify('info', 'Save your changes before writing') : openWriteSheet(row);
+
+  const place = `${TABLES[block.functionCode].name} ${spanText(address, drafted.width)}`;
+  const manual = manualSpanText(block.functionCode, address, drafted.width);
+  const unit = `${unitWord(device.target.type)} ${block.unitId}`;
+  return (
+    <Editor form={form} save={save}>
+      <HeadBand
+        icon="chart-line"
+        title={row.alias || place}
+        detail={[row.alias && place, manual, unit].filter(Boolean).join(' · ')}
+      >
+        {isWritable(row) && <Action label="Write" onPress={write} />}
+      </HeadBand>
+      <History connectionId={device.id} row={drafted} />
+      <Fields>
+        <FieldPair>
+          <TextField label="Alias" {...form.bind('alias')} />
+          {hasModes && <TextField label="Unit" {...form.bind('unit')} />}
+        </FieldPair>
+        {hasModes && (
+          <>
+            <SelectField
+              label="Display mode"
+              choices={modeChoices}
+              hint={drafted.mode ? undefined : LACKS_PARTNERS}
+              {...form.bind('displayMode')}
+            />
+            <View>
+              <TextField
+                label="Formula"
+                keys="symbols"
+                {...form.bind('formula')}
+                error={formula.ok ? undefined : formula.error}
+              />
+              {formula.ok && <FormulaPreview connectionId={device.id} row={drafted} />}
+            </View>
+          </>
+        )}
+      </Fields>
+      {writeSheet}
+    </Editor>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { useForm } from '../../hooks/useForm';
+import { useAppState, useAttempt, useJobs } from '../../hooks/useJobs';
+import { checkRtuScan, type RtuScanDraft } from '../../values/forms';
+import { AdapterField } from '../shared/AdapterField';
+import { PARITY_CHOICES } from '../shared/choices';
+import { FieldPair } from '../shared/Fields';
+import { SelectField } from '../shared/SelectField';
+import { TextField } from '../shared/TextField';
+import { ScanView } from './ScanView';
+
+const DEFAULTS: RtuScanDraft = {
+  adapterId: '',
+  bauds: '9600, 19200, 38400, 57600, 115200',
+  units: '1-247',
+  parity: 'N',
+  timeoutMs: '200',
+};
+
+export function RtuScanForm(): ReactNode {
+  const { scanner } = useJobs();
+  const attempt = useAttempt();
+  const disabled = useAppState(({ scans }) => scans.rtu.status === 'running');
+  const form = useForm(DEFAULTS, checkRtuScan);
+
+  const start = (): void => {
+    const plan = form.submit();
+    if (plan) void attempt('scan', () => scanner.scanRtu(plan));
+  };
+  return (
+    <ScanView type="rtu" onStart={start}>
+      <AdapterField
+        disabled={disabled}
+        onDefault={(adapterId) => form.preset({ adapterId })}
+        {...form.bind('adapterId')}
+      />
+      <TextField label="Baud rates" keys="symbols" disabled={disabled} {...form.bind('bauds')} />
+      <FieldPair>
+        <TextField label="ID range" keys="symbols" disabled={disabled} {...form.bind('units')} />
+        <TextField
+          label="Timeout"
+          keys="digits"
+          suffix="ms"
+          disabled={disabled}
+          {...form.bind('timeoutMs')}
+        />
+      </FieldPair>
+      <SelectField label="Parity" choices={PARITY_CHOICES} disabled={disabled} {...form.bind('parity')} />
+    </ScanView>
+  );
+}

@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useAppState, useJobs, useRoutes } from '../../hooks/useJobs';
+import type { Scan, ScanHit } from '../../reducers/scans';
+import type { Target } from '../../types/model';
+import { Action } from '../shared/Action';
+import { SectionBand } from '../shared/Bands';
+import { AdapterBanner, OfflineBanner } from '../shared/Banner';
+import { BottomSpace } from '../shared/BottomBar';
+import { EmptyState } from '../shared/EmptyState';
+import { AboveKeyboard, Fields, FORM_SCROLLING } from '../shared/Fields';
+import { TARGET_ICONS } from '../shared/Icon';
+import { ListRow } from '../shared/ListRow';
+import { Progress } from '../shared/Progress';
+import { SwitchPill } from '../shared/SwitchPill';
+import { describeHit, emptyScanAdvice } from './scanWords';
+
+interface Props {
+  type: Target['type'];
+  onStart(): void;
+  /** The form's fields. */
+  children: ReactNode;
+}
+
+const STATUS_WORDS: Record<Scan['status'], string> = {
+  idle: '',
+  running: 'Scanning',
+  done: 'Finished',
+  cancelled: 'Stopped',
+};
+
+/** The switch, the form, the progress and the hits of either scan. */
+export function ScanView({ type, onStart, children }: Props): ReactNode {
+  const { scanner } = useJobs();
+  const navigation = useRoutes();
+  const scan = useAppState((state) => state.scans[type]);
+  const { status, hits, probed, total, stoppedBy } = scan;
+  const isRunning = status === 'running';
+  const cancel = (): void => scanner.cancel(type);
+  // Nothing probes a plant's network from a screen that is gone.
+  useEffect(() => () => scanner.cancel(type), [scanner, type]);
+
+  const start = (): void => {
+    Keyboard.dismiss();
+    onStart();
+  };
+  const createConnection = ({ target, units }: ScanHit): void =>
+    navigation.navigate('ConnectionEditor', { type, known: { target, defaultUnit: units[0] } });
+
+  const head = (
+    <View>
+      {type === 'tcp' && <OfflineBanner />}
+      <SwitchPill label="Scan" value={isRunning} onChange={(on) => (on ? start() : cancel())} />
+      <Fields>{children}</Fields>
+      {stoppedBy && <AdapterBanner failure={stoppedBy} onRetry={start} />}
+      {status !== 'idle' && (
+        <>
+          <Progress label="Scan progress" fraction={probed / total} />
+          <SectionBand
+            title={`Found: ${hits.length}`}
+            detail={`${STATUS_WORDS[status]}, ${probed} of ${total} tried`}
+          >
+            {isRunning && <Action label="Cancel" onPress={cancel} />}
+          </SectionBand>
+        </>
+      )}
+    </View>
+  );
+  const empty =
+    status === 'done' ? (
+      <EmptyState icon="magnify-close" title="Nothing found" advice={emptyScanAdvice(scan)} />
+    ) : (
+      status === 'idle' && (
+        <EmptyState
+          icon="radar"
+          title="Ready to scan"
+          advice="Switch Scan on to look for devices. A scan only reads."
+        />
+      )
+    );
+
+  return (
+    <AboveKeyboard>
+      <FlashList
+        {...FORM_SCROLLING}
+        data={hits}
+        keyExtractor={(hit) => describeHit(hit).title}
+        renderItem={({ item }) => (
+          <ListRow icon={TARGET_ICONS[type]} {...describeHit(item)} onPress={() => createConnection(item)} />
+        )}
+        ListHeaderComponent={head}
+        ListEmptyComponent={empty || null}
+        ListFooterComponent={BottomSpace}
+      />
+    </AboveKeyboard>
+  );
+}

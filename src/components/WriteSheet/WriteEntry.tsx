@@ -1,0 +1,97 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Form } from '../../hooks/useForm';
+import type { ReadOutcome } from '../../modbus/client';
+import { isBitCode } from '../../modbus/pdu';
+import type { Device } from '../../types/model';
+import { spanText } from '../../values/addressing';
+import { readText } from '../../values/describeWrite';
+import type { Row } from '../../values/rows';
+import { takesRawValue } from '../../values/typedValue';
+import { writableRun, type WriteDraft, type WritePlan } from '../../values/writePlan';
+import { Action } from '../shared/Action';
+import { OfflineBanner } from '../shared/Banner';
+import { Facts } from '../shared/Facts';
+import { Sheet } from '../shared/Sheet';
+import { SwitchPill } from '../shared/SwitchPill';
+import { TextField } from '../shared/TextField';
+
+interface Props {
+  device: Device;
+  row: Row;
+  form: Form<WriteDraft, WritePlan>;
+  present: ReadOutcome | null;
+  onReview(): void;
+  onCancel(): void;
+  onDismiss(): void;
+}
+
+function hintFor(row: Row): string {
+  if (isBitCode(row.block.functionCode)) return 'For several coils from here on, type a list: 1,0,1';
+  const kind = [row.alias, row.mode?.label].filter(Boolean).join(' · ');
+  if (takesRawValue(row)) return `${kind}. The formula cannot be reversed, so this takes the raw value.`;
+  return row.formula
+    ? `${kind}. Type the value as it is shown, in ${row.unit || 'the formula’s units'}.`
+    : kind;
+}
+
+export function WriteEntry({ device, row, form, present, onReview, onCancel, onDismiss }: Props): ReactNode {
+  const run = useMemo(() => writableRun(row), [row]);
+  const { texts, preferMultiple } = form.draft;
+  const coils = isBitCode(row.block.functionCode);
+  const setTexts = (next: string[]): void => form.change({ texts: next });
+  const actions = (
+    <>
+      <Action look="filled" label="Review" onPress={onReview} />
+      <Action label="Cancel" onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={`Write ${coils ? 'coil' : 'register'} ${spanText(row.address, row.width)}`}
+      onDismiss={onDismiss}
+      actions={actions}
+    >
+      {device.target.type === 'tcp' && <OfflineBanner />}
+      <Facts facts={[{ label: 'Present value', text: readText([row], present), mono: present?.ok }]} />
+      {texts.map((value, index) => (
+        <TextField
+          key={index}
+          autoFocus={!coils}
+          label={texts.length > 1 ? `Value at ${spanText(run[index].address, run[index].width)}` : 'Value'}
+          keys="symbols"
+          prefix={run[index].mode?.radix?.prefix}
+          hint={hintFor(run[index])}
+          value={value}
+          error={form.errors[index]}
+          onChange={(typed) => setTexts(texts.map((old, at) => (at === index ? typed : old)))}
+          onSubmit={onReview}
+        />
+      ))}
+      <View style={styles.tools}>
+        {coils && <Action icon="toggle-switch" label="On (1)" onPress={() => setTexts(['1'])} />}
+        {coils && <Action icon="toggle-switch-off-outline" label="Off (0)" onPress={() => setTexts(['0'])} />}
+        {!coils && texts.length < run.length && (
+          <Action icon="plus" label="Next register" onPress={() => setTexts([...texts, ''])} />
+        )}
+        {texts.length > 1 && (
+          <Action icon="minus" label="Remove last" onPress={() => setTexts(texts.slice(0, -1))} />
+        )}
+      </View>
+      {texts.length === 1 && row.width === 1 && (
+        <SwitchPill
+          inset
+          label={coils ? 'Always use FC15' : 'Use FC16, not FC06'}
+          value={preferMultiple}
+          onChange={(on) => form.change({ preferMultiple: on })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

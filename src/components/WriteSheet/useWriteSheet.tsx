@@ -1,0 +1,35 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { useJobs } from '../../hooks/useJobs';
+import { selectDevice } from '../../reducers/store';
+import type { Device } from '../../types/model';
+import { TABLES } from '../../values/addressing';
+import { isWritable, type Row } from '../../values/rows';
+import { WriteSheet } from './WriteSheet';
+
+/** The sheet works on the connection and row as they were when it opened. */
+export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (row: Row) => void] {
+  const { store, services } = useJobs();
+  const [subject, setSubject] = useState<{ device: Device; row: Row } | null>(null);
+
+  const open = useCallback(
+    (row: Row) => {
+      const device = selectDevice(store.getState(), connectionId);
+      const { name, writable } = TABLES[row.block.functionCode];
+      if (device && isWritable(row)) setSubject({ device, row });
+      else
+        services.notify(
+          'info',
+          writable ? 'This register lacks the partners that its display mode needs' : `${name} are read-only`,
+        );
+    },
+    [store, services, connectionId],
+  );
+  const sheet = subject && (
+    <Portal>
+      <WriteSheet {...subject} onClose={() => setSubject(null)} />
+    </Portal>
+  );
+  return [sheet, open];
+}

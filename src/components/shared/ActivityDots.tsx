@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { usePoll } from '../../hooks/useJobs';
+
+/** An odd number, so that the usual even block counts still move the lit dot. */
+const DOTS = [0, 1, 2, 3, 4, 5, 6];
+
+/** The lit dot moves on with each reply. */
+export function ActivityDots({ connectionId }: { connectionId: string }): ReactNode {
+  const lit = usePoll(connectionId, (poll) => poll.counters.rx % DOTS.length);
+  return (
+    <View aria-hidden style={styles.dots}>
+      {DOTS.map((dot) => (
+        <View key={dot} style={dot === lit ? styles.lit : styles.dot} />
+      ))}
+    </View>
+  );
+}
+
+const dot = { width: 5, height: 5, borderRadius: 3 };
+
+const styles = StyleSheet.create({
+  dots: { flexDirection: 'row', gap: 2 },
+  dot: { ...dot, backgroundColor: colors.pressed },
+  lit: { ...dot, backgroundColor: colors.action },
+});

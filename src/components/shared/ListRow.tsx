@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
+import { Icon, type IconName } from './Icon';
+import { layout, text } from './textStyles';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail: string;
+  status?: ReactNode;
+  /** A second control at the row's end. */
+  button?: ReactNode;
+  onPress(): void;
+  onLongPress?(): void;
+}
+
+/** Icon, bold name, detail line, status and chevron. */
+export function ListRow({ icon, title, detail, status, button, onPress, onLongPress }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={({ pressed }) => [styles.main, !button && styles.alone, pressed && layout.pressed]}
+      >
+        <Icon name={icon} />
+        <View style={styles.middle}>
+          <View style={styles.words}>
+            <Text style={text.strong} numberOfLines={2}>
+              {title}
+            </Text>
+            <Text style={text.detail}>{detail}</Text>
+          </View>
+          {status}
+        </View>
+        <Icon name="chevron-right" />
+      </Pressable>
+      {button}
+    </View>
+  );
+}
+
+export function RowButton({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && layout.pressed]}
+    >
+      <Icon name={icon} color={colors.secondaryText} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderBottomWidth: DIVIDER_WIDTH, borderColor: colors.divider },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.medium,
+    paddingLeft: space.side,
+    paddingVertical: 14,
+  },
+  alone: { paddingRight: space.medium },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  button: { width: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { colors } from '../../constants/colors';
+import { space, TOUCH_SIZE } from '../../constants/metrics';
+import type { FieldBinding } from '../../hooks/useForm';
+import { Icon } from './Icon';
+import { FieldNote } from './TextField';
+import { text } from './textStyles';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> extends FieldBinding<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  placeholder?: string;
+  hint?: string;
+  disabled?: boolean;
+}
+
+export function SelectField<Value>(props: Props<Value>): ReactNode {
+  const { label, choices, value, error, placeholder = '' } = props;
+  return (
+    <View>
+      <Text aria-hidden style={[styles.label, error !== undefined && styles.failedLabel]}>
+        {label}
+      </Text>
+      <Dropdown
+        accessibilityLabel={label}
+        testID={`${label} list`}
+        data={choices}
+        value={choices.find((choice) => choice.value === value)}
+        labelField="label"
+        valueField="label"
+        itemAccessibilityLabelField="label"
+        placeholder={placeholder}
+        disable={props.disabled || choices.length === 0}
+        inverted={false}
+        autoScroll={false}
+        flatListProps={{ initialNumToRender: choices.length }}
+        onChange={(choice: Choice<Value>) => props.onChange(choice.value)}
+        renderItem={(choice: Choice<Value>) => <Text style={[text.body, styles.choice]}>{choice.label}</Text>}
+        renderRightIcon={() => <Icon name="chevron-down" color={colors.secondaryText} />}
+        activeColor={colors.band}
+        style={[styles.box, error !== undefined && styles.failedBox]}
+        selectedTextStyle={text.body}
+        placeholderStyle={styles.placeholder}
+      />
+      <FieldNote error={error} hint={props.hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Drawn over the outline, like the floating label of a text field.
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginLeft: space.medium,
+    marginBottom: -space.small,
+    paddingHorizontal: space.tight,
+    backgroundColor: colors.page,
+    color: colors.secondaryText,
+    fontSize: 12,
+  },
+  box: {
+    minHeight: 52,
+    paddingLeft: 16,
+    paddingRight: space.small,
+    paddingVertical: space.small,
+    borderWidth: 1,
+    borderRadius: 4,
+    borderColor: colors.outline,
+  },
+  failedLabel: { color: colors.failure },
+  failedBox: { borderWidth: 2, borderColor: colors.failure },
+  placeholder: { fontSize: 16, color: colors.secondaryText },
+  choice: { minHeight: TOUCH_SIZE, paddingVertical: 14, paddingHorizontal: 16 },
+});

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import type { ReadOutcome } from '../modbus/client';
+import type { Device, ReadRange } from '../types/model';
+import { useAttempt, useJobs } from './useJobs';
+
+/** Reads a range once, and again if it changes. Null while the read is under way. */
+export function usePresentValue(device: Device, range: ReadRange): ReadOutcome | null {
+  const { writer } = useJobs();
+  const attempt = useAttempt();
+  const { unitId, functionCode, startAddress, quantity } = range;
+  const key = [unitId, functionCode, startAddress, quantity].join();
+  const [read, setRead] = useState<{ key: string; outcome: ReadOutcome } | null>(null);
+
+  useEffect(() => {
+    let wanted = true;
+    void attempt('read the present value', async () => {
+      const outcome = await writer.readPresent(device, { unitId, functionCode, startAddress, quantity });
+      if (wanted) setRead({ key, outcome });
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [attempt, writer, device, key, unitId, functionCode, startAddress, quantity]);
+  return read?.key === key ? read.outcome : null;
+}

@@ -1,0 +1,20 @@
+import { describeFailure } from '../modbus/failure';
+import { durationText, timeText } from '../values/durations';
+import type { Feed } from './polls';
+
+export interface FeedState {
+  /** The last good value is what the device holds now. */
+  isCurrent: boolean;
+  /** Why the last read failed, and how old that leaves the value. */
+  problem: string | null;
+}
+
+export function feedState(feed: Feed | undefined): FeedState {
+  const latest = feed?.samples[feed.samples.length - 1];
+  if (!feed || !latest?.failure) return { isCurrent: feed?.live ?? false, problem: null };
+  const { lastGood, live } = feed;
+  const age =
+    lastGood &&
+    (live ? `value ${durationText(latest.at - lastGood.at)} old` : `value from ${timeText(lastGood.at)}`);
+  return { isCurrent: false, problem: describeFailure(latest.failure) + (age ? ` · ${age}` : '') };
+}
