@@ -49,9 +49,10 @@ export async function scanTcp(
   plan: TcpScanPlan,
 ): Promise<void> {
   // On iOS the first connect raises the local-network prompt, and all connects under it fail.
-  let prompted = false;
+  const isCovered = (): boolean => services.lifecycle.visibility() === 'covered';
+  let prompted = isCovered();
   const unsubscribe = conditions.onChange(() => {
-    prompted ||= services.lifecycle.visibility() === 'covered';
+    prompted ||= isCovered();
   });
   await sweep(run, plan).finally(unsubscribe);
   if (!prompted) return;

@@ -22,6 +22,11 @@ export function spanText(start: number, count: number): string {
   return count > 1 ? `${start}–${start + count - 1}` : String(start);
 }
 
+export function placeText(code: ReadCode, start: number, count: number): string {
+  const { name } = TABLES[code];
+  return `${count === 1 ? name.slice(0, -1) : name} ${spanText(start, count)}`;
+}
+
 /** Address 0 of the holding registers is 40001. */
 export function manualSpanText(code: ReadCode, start: number, count: number): string {
   const digits = start + count > 9999 ? 5 : 4;

@@ -5,7 +5,8 @@ import { type Browser, chromium } from 'playwright-core';
 
 /** Finds Chromium in `CHROMIUM` or on the PATH. No name but loopback resolves in it. */
 export function launchBrowser(): Promise<Browser> {
-  const onPath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const onPath = searchPath
     .split(delimiter)
     .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { usePoll } from '../../hooks/useJobs';
 import { codeLabel } from '../../modbus/pdu';
 import type { Block, Target } from '../../types/model';
-import { spanText, TABLES } from '../../values/addressing';
+import { placeText } from '../../values/addressing';
 import { unitWord } from '../../values/describeTarget';
 import { timeText } from '../../values/durations';
 import { SectionBand } from '../shared/Bands';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function blockTitle({ functionCode, startAddress, quantity }: Block): string {
-  return `${TABLES[functionCode].name} ${spanText(startAddress, quantity)}`;
+  return placeText(functionCode, startAddress, quantity);
 }
 
 export const BlockHeader = memo(function BlockHeader({

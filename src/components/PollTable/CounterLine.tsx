@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: space.side,
   },
-  counters: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  counters: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
   counter: { fontSize: 15 },
   errors: { color: colors.failure },
 });

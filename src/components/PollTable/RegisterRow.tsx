@@ -35,7 +35,7 @@ function Reading({ connectionId, row }: LiveProps): ReactNode {
         {cells ? withUnit(row, shownText(row, cells)) : NO_VALUE}
       </Text>
       <View style={styles.sparkline}>
-        {feed?.live && <Trend row={row} samples={feed.samples} plot={SPARKLINE} live />}
+        {feed && <Trend row={row} samples={feed.samples} plot={SPARKLINE} live={feed.live} />}
         {feed && !feed.live && <Text style={styles.notLive}>not live</Text>}
       </View>
     </>

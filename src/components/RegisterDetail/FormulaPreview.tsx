@@ -4,7 +4,7 @@ import { usePoll } from '../../hooks/useJobs';
 import { feedState } from '../../reducers/feedState';
 import type { Row } from '../../values/rows';
 import { shownText, withUnit } from '../../values/shownValue';
-import { FieldNote } from '../shared/TextField';
+import { FieldNote } from '../shared/FieldFrame';
 
 export function FormulaPreview({ connectionId, row }: { connectionId: string; row: Row }): ReactNode {
   const feed = usePoll(connectionId, (poll) => poll.feeds[row.block.id]);

@@ -6,7 +6,7 @@ import { useJobs } from '../../hooks/useJobs';
 import { changeRegister } from '../../jobs/deviceEdits';
 import { isBitCode } from '../../modbus/pdu';
 import type { Device, RegisterSettings } from '../../types/model';
-import { manualSpanText, spanText, TABLES } from '../../values/addressing';
+import { manualSpanText, placeText } from '../../values/addressing';
 import { unitWord } from '../../values/describeTarget';
 import { MODES } from '../../values/displayModes';
 import { checkRegister } from '../../values/forms';
@@ -53,7 +53,7 @@ export function RegisterForm({ device, row }: { device: Device; row: Row }): Rea
   const write = (): void =>
     form.isDirty ? services.notify('info', 'Save your changes before writing') : openWriteSheet(row);
 
-  const place = `${TABLES[block.functionCode].name} ${spanText(address, drafted.width)}`;
+  const place = placeText(block.functionCode, address, drafted.width);
   const manual = manualSpanText(block.functionCode, address, drafted.width);
   const unit = `${unitWord(device.target.type)} ${block.unitId}`;
   return (

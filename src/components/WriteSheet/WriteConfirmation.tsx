@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ReadOutcome } from '../../modbus/client';
 import type { Device } from '../../types/model';
@@ -6,6 +6,7 @@ import { planFacts, planWarnings } from '../../values/describeWrite';
 import type { WritePlan } from '../../values/writePlan';
 import { Action } from '../shared/Action';
 import { Banner } from '../shared/Banner';
+import { ConfirmAction } from '../shared/ConfirmAction';
 import { Facts } from '../shared/Facts';
 import { Sheet } from '../shared/Sheet';
 
@@ -17,28 +18,16 @@ interface Props {
   onCancel(): void;
 }
 
-/** The second tap of a double tap on Review must not confirm what nobody has read. */
-const ARMING_MS = 400;
-
 export function WriteConfirmation({ device, plan, present, onConfirm, onCancel }: Props): ReactNode {
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  const actions = (
-    <>
-      <Action look="filled" label="Confirm write" disabled={!armed} onPress={onConfirm} />
-      <Action label="Cancel" onPress={onCancel} />
-    </>
-  );
+  // The buttons scroll with the facts, so that no screen shows Confirm with the value out of sight.
   return (
-    <Sheet title="Send this write?" onDismiss={onCancel} actions={actions}>
+    <Sheet title="Send this write?" onDismiss={onCancel}>
       {planWarnings(plan).map((warning) => (
         <Banner key={warning} tone="notice" message={warning} />
       ))}
       <Facts facts={planFacts(device, plan, present)} />
+      <ConfirmAction label="Confirm write" onPress={onConfirm} />
+      <Action label="Cancel" onPress={onCancel} />
     </Sheet>
   );
 }

@@ -1,9 +1,18 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { Children, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { space } from '../../constants/metrics';
 import { layout } from './textStyles';
+
+const NARROWEST_FIELD = 130;
 
 export function Fields({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.fields}>{children}</View>;
@@ -11,10 +20,11 @@ export function Fields({ children }: { children: ReactNode }): ReactNode {
 
 /** Short fields side by side, or one under the other where they would not fit. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
+  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
   return (
     <View style={styles.pair}>
       {Children.map(children, (child) => (
-        <View style={styles.half}>{child}</View>
+        <View style={{ flexGrow: 1, flexBasis }}>{child}</View>
       ))}
     </View>
   );
@@ -43,5 +53,4 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: space.side, paddingVertical: space.medium, gap: space.medium },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.medium },
-  half: { flexGrow: 1, flexBasis: 150 },
 });

@@ -6,7 +6,7 @@ import { ProgressBar } from 'react-native-paper';
 export function Progress({ label, fraction }: { label: string; fraction: number }): ReactNode {
   return (
     <View style={styles.track}>
-      <ProgressBar aria-label={label} animatedValue={fraction} progress={fraction} />
+      <ProgressBar accessibilityLabel={label} progress={fraction} />
     </View>
   );
 }

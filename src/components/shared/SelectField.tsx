@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
 import type { FieldBinding } from '../../hooks/useForm';
+import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
-import { FieldNote } from './TextField';
 import { text } from './textStyles';
 
 export interface Choice<Value> {
@@ -25,10 +25,7 @@ interface Props<Value> extends FieldBinding<Value> {
 export function SelectField<Value>(props: Props<Value>): ReactNode {
   const { label, choices, value, error, placeholder = '' } = props;
   return (
-    <View>
-      <Text aria-hidden style={[styles.label, error !== undefined && styles.failedLabel]}>
-        {label}
-      </Text>
+    <FieldFrame label={label} error={error} hint={props.hint}>
       <Dropdown
         accessibilityLabel={label}
         testID={`${label} list`}
@@ -50,25 +47,13 @@ export function SelectField<Value>(props: Props<Value>): ReactNode {
         selectedTextStyle={text.body}
         placeholderStyle={styles.placeholder}
       />
-      <FieldNote error={error} hint={props.hint} />
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  // Drawn over the outline, like the floating label of a text field.
-  label: {
-    zIndex: 1,
-    alignSelf: 'flex-start',
-    marginLeft: space.medium,
-    marginBottom: -space.small,
-    paddingHorizontal: space.tight,
-    backgroundColor: colors.page,
-    color: colors.secondaryText,
-    fontSize: 12,
-  },
   box: {
-    minHeight: 52,
+    minHeight: 56,
     paddingLeft: 16,
     paddingRight: space.small,
     paddingVertical: space.small,
@@ -76,7 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     borderColor: colors.outline,
   },
-  failedLabel: { color: colors.failure },
   failedBox: { borderWidth: 2, borderColor: colors.failure },
   placeholder: { fontSize: 16, color: colors.secondaryText },
   choice: { minHeight: TOUCH_SIZE, paddingVertical: 14, paddingHorizontal: 16 },

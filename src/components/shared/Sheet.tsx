@@ -36,7 +36,7 @@ export function Sheet({ title, onDismiss, actions, children }: Props): ReactNode
               </Text>
               {children}
             </ScrollView>
-            <View style={styles.actions}>{actions}</View>
+            {actions && <View style={styles.actions}>{actions}</View>}
           </View>
         </Modal>
       </View>
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   frame: { padding: space.medium },
   card: { flexShrink: 1, maxHeight: '100%', backgroundColor: colors.page, borderRadius: 2 * CORNER_RADIUS },
   content: { padding: space.side, paddingBottom: space.medium, gap: space.medium },
-  actions: { paddingHorizontal: space.side, paddingBottom: space.small, gap: space.tight },
+  actions: { paddingHorizontal: space.side, paddingBottom: space.medium, gap: space.tight },
 });

@@ -32,7 +32,7 @@ export function SwitchPill({ label, value, onChange, children, inset }: Props): 
         <Pressable {...toggle} style={StyleSheet.absoluteFill} />
         <View style={styles.switch}>
           <Switch
-            aria-label={label}
+            accessibilityLabel={label}
             value={value}
             onValueChange={onChange}
             color={colors.switchOn}

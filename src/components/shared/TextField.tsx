@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
-import { type KeyboardTypeOptions, Platform, StyleSheet, Text, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type KeyboardTypeOptions, Platform } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { space } from '../../constants/metrics';
 import type { FieldBinding } from '../../hooks/useForm';
-import { text } from './textStyles';
+import { FieldFrame } from './FieldFrame';
 
 /** `symbols` has minus, separators and, one tap away, the hex letters, all of which number pads lack. */
 type Keys = 'words' | 'digits' | 'symbols';
@@ -33,11 +32,11 @@ interface Props extends FieldBinding<string> {
 
 export function TextField(props: Props): ReactNode {
   const { label, keys = 'words', value, error, hint, prefix, suffix } = props;
+  const [focused, setFocused] = useState(false);
   return (
-    <View>
+    <FieldFrame label={label} focused={focused} error={error} hint={hint}>
       <TextInput
         mode="outlined"
-        label={label}
         accessibilityLabel={label}
         value={value}
         error={error !== undefined}
@@ -51,21 +50,13 @@ export function TextField(props: Props): ReactNode {
         left={prefix ? <TextInput.Affix text={prefix} /> : undefined}
         right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
         onChangeText={props.onChange}
-        onBlur={props.onBlur}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          props.onBlur?.();
+        }}
         onSubmitEditing={props.onSubmit}
       />
-      <FieldNote error={error} hint={hint} />
-    </View>
+    </FieldFrame>
   );
 }
-
-export function FieldNote({ error, hint }: { error?: string; hint?: string }): ReactNode {
-  if (!error && !hint) return null;
-  return (
-    <Text role={error ? 'alert' : undefined} style={[error ? text.failure : text.detail, styles.note]}>
-      {error ?? hint}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({ note: { paddingTop: space.tight, paddingHorizontal: space.tight } });

@@ -3,6 +3,7 @@ import { Keyboard, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { Action } from './Action';
+import { ConfirmAction } from './ConfirmAction';
 import { Sheet } from './Sheet';
 import { text } from './textStyles';
 
@@ -39,7 +40,7 @@ export function useQuestion(): [dialog: ReactNode, ask: Ask] {
   };
   const actions = (
     <>
-      <Action look="filled" label={open.yes} onPress={answer('yes')} />
+      <ConfirmAction label={open.yes} onPress={answer('yes')} />
       {open.no && <Action label={open.no} onPress={answer('no')} />}
       <Action label="Cancel" onPress={answer('cancel')} />
     </>

@@ -1,0 +1,102 @@
+import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+
+import App from '../../App';
+import { startSimulator } from '../simulator/server';
+import { phone } from './phone';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Replies come from real sockets at any time, so no test could wrap them in act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+const simulators = [];
+let app = null;
+afterEach(async () => {
+  app?.unmount();
+  app = null;
+  await Promise.all(simulators.splice(0).map((simulator) => simulator.stop()));
+});
+
+const last = async (query) => (await query).at(-1);
+
+/** Works the app's screens as a person would. The last match is the topmost dialog's. */
+export const user = {
+  async startDevice(port, host) {
+    simulators.push(await startSimulator(port, host));
+    return simulators.at(-1);
+  },
+  async launch(expected = 'No connections yet') {
+    app?.unmount();
+    app = render(<App />);
+    await user.sees(expected);
+  },
+  sees: (text) => last(screen.findAllByText(text)),
+  seesIn: (testID, text) => waitFor(() => within(screen.getAllByTestId(testID).at(-1)).getByText(text)),
+  seesNo: (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0)),
+  field: (label) => screen.getAllByLabelText(label).at(-1),
+  counter: (name) => Number(screen.getByTestId(name).props.children.split(' ')[1]),
+
+  async tap(name) {
+    const button = () => screen.getAllByRole('button', { name }).at(-1);
+    await waitFor(() => expect(button()).toBeEnabled());
+    fireEvent.press(button());
+  },
+  pick: async (name) => fireEvent.press(await screen.findByRole('menuitem', { name })),
+  tapRow: async (key) => fireEvent.press(await screen.findByTestId(key)),
+  longPressRow: async (key) => fireEvent(await screen.findByTestId(key), 'longPress'),
+  async toggle(label) {
+    const control = await screen.findByLabelText(label);
+    fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  },
+  async fill(fields) {
+    for (const [label, value] of Object.entries(fields))
+      fireEvent.changeText(await last(screen.findAllByLabelText(label)), String(value));
+  },
+  async choose(label, choice) {
+    fireEvent.press(await screen.findByTestId(`${label} list`));
+    fireEvent.press(await screen.findByLabelText(choice));
+  },
+  async save() {
+    await user.tap('Save');
+    await user.seesNo('Save');
+  },
+
+  /** Ends in the new connection's Poll Table. */
+  async addTcp(port, fields = {}) {
+    await user.tap('Add TCP');
+    await user.fill({ Name: 'Meter', Host: '127.0.0.1', Port: port, ...fields });
+    await user.save();
+    fireEvent.press(await user.sees('Meter'));
+  },
+  async addBlock(start, quantity, choices = {}) {
+    await user.tap('Add block');
+    for (const [label, choice] of Object.entries(choices)) await user.choose(label, choice);
+    await user.fill({ 'Start address': start, Quantity: quantity });
+    await user.save();
+  },
+  async setInterval(ms) {
+    await user.tap(/^Poll interval/);
+    await user.fill({ 'Poll interval': ms });
+    await user.save();
+  },
+  /** From a fresh install to a running poll of one block. */
+  async pollDevice(start, quantity, choices) {
+    const simulator = await user.startDevice();
+    await user.launch();
+    await user.addTcp(simulator.port);
+    await user.addBlock(start, quantity, choices);
+    await user.setInterval(200);
+    await user.toggle('Polling');
+    return simulator;
+  },
+  async reviewWrite(key, value) {
+    await user.longPressRow(key);
+    await user.fill({ Value: value });
+    await user.tap('Review');
+  },
+  async sharedFile() {
+    await waitFor(() => expect(phone.shared).toHaveLength(1));
+    return Buffer.from(new File(phone.shared[0].uri).bytesSync());
+  },
+};

@@ -1,0 +1,29 @@
+import { BLANK_REGISTER, rowsOf } from '../../src/values/rows';
+
+export const SEEDED = { seed: 502, numRuns: 400 };
+
+export function blockOf(settings = {}, registers = {}) {
+  return {
+    id: 'block',
+    unitId: 1,
+    functionCode: 3,
+    startAddress: 0,
+    quantity: 4,
+    displayMode: 'uint16',
+    ...settings,
+    registers: Object.fromEntries(
+      Object.entries(registers).map(([address, register]) => [address, { ...BLANK_REGISTER, ...register }]),
+    ),
+  };
+}
+
+export const rowOf = (displayMode, formula = '') => rowsOf(blockOf({ displayMode }, { 0: { formula } }))[0];
+
+export function tcpSettings(port, changes = {}) {
+  const target = { type: 'tcp', host: '127.0.0.1', port };
+  return { name: 'Meter', target, timeoutMs: 1000, settleMs: 0, gapMs: 0, defaultUnit: 1, ...changes };
+}
+
+export function range(startAddress, quantity, changes = {}) {
+  return { unitId: 1, functionCode: 3, startAddress, quantity, displayMode: 'uint16', ...changes };
+}

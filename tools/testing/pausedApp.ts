@@ -1,0 +1,89 @@
+import { startJobs } from '../../src/jobs';
+import { addBlock, changeInterval } from '../../src/jobs/deviceEdits';
+import { selectDevice, selectPoll } from '../../src/reducers/store';
+import { usbService } from '../../src/services/usb';
+import { rowAt } from '../../src/values/rows';
+import { planWrite } from '../../src/values/writePlan';
+import { TcpDevice } from '../simulator/tcpDevice';
+import { SimulatedUsb } from '../standIns/usbSerial';
+import { MemoryNetwork } from './memoryNetwork';
+import { PausedClock } from './pausedClock';
+
+/** The app's jobs on a paused clock, with devices in memory. Storage is tested on SQLite elsewhere. */
+export async function pausedApp() {
+  const clock = new PausedClock();
+  const listeners = { network: new Set(), lifecycle: new Set() };
+  const subscribe = (set) => (listener) => set.add(listener) && (() => set.delete(listener));
+  const nothing = async () => {};
+  const phone = { online: true, visibility: 'active', awake: false };
+  const networks = new Map();
+  const usb = new SimulatedUsb(clock);
+  const toasts = [];
+  const logged = [];
+
+  /** The network path to the device at this address. */
+  const at = (port, host = '127.0.0.1') => {
+    const key = `${host}:${port}`;
+    if (!networks.has(key)) networks.set(key, new MemoryNetwork(clock, new TcpDevice(clock)));
+    return networks.get(key);
+  };
+  const services = {
+    clock,
+    dialTcp: ({ host, port }) => at(port, host).dial,
+    usb: usbService(usb),
+    network: {
+      read: async () => ({ available: phone.online, address: null, needsWifi: () => false }),
+      onChange: subscribe(listeners.network),
+    },
+    lifecycle: {
+      visibility: () => phone.visibility,
+      onChange: subscribe(listeners.lifecycle),
+      keepAwake: (on) => (phone.awake = on),
+    },
+    devices: { load: async () => [], save: nothing, remove: nothing },
+    logs: {
+      create: nothing,
+      end: nothing,
+      endAbandoned: nothing,
+      append: async (_, rows) => void logged.push(...rows),
+    },
+    files: { remove() {} },
+    notify: (_, text) => toasts.push(text),
+  };
+  const jobs = await startJobs(services);
+
+  return {
+    jobs,
+    clock,
+    phone,
+    usb,
+    toasts,
+    logged,
+    at,
+    openSockets: () => [...networks.values()].reduce((sum, network) => sum + network.open, 0),
+    async change(changes) {
+      Object.assign(phone, changes);
+      for (const listener of listeners['online' in changes ? 'network' : 'lifecycle']) listener();
+      await clock.advance(0);
+    },
+    async connect(settings, blocks, pollMs = 100) {
+      const { id } = await jobs.catalog.add(settings);
+      const edit = (change) => jobs.catalog.edit(id, change);
+      const device = () => selectDevice(jobs.store.getState(), id);
+      const poll = () => selectPoll(jobs.store.getState(), id);
+      for (const block of blocks) await edit(addBlock(block));
+      await edit(changeInterval(pollMs));
+      return {
+        id,
+        edit,
+        device,
+        poll,
+        session: jobs.catalog.session(id),
+        feed: (index = 0) => poll().feeds[device().blocks[index].id],
+        counts: () => [poll().counters.tx, poll().counters.rx, poll().counters.err],
+        plan: (address, text, index = 0) =>
+          planWrite(rowAt(device().blocks[index], address), { texts: [text], preferMultiple: false }).value,
+      };
+    },
+  };
+}
