@@ -20,7 +20,7 @@ describe('a TCP scan', () => {
 
   test('covers a silent /24 in eight timeouts, on at most 32 sockets', async () => {
     const scanning = start();
-    for (const _ of upTo(39)) {
+    for (let turn = 0; turn < 39; turn++) {
       await app.clock.advance(100);
       expect(app.openSockets()).toBeLessThanOrEqual(32);
     }

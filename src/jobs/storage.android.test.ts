@@ -118,7 +118,7 @@ test('a failed save changes nothing', async () => {
   await launch();
   const { id } = await jobs.catalog.add(tcpSettings(502));
   sqlite().pragma('query_only = ON');
-  await expect(jobs.catalog.edit(id, changeInterval(250))).rejects.toThrow('readonly');
+  await expect(jobs.catalog.edit(id, changeInterval(250))).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
   expect(devices()[0].pollMs).toBe(1000);
   sqlite().pragma('query_only = OFF');
   expect((await jobs.catalog.edit(id, changeInterval(250))).pollMs).toBe(250);

@@ -1,4 +1,4 @@
-import { memoryRig, TIMEOUT_MS, upTo } from '../../tools/testing/rigs';
+import { memoryRig, TIMEOUT_MS } from '../../tools/testing/rigs';
 
 function recordRequests(rig) {
   const seen = [];
@@ -48,7 +48,7 @@ test('quick requests share one timer', async () => {
   await rig.read(100);
   await rig.read(100);
   const before = rig.clock.timersSet;
-  for (const _ of upTo(100)) await rig.read(100);
+  for (let turn = 0; turn < 100; turn++) await rig.read(100);
   // The network in memory sets two for each request.
   expect(rig.clock.timersSet - before).toBe(200);
 });
@@ -154,7 +154,7 @@ test('the socket closes and no timer is left once nothing needs them', async () 
 
 test('Diagnostics keeps the last 500 frames and the round trips, until a reset', async () => {
   const rig = memoryRig();
-  for (const _ of upTo(300)) await rig.read(100);
+  for (let turn = 0; turn < 300; turn++) await rig.read(100);
   rig.peer.script.push('late');
   rig.peer.lateMs = 50;
   await rig.read(20000);

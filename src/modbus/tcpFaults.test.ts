@@ -74,7 +74,7 @@ describe.each([
 
   test('a silent socket is reopened after three timeouts, and no sooner', async () => {
     rig.peer.script.push('freeze');
-    for (const _ of upTo(3)) expect(await rig.read(100)).toBe(TIMEOUT);
+    for (let turn = 0; turn < 3; turn++) expect(await rig.read(100)).toBe(TIMEOUT);
     expect(rig.peer.connectionCount).toBe(1);
     expect(await rig.read(100)).toEqual(VALUES);
     expect([rig.peer.connectionCount, ...rig.counts()]).toEqual([2, 4, 1, 3]);
@@ -90,7 +90,7 @@ describe.each([
 
   test('a device that closes after each reply gets a socket for each request, and no error', async () => {
     rig.peer.chooseFault = () => 'close-after-reply';
-    for (const _ of upTo(5)) expect(await rig.read(100)).toEqual(VALUES);
+    for (let turn = 0; turn < 5; turn++) expect(await rig.read(100)).toEqual(VALUES);
     expect(await rig.write(6, 5, [1])).toEqual({ status: 'done' });
     expect([rig.peer.connectionCount, ...rig.counts()]).toEqual([6, 6, 6, 0]);
   });

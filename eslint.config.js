@@ -1,0 +1,51 @@
+const expo = require('eslint-config-expo/flat');
+
+// Imports point down this list only.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'jobs',
+  'reducers',
+  'services',
+  'values',
+  'modbus',
+  'constants',
+  'types',
+];
+const TESTS = ['**/*.test.{ts,tsx}', 'tools/testing/**', 'e2e/**'];
+const JEST_GLOBALS = ['jest', 'test', 'expect', 'describe', 'beforeEach', 'afterEach'];
+
+const zones = LAYERS.map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: ['./tools', ...LAYERS.slice(0, index).map((above) => `./src/${above}`)],
+}));
+
+module.exports = [
+  { ignores: ['.build', '.expo', 'android', 'ios', 'dist'] },
+  ...expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  // Reading `.default` of these CommonJS libraries is how their types ask to be used.
+  { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
+  { files: ['src/**'], ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  {
+    files: ['src/modbus/**', 'src/values/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo/*', 'node:*'] }],
+    },
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: Object.fromEntries(JEST_GLOBALS.map((name) => [name, 'readonly'])) },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+];
