@@ -119,7 +119,7 @@ describe('blocks', () => {
     await user.tap('Save');
     await user.sees('Drop the settings of 1 register?');
     await user.tap('Drop and save');
-    await user.seesNo('Current');
+    await user.seesIn('U1.HR0', '1234');
     expect(rowKeys()).toEqual(['U1.HR0']);
   });
 });
@@ -187,7 +187,9 @@ test('Diagnostics counts errors by cause, advises, shows frames, freezes and res
   await user.tap('Freeze frames');
   await user.sees('Frozen, newest first');
   const frozenTitle = screen.getByText(/^Frames: /).props.children;
-  await user.sees(`ERR ${user.counter('err') + 3}`);
+  const headline = () => screen.getByText(/^TX \d+ ·/).props.children;
+  await user.seesNo(headline());
+  await user.seesNo(headline());
   expect(screen.getByText(/^Frames: /).props.children).toBe(frozenTitle);
 
   phone.setAppState('background');

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
@@ -20,6 +22,14 @@ afterEach(async () => {
 
 const last = async (query) => (await query).at(-1);
 
+/** Throws a plain error: a failed query or matcher prints the whole tree, which is slow to do at every try. */
+const eventually = (what, find) =>
+  waitFor(() => {
+    const found = find();
+    if (!found) throw new Error(`Never saw ${what}`);
+    return found;
+  });
+
 /** Works the app's screens as a person would. The last match is the topmost dialog's. */
 export const user = {
   async startDevice(port, host) {
@@ -28,19 +38,27 @@ export const user = {
   },
   async launch(expected = 'No connections yet') {
     app?.unmount();
+    // Lets the run before finish its last save.
+    if (app) await sleep(500);
     app = render(<App />);
     await user.sees(expected);
   },
   sees: (text) => last(screen.findAllByText(text)),
-  seesIn: (testID, text) => waitFor(() => within(screen.getAllByTestId(testID).at(-1)).getByText(text)),
-  seesNo: (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0)),
+  seesIn: (testID, text) =>
+    eventually(
+      `${text} in ${testID}`,
+      () => screen.queryAllByTestId(testID).flatMap((part) => within(part).queryAllByText(text))[0],
+    ),
+  seesNo: (text) => eventually(`the end of ${text}`, () => screen.queryAllByText(text).length === 0),
   field: (label) => screen.getAllByLabelText(label).at(-1),
   counter: (name) => Number(screen.getByTestId(name).props.children.split(' ')[1]),
 
   async tap(name) {
-    const button = () => screen.getAllByRole('button', { name }).at(-1);
-    await waitFor(() => expect(button()).toBeEnabled());
-    fireEvent.press(button());
+    const enabledButton = () => {
+      const button = screen.queryAllByLabelText(name).at(-1);
+      return !button?.props.accessibilityState?.disabled && button;
+    };
+    fireEvent.press(await eventually(`the button ${name}`, enabledButton));
   },
   pick: async (name) => fireEvent.press(await screen.findByRole('menuitem', { name })),
   tapRow: async (key) => fireEvent.press(await screen.findByTestId(key)),

@@ -10,7 +10,7 @@ import { NetInfoStandIn, ON_WIFI } from '../standIns/netInfo';
 import { TcpSocketsStandIn } from '../standIns/tcpSockets';
 import { SimulatedUsb } from '../standIns/usbSerial';
 
-const emit = (name, event) => DeviceEventEmitter.emit(name, event);
+const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
 const appStateListeners = new Set();
 
 /** The native side of a phone. The libraries' own JavaScript runs on top of it. */
