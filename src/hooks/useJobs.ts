@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { createContext, useCallback, useContext } from 'react';
-import { useSelector } from 'react-redux';
+import { type EqualityFn, useSelector } from 'react-redux';
 
 import type { Jobs } from '../jobs';
-import type { Poll } from '../reducers/polls';
+import type { Feed, Poll } from '../reducers/polls';
 import { type AppState, selectDevice, selectPoll } from '../reducers/store';
 import { errorText } from '../services/errorText';
-import type { Device } from '../types/model';
+import type { Block, Device } from '../types/model';
 import type { Routes } from '../types/routes';
 
 export const JobsContext = createContext<Jobs | null>(null);
@@ -25,8 +25,13 @@ export function useDevice(connectionId: string | undefined): Device | undefined 
 }
 
 /** Renders again only when the picked part changes. */
-export function usePoll<T>(connectionId: string, pick: (poll: Poll) => T): T {
-  return useAppState((state) => pick(selectPoll(state, connectionId)));
+export function usePoll<T>(connectionId: string, pick: (poll: Poll) => T, isSame?: EqualityFn<T>): T {
+  return useAppState((state) => pick(selectPoll(state, connectionId)), isSame);
+}
+
+/** Renders again with each read of the block. */
+export function useFeed(connectionId: string, block: Block): Feed | undefined {
+  return usePoll(connectionId, (poll) => poll.feeds[block.id]);
 }
 
 export function useRoutes(): NativeStackNavigationProp<Routes> {

@@ -17,6 +17,7 @@ import { RegisterDetailScreen } from '../screens/RegisterDetailScreen';
 import { RtuScanScreen } from '../screens/RtuScanScreen';
 import { TcpScanScreen } from '../screens/TcpScanScreen';
 import type { Routes } from '../types/routes';
+import { WhileInSight } from './WhileInSight';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -36,7 +37,12 @@ const HEADER: NativeStackNavigationOptions = {
 export function RootStack(): ReactNode {
   return (
     <NavigationContainer theme={THEME}>
-      <Stack.Navigator screenOptions={HEADER}>
+      <Stack.Navigator
+        screenOptions={HEADER}
+        screenLayout={({ navigation, children }) => (
+          <WhileInSight navigation={navigation}>{children}</WhileInSight>
+        )}
+      >
         <Stack.Screen
           name="Connections"
           component={ConnectionsScreen}

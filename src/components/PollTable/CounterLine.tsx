@@ -12,11 +12,18 @@ interface Props {
   connectionId: string;
 }
 
-function Counter({ connectionId, name }: Props & { name: 'tx' | 'rx' | 'err' }): ReactNode {
-  const count = usePoll(connectionId, (poll) => poll.counters[name]);
+type CounterProps = Props & { name: 'tx' | 'rx' | 'err' };
+
+/** Bare text, as it renders on every cycle. */
+function Count({ connectionId, name }: CounterProps): string {
+  return `${name.toUpperCase()} ${usePoll(connectionId, (poll) => poll.counters[name])}`;
+}
+
+function Counter({ connectionId, name }: CounterProps): ReactNode {
+  const isAlarming = usePoll(connectionId, (poll) => name === 'err' && poll.counters.err > 0);
   return (
-    <Text testID={name} style={[text.mono, styles.counter, name === 'err' && count > 0 && styles.errors]}>
-      {`${name.toUpperCase()} ${count}`}
+    <Text testID={name} style={[text.mono, styles.counter, isAlarming && styles.errors]}>
+      <Count connectionId={connectionId} name={name} />
     </Text>
   );
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useJobs';
+import { useFeed, usePoll } from '../../hooks/useJobs';
 import { feedState } from '../../reducers/feedState';
 import { registerKey, spanText } from '../../values/addressing';
 import { isWritable, type Row } from '../../values/rows';
@@ -11,7 +12,7 @@ import { NO_VALUE, shownText, withUnit } from '../../values/shownValue';
 import type { Plot } from '../../values/trend';
 import { Icon } from '../shared/Icon';
 import { layout, text } from '../shared/textStyles';
-import { Trend, TREND_INSET } from '../shared/Trend';
+import { Trend } from '../shared/Trend';
 
 const SPARKLINE: Plot = { width: 52, height: 20, slots: 27 };
 
@@ -22,24 +23,10 @@ interface Props {
   onWrite(row: Row): void;
 }
 
-type LiveProps = Pick<Props, 'connectionId' | 'row'>;
-
-/** The only part of a row that renders on every reply. */
-function Reading({ connectionId, row }: LiveProps): ReactNode {
-  const feed = usePoll(connectionId, (poll) => poll.feeds[row.block.id]);
-  const cells = feed?.lastGood?.cells;
-  const { isCurrent } = feedState(feed);
-  return (
-    <>
-      <Text testID="value" style={isCurrent ? styles.value : styles.staleValue}>
-        {cells ? withUnit(row, shownText(row, cells)) : NO_VALUE}
-      </Text>
-      <View style={styles.sparkline}>
-        {feed && <Trend row={row} samples={feed.samples} plot={SPARKLINE} live={feed.live} />}
-        {feed && !feed.live && <Text style={styles.notLive}>not live</Text>}
-      </View>
-    </>
-  );
+/** Bare text, which costs far less to render on every reply than the Text around it. */
+function Value({ connectionId, row }: Pick<Props, 'connectionId' | 'row'>): string {
+  const cells = useFeed(connectionId, row.block)?.lastGood?.cells;
+  return cells ? withUnit(row, shownText(row, cells)) : NO_VALUE;
 }
 
 export const RegisterRow = memo(function RegisterRow({
@@ -48,7 +35,11 @@ export const RegisterRow = memo(function RegisterRow({
   onOpen,
   onWrite,
 }: Props): ReactNode {
-  const problem = usePoll(connectionId, (poll) => feedState(poll.feeds[row.block.id]).problem);
+  const { isCurrent, isStopped, problem } = usePoll(
+    connectionId,
+    (poll) => feedState(poll.feeds[row.block.id]),
+    shallowEqual,
+  );
   return (
     <Pressable
       role="button"
@@ -60,7 +51,6 @@ export const RegisterRow = memo(function RegisterRow({
       onLongPress={() => onWrite(row)}
       style={({ pressed }) => [styles.row, problem !== null && styles.failed, pressed && layout.pressed]}
     >
-      <View style={styles.line}>
         <View style={styles.name}>
           <Text style={text.monoDetail}>{spanText(row.address, row.width)}</Text>
           {row.alias !== '' && (
@@ -70,9 +60,14 @@ export const RegisterRow = memo(function RegisterRow({
           )}
         </View>
         <View style={styles.reading}>
-          <Reading connectionId={connectionId} row={row} />
+          <Text testID="value" style={isCurrent ? styles.value : styles.staleValue}>
+            <Value connectionId={connectionId} row={row} />
+          </Text>
+          <View>
+            <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />
+            {isStopped && <Text style={styles.notLive}>not live</Text>}
+          </View>
         </View>
-      </View>
       {problem !== null && (
         <View style={styles.problem}>
           <Icon name="alert-circle" size={16} color={colors.failure} />
@@ -86,17 +81,20 @@ export const RegisterRow = memo(function RegisterRow({
 const value = { ...text.mono, fontSize: 18, flexShrink: 1, textAlign: 'right' } as const;
 
 const styles = StyleSheet.create({
+  // A long value moves to a line of its own, and is never cut.
   row: {
     minHeight: TOUCH_SIZE,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.small,
     paddingHorizontal: space.side,
     paddingVertical: space.tight,
     borderBottomWidth: DIVIDER_WIDTH,
     borderColor: colors.divider,
   },
   failed: { backgroundColor: colors.failureBackground, borderColor: colors.page },
-  // A long value moves to a line of its own, and is never cut.
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   alias: { ...text.strong, fontSize: 15 },
   reading: {
@@ -108,7 +106,6 @@ const styles = StyleSheet.create({
   },
   value,
   staleValue: { ...value, color: colors.secondaryText },
-  sparkline: { minWidth: SPARKLINE.width + 2 * TREND_INSET },
   notLive: { fontSize: 12, color: colors.secondaryText, textAlign: 'right' },
-  problem: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  problem: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.tight },
 });

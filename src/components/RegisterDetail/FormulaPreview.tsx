@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { usePoll } from '../../hooks/useJobs';
+import { useFeed } from '../../hooks/useJobs';
 import { feedState } from '../../reducers/feedState';
 import type { Row } from '../../values/rows';
 import { shownText, withUnit } from '../../values/shownValue';
 import { FieldNote } from '../shared/FieldFrame';
 
 export function FormulaPreview({ connectionId, row }: { connectionId: string; row: Row }): ReactNode {
-  const feed = usePoll(connectionId, (poll) => poll.feeds[row.block.id]);
+  const feed = useFeed(connectionId, row.block);
   const cells = feed?.lastGood?.cells;
   if (row.mode?.radix) return <FieldNote hint="Hex and binary show the raw word, without the formula." />;
   if (!cells || !row.formula) return <FieldNote hint="x is the raw value, as in x/10 or x*0.1-273.15" />;

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { MAX_SAMPLES } from '../../constants/limits';
 import { space } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useJobs';
+import { useFeed } from '../../hooks/useJobs';
 import { feedState } from '../../reducers/feedState';
 import { timeText } from '../../values/durations';
 import type { Row } from '../../values/rows';
@@ -19,7 +19,7 @@ const CHART_HEIGHT = 100;
 
 /** The chart of the last samples, with min, max and last. */
 export function History({ connectionId, row }: { connectionId: string; row: Row }): ReactNode {
-  const feed = usePoll(connectionId, (poll) => poll.feeds[row.block.id]);
+  const feed = useFeed(connectionId, row.block);
   const [width, setWidth] = useState(0);
   if (!feed)
     return <Text style={[text.detail, styles.box]}>No samples yet. Start polling to see the trend.</Text>;
@@ -44,7 +44,7 @@ export function History({ connectionId, row }: { connectionId: string; row: Row 
         >
           <Text style={text.monoDetail}>{max}</Text>
           <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-            {width > 0 && <Trend row={row} samples={samples} plot={plot} live={feed.live} />}
+            {width > 0 && <Trend connectionId={connectionId} row={row} plot={plot} />}
           </View>
           <Text style={text.monoDetail}>{min}</Text>
           <View style={styles.times}>

@@ -7,13 +7,17 @@ import { usePoll } from '../../hooks/useJobs';
 /** An odd number, so that the usual even block counts still move the lit dot. */
 const DOTS = [0, 1, 2, 3, 4, 5, 6];
 
+function Dot({ connectionId, place }: { connectionId: string; place: number }): ReactNode {
+  const isLit = usePoll(connectionId, (poll) => poll.counters.rx % DOTS.length === place);
+  return <View style={isLit ? styles.lit : styles.dot} />;
+}
+
 /** The lit dot moves on with each reply. */
 export function ActivityDots({ connectionId }: { connectionId: string }): ReactNode {
-  const lit = usePoll(connectionId, (poll) => poll.counters.rx % DOTS.length);
   return (
     <View aria-hidden style={styles.dots}>
-      {DOTS.map((dot) => (
-        <View key={dot} style={dot === lit ? styles.lit : styles.dot} />
+      {DOTS.map((place) => (
+        <Dot key={place} connectionId={connectionId} place={place} />
       ))}
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/colors';
-import type { Sample } from '../../reducers/polls';
+import { useFeed } from '../../hooks/useJobs';
 import type { Row } from '../../values/rows';
 import { type Plot, trendPath } from '../../values/trend';
 
@@ -10,25 +10,33 @@ import { type Plot, trendPath } from '../../values/trend';
 export const TREND_INSET = 2;
 
 interface Props {
+  connectionId: string;
   row: Row;
-  samples: readonly Sample[];
   plot: Plot;
-  live: boolean;
 }
 
-export function Trend({ row, samples, plot, live }: Props): ReactNode {
-  const width = plot.width + 2 * TREND_INSET;
-  const height = plot.height + 2 * TREND_INSET;
+/** Reads the samples itself, so that a reply renders the line and not the canvas around it. */
+function Line({ connectionId, row, plot }: Props): ReactNode {
+  const feed = useFeed(connectionId, row.block);
+  if (!feed) return null;
+  return (
+    <Path
+      d={trendPath(row, feed.samples, plot)}
+      fill="none"
+      stroke={feed.live ? colors.focus : colors.outline}
+      strokeWidth={1.5}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+export function Trend(props: Props): ReactNode {
+  const width = props.plot.width + 2 * TREND_INSET;
+  const height = props.plot.height + 2 * TREND_INSET;
   return (
     <Svg width={width} height={height} viewBox={`${-TREND_INSET} ${-TREND_INSET} ${width} ${height}`}>
-      <Path
-        d={trendPath(row, samples, plot)}
-        fill="none"
-        stroke={live ? colors.focus : colors.outline}
-        strokeWidth={1.5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <Line {...props} />
     </Svg>
   );
 }

@@ -30,6 +30,7 @@ function call(...message: BridgeCall): void {
   if (!openIds.has(id)) return;
   bridge ??= openBridge();
   void bridge.then((socket) => socket.send(JSON.stringify(message)));
+  if (method === 'write') DeviceEventEmitter.emit('written', { id, msgId: message[3] });
 }
 
 NativeModules.TcpSockets = Object.fromEntries(
