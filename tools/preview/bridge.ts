@@ -24,8 +24,9 @@ export function reachableHosts(cidrs: string[]): (host: string) => boolean {
 
 function serve(page: WebSocket, mayReach: (host: string) => boolean): void {
   const sockets = new TcpSocketsStandIn('android', (name, event) => {
-// The page reports this one itself, which saves it a third of its messages.
-if (name !== 'written') page.send(JSON.stringify([name, event]));});
+    // The page reports this one itself, which saves it a third of its messages.
+    if (name !== 'written') page.send(JSON.stringify([name, event]));
+  });
   sockets.mayReach = (host) => {
     if (mayReach(host)) return true;
     console.warn(`The preview may not reach ${JSON.stringify(host)}. To allow it: npm start -- --allow CIDR`);

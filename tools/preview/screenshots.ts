@@ -50,7 +50,7 @@ async function setUpMeter(user: User, { port, tcp }: Simulator, shoot: Shoot): P
   await user.editRegister('U1.HR16', { Alias: 'Lifetime counter' }, '64-bit signed ABCDEFGH');
   await user.editRegister('U1.HR20', { Alias: 'Status word' }, '16-bit hex');
   await user.addBlock({ start: 0, quantity: 2, code: 'FC01 Coils' });
-  await user.byId('registers').evaluate((list) => (list.scrollTop = 0));
+  await user.scrollToTop();
   await user.setInterval(100);
 }
 

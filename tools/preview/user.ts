@@ -81,6 +81,10 @@ export class User {
     return this.page.getByLabel(/back$/i).filter({ visible: true }).last().click();
   }
 
+  async scrollToTop(): Promise<void> {
+    await this.byId('registers').evaluate((list) => (list.scrollTop = 0));
+  }
+
   async fill(fields: Record<string, string | number>): Promise<void> {
     for (const [label, value] of Object.entries(fields)) await this.field(label).fill(String(value));
   }

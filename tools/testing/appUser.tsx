@@ -51,7 +51,7 @@ export const user = {
     ),
   seesNo: (text) => eventually(`the end of ${text}`, () => screen.queryAllByText(text).length === 0),
   field: (label) => screen.getAllByLabelText(label).at(-1),
-  counter: (name) => Number(screen.getByTestId(name).props.children.split(' ')[1]),
+  counter: (name) => Number(screen.getByTestId(name).children[0].children[0].split(' ')[1]),
 
   async tap(name) {
     const enabledButton = () => {

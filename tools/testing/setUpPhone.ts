@@ -21,6 +21,9 @@ jest.mock('expo-sharing', () => ({
     void jest.requireActual('./phone').phone.shared.push({ uri, ...options }),
 }));
 
+// React Native has it; its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setImmediate(callback);
+
 // Nothing has a size without a native layout.
 jest.mock(
   'react-native-safe-area-context',

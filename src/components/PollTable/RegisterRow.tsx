@@ -51,23 +51,23 @@ export const RegisterRow = memo(function RegisterRow({
       onLongPress={() => onWrite(row)}
       style={({ pressed }) => [styles.row, problem !== null && styles.failed, pressed && layout.pressed]}
     >
-        <View style={styles.name}>
-          <Text style={text.monoDetail}>{spanText(row.address, row.width)}</Text>
-          {row.alias !== '' && (
-            <Text style={styles.alias} numberOfLines={2}>
-              {row.alias}
-            </Text>
-          )}
-        </View>
-        <View style={styles.reading}>
-          <Text testID="value" style={isCurrent ? styles.value : styles.staleValue}>
-            <Value connectionId={connectionId} row={row} />
+      <View style={styles.name}>
+        <Text style={text.monoDetail}>{spanText(row.address, row.width)}</Text>
+        {row.alias !== '' && (
+          <Text style={styles.alias} numberOfLines={2}>
+            {row.alias}
           </Text>
-          <View>
-            <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />
-            {isStopped && <Text style={styles.notLive}>not live</Text>}
-          </View>
+        )}
+      </View>
+      <View style={styles.reading}>
+        <Text testID="value" style={isCurrent ? styles.value : styles.staleValue}>
+          <Value connectionId={connectionId} row={row} />
+        </Text>
+        <View>
+          <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />
+          {isStopped && <Text style={styles.notLive}>not live</Text>}
         </View>
+      </View>
       {problem !== null && (
         <View style={styles.problem}>
           <Icon name="alert-circle" size={16} color={colors.failure} />
