@@ -1,40 +1,13 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { after, before, test } from 'node:test';
 
-import { launchBrowser } from '../tools/preview/browser';
-import { buildPreview, servePreview } from '../tools/preview/server';
-import { User } from '../tools/preview/user';
-import { startSimulator } from '../tools/simulator/server';
+import { check } from './check';
 
-let preview;
-let browser;
-before(async () => {
-  preview = await servePreview(await buildPreview('e2e'), 0);
-  browser = await launchBrowser();
+check('acceptance 1: the empty start', null, async (user) => {
+  for (const words of ['No connections yet', 'Add TCP', 'Add RTU']) await user.sees(words);
 });
-after(() => Promise.all([browser?.close(), preview?.stop()]));
 
-/** Each check starts from a fresh install. With a block, it starts while polling that block. */
-function check(name, block, steps) {
-  test(name, async (t) => {
-    const simulator = await startSimulator();
-    const user = await User.open(browser, preview.url);
-    t.after(() => Promise.all([user.page.close(), simulator.stop()]));
-    if (block) {
-      await user.addTcp('Meter', simulator.port, block.connection);
-      await user.addBlock(block);
-      await user.setInterval(200);
-      await block.prepare?.(simulator);
-      await user.toggle('Polling');
-    }
-    await steps(user, simulator);
-    assert.deepEqual(user.problems, []);
-  });
-}
-
-check('acceptance 1 and 2: the empty start, and port 70000 is not saved', null, async (user) => {
-  await user.sees('Add RTU');
+check('acceptance 2: port 70000 is not saved', null, async (user) => {
   await user.tap('Add TCP');
   await user.fill({ Host: '127.0.0.1', Port: 70000 });
   await user.tap('Save');
@@ -43,22 +16,22 @@ check('acceptance 1 and 2: the empty start, and port 70000 is not saved', null, 
   await user.sees('No connections yet');
 });
 
-check(
-  'acceptance 3 and 4: 1234, then 123.4, which survives a restart',
-  { start: 0, quantity: 1 },
-  async (user) => {
-    await user.seesIn('U1.HR0', '1234');
-    await user.sees(/^RX ([3-9]|\d\d+)$/);
-    assert.equal(await user.counter('err'), 0);
-    await user.editRegister('U1.HR0', { Formula: 'x/10' });
-    await user.seesIn('U1.HR0', '123.4');
-    await user.page.reload();
-    await user.text('Meter').click();
-    await user.sees('every 200 ms');
-    await user.toggle('Polling');
-    await user.seesIn('U1.HR0', '123.4');
-  },
-);
+check('acceptance 3: FC03 shows 1234', { start: 0, quantity: 1 }, async (user) => {
+  await user.seesIn('U1.HR0', '1234');
+  await user.sees(/^TX ([3-9]|\d\d+)$/);
+  await user.sees(/^RX ([3-9]|\d\d+)$/);
+  assert.equal(await user.counter('err'), 0);
+});
+
+check('acceptance 4: x/10 shows 123.4, also after a restart', { start: 0, quantity: 1 }, async (user) => {
+  await user.editRegister('U1.HR0', { Formula: 'x/10' });
+  await user.seesIn('U1.HR0', '123.4');
+  await user.page.reload();
+  await user.text('Meter').click();
+  await user.sees('every 200 ms');
+  await user.toggle('Polling');
+  await user.seesIn('U1.HR0', '123.4');
+});
 
 check('acceptance 5: float ABCD and CDAB', { start: 0, quantity: 2 }, async (user, { tcp }) => {
   tcp.device.holding.set([0x4148, 0]);

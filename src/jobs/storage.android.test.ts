@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -6,8 +7,10 @@ import Sqlite from 'better-sqlite3';
 import { parse } from 'csv-parse/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { bundleForNode } from '../../tools/nodePhone/bundle';
 import { startSimulator } from '../../tools/simulator/server';
 import { expoSqlite } from '../../tools/standIns/expoSqlite';
+import { startProgram } from '../../tools/testing/commands';
 import { range, tcpSettings } from '../../tools/testing/fixtures';
 import { phone } from '../../tools/testing/phone';
 import { RTU_TARGET } from '../../tools/testing/rigs';
@@ -149,6 +152,26 @@ test('the database of release 1.0.0 opens whole', async () => {
   );
 });
 
+test('a process killed while logging leaves a log that is closed at the next start, and exports', async () => {
+  const program = join(__dirname, '../../.build/loggingPhone.js');
+  bundleForNode(join(__dirname, '../../tools/testing/loggingPhone.ts'), program);
+  const { child, nextLine } = startProgram(program, expoSqlite.defaultDatabaseDirectory, simulator.port);
+  let savedRows = 0;
+  while (savedRows < 5000) savedRows = Number(await nextLine());
+  child.kill('SIGKILL');
+  await once(child, 'exit');
+
+  await launch();
+  const [log] = await jobs.archive.list(devices()[0].id);
+  await jobs.archive.share(log, NEVER_CANCELLED);
+  expect(log.rowCount).toBeGreaterThanOrEqual(savedRows);
+  expect(log.endedAt).toBeGreaterThan(log.startedAt);
+  expect(sqlite().pragma('integrity_check', { simple: true })).toBe('ok');
+  expect(sharedRecords().map(({ register }) => register)).toEqual(
+    Array.from({ length: log.rowCount }, (_, row) => `U1.HR${1000 + (row % 1000)}`),
+  );
+});
+
 describe('a log', () => {
   beforeEach(launch);
 
@@ -167,26 +190,6 @@ describe('a log', () => {
       log.rowCount,
       log.byteCount,
     ]);
-  });
-
-  test('that was open when the app died is closed at the next start, and exports', async () => {
-    const { id } = await logging([range(0, 2)], 6);
-    await jobs.archive.list(id);
-    // The files as a killed process leaves them: the write-ahead log not yet merged.
-    const files = ['', '-wal']
-      .map((suffix) => phone.databaseFile() + suffix)
-      .map((file) => [file, readFileSync(file)]);
-    jobs.dispose();
-    await jobs.archive.list(id);
-    phone.closeDatabase();
-    for (const [file, content] of files) writeFileSync(file, content);
-
-    await launch();
-    const [log] = await jobs.archive.list(id);
-    await jobs.archive.share(log, NEVER_CANCELLED);
-    expect(log.rowCount).toBeGreaterThanOrEqual(6);
-    expect(log.endedAt).toBeGreaterThan(log.startedAt);
-    expect(sharedRecords()).toHaveLength(log.rowCount);
   });
 
   test('stops with a message when the disk is full, and polling goes on', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 
-import { user } from '../../tools/testing/appUser';
+import { textOf, user } from '../../tools/testing/appUser';
 import { phone } from '../../tools/testing/phone';
 import { colors } from '../constants/colors';
 
@@ -82,7 +82,7 @@ test('acceptance 9: writing the coils 1,0,1 shows that pattern', async () => {
   await user.tap('Confirm write');
   await user.seesIn('U1.CO0', '1');
   await user.seesIn('U1.CO2', '1');
-  expect(screen.getAllByTestId('value').map(({ props }) => props.children)).toEqual(['1', '0', '1']);
+  expect(screen.getAllByTestId('value').map(textOf)).toEqual(['1', '0', '1']);
 });
 
 test('acceptance 10: a /24 scan lists the device, and tapping it prefills a connection', async () => {

@@ -17,8 +17,10 @@ export function whole(top: bigint): Ratio {
   return { top, bottom: 1n };
 }
 
+const COMMON_POWERS = Array.from({ length: 100 }, (_, exponent) => 10n ** BigInt(exponent));
+
 function powerOfTen(exponent: number): bigint {
-  return 10n ** BigInt(exponent);
+  return COMMON_POWERS[exponent] ?? 10n ** BigInt(exponent);
 }
 
 /** Takes JavaScript's own notation: `-12.5`, `1e-7`. */
@@ -68,7 +70,10 @@ export function round({ top, bottom }: Ratio): bigint {
 }
 
 function expand({ top, bottom }: Ratio, digits: number): { decimal: Big; exact: boolean } {
-  const places = Math.max(0, digits + 2 + String(bottom).length - String(top).length);
+  const zeros = String(bottom).length - 1;
+  // Most formulas scale by tens, and then there is nothing to divide.
+  if (bottom === powerOfTen(zeros)) return { decimal: new Big(`${top}e-${zeros}`), exact: true };
+  const places = Math.max(0, digits + 3 + zeros - String(top).length);
   const scaled = top * powerOfTen(places);
   return { decimal: new Big(`${scaled / bottom}e-${places}`), exact: scaled % bottom === 0n };
 }

@@ -1,29 +1,33 @@
 import { type Cells, isBitCode } from '../modbus/pdu';
-import { decodeValue, hexWord, rawValueText } from './displayModes';
+import { decodeValue, type DisplayMode, hexWord, type RawNumber, rawValueText } from './displayModes';
 import { approximate, evaluate } from './formula';
-import { fromDecimal, type Ratio, toText } from './ratio';
+import { fromDecimal, type Ratio, toText, whole } from './ratio';
 import type { Row } from './rows';
 
 export const NO_VALUE = '—';
 export const FORMULA_ERROR = 'ERR';
 
+/** A float counts as the decimal that it shows. Null for NaN and Infinity. */
+function exactValue(mode: DisplayMode, raw: RawNumber): Ratio | null {
+  if (mode.range) return whole(BigInt(raw));
+  return Number.isFinite(raw) ? fromDecimal(rawValueText(mode, raw)) : null;
+}
+
 /** The text of a row in the table, the log and the Write sheet. `offset` is its place in `cells`. */
 export function shownText(row: Row, cells: Cells, offset: number = row.offset): string {
-  if (!row.mode) return NO_VALUE;
-  const raw = decodeValue(row.mode, cells, offset);
-  const text = rawValueText(row.mode, raw);
-  if (!row.formula || !Number.isFinite(Number(raw))) return text;
-  const result = evaluate(row.formula, fromDecimal(text));
+  const { mode, formula } = row;
+  if (!mode) return NO_VALUE;
+  const raw = decodeValue(mode, cells, offset);
+  const x = formula && exactValue(mode, raw);
+  if (!x) return rawValueText(mode, raw);
+  const result = evaluate(formula, x);
   return result ? toText(result) : FORMULA_ERROR;
 }
 
 /** The shown value as a number to compare, or null where a chart has a gap. */
 export function shownRatio(row: Row, cells: Cells): Ratio | null {
-  if (!row.mode) return null;
-  const raw = decodeValue(row.mode, cells, row.offset);
-  if (!Number.isFinite(Number(raw))) return null;
-  const x = fromDecimal(row.mode.radix ? String(raw) : rawValueText(row.mode, raw));
-  return row.formula ? evaluate(row.formula, x) : x;
+  const x = row.mode && exactValue(row.mode, decodeValue(row.mode, cells, row.offset));
+  return x && row.formula ? evaluate(row.formula, x) : x;
 }
 
 /** Not finite where a chart has a gap. */

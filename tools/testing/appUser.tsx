@@ -22,6 +22,8 @@ afterEach(async () => {
 
 const last = async (query) => (await query).at(-1);
 
+export const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
 /** Throws a plain error: a failed query or matcher prints the whole tree, which is slow to do at every try. */
 const eventually = (what, find) =>
   waitFor(() => {
@@ -51,7 +53,7 @@ export const user = {
     ),
   seesNo: (text) => eventually(`the end of ${text}`, () => screen.queryAllByText(text).length === 0),
   field: (label) => screen.getAllByLabelText(label).at(-1),
-  counter: (name) => Number(screen.getByTestId(name).children[0].children[0].split(' ')[1]),
+  counter: (name) => Number(textOf(screen.getByTestId(name)).split(' ')[1]),
 
   async tap(name) {
     const enabledButton = () => {

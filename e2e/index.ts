@@ -1,0 +1,3 @@
+// One process, so that the preview is built once.
+import './acceptance.e2e';
+import './pollTable.e2e';
