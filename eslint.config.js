@@ -35,7 +35,15 @@ module.exports = [
   },
   // Reading `.default` of these CommonJS libraries is how their types ask to be used.
   { rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
-  { files: ['src/**'], ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      // The app's only traffic is Modbus.
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+    },
+  },
   {
     files: ['src/modbus/**', 'src/values/**'],
     ignores: TESTS,

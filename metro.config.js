@@ -9,7 +9,7 @@ const standIns = path.join(__dirname, 'tools/preview/web');
 const WEB_STAND_INS = [
   [/react-native-tcp-socket\/src\/index\.js$/, 'tcpSocket.ts'],
   [/netinfo\/.*\/internal\/nativeInterface(\.web)?\.[jt]s$/, 'netInfoNative.ts'],
-  [/native-stack\/lib\/module\/index\.js$/, 'nativeStack.ts'],
+  [/src\/navigation\/RootStack\.tsx$/, 'browserGaps.ts'],
   [/src\/services\/usbSerialModule\.ts$/, 'usbSerialModule.ts'],
   [/src\/services\/exportFiles\.ts$/, 'exportFiles.ts'],
 ];

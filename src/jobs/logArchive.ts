@@ -6,6 +6,7 @@ import type { Catalog } from './catalog';
 import type { JobContext } from './context';
 
 const PAGE_ROWS = 2000;
+const LOG_DELETED = 'The log has been deleted';
 
 export interface ExportControl {
   onProgress(fraction: number): void;
@@ -32,17 +33,19 @@ export class LogArchive {
   }
 
   /** Writes the CSV a page at a time, then opens the share sheet. An open log gives its rows so far. */
-  async share({ id, connectionId, startedAt }: LogSession, control: ExportControl): Promise<void> {
+  async share({ id, connectionId }: LogSession, control: ExportControl): Promise<void> {
     const { logs, files } = this.context.services;
-    const rowCount = (await logs.list(connectionId)).find((log) => log.id === id)?.rowCount ?? 0;
+    const log = (await logs.list(connectionId)).find((listed) => listed.id === id);
+    if (!log) throw new Error(LOG_DELETED);
+    const { rowCount } = log;
     const name = selectDevice(this.context.store.getState(), connectionId)?.name ?? '';
-    const file = files.create(connectionId, id, exportName(name, startedAt));
+    const file = files.create(log, exportName(name, log.startedAt));
     let complete = false;
     try {
       await file.append(CSV_HEAD);
       for (let written = 0, afterId = 0; written < rowCount && !control.isCancelled();) {
         const { rows, lastId } = await logs.page(id, afterId, Math.min(PAGE_ROWS, rowCount - written));
-        if (rows.length === 0) throw new Error('The log has been deleted');
+        if (rows.length === 0) throw new Error(LOG_DELETED);
         await file.append(csvLines(rows));
         written += rows.length;
         afterId = lastId;

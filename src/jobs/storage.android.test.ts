@@ -201,6 +201,18 @@ describe('a log', () => {
     expect(toasts).toEqual([expect.stringMatching(/^Logging stopped.*disk is full/)]);
   });
 
+  test('is not exported to a phone without room for it, or once deleted', async () => {
+    const { id, session } = await logging([range(0, 2)], 2);
+    session.stop();
+    const [log] = await jobs.archive.list(id);
+    const freeBytes = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(log.byteCount - 1);
+    await expect(jobs.archive.share(log, NEVER_CANCELLED)).rejects.toThrow('of free storage');
+    freeBytes.mockRestore();
+    await jobs.archive.remove(log);
+    await expect(jobs.archive.share(log, NEVER_CANCELLED)).rejects.toThrow('has been deleted');
+    expect(phone.shared).toEqual([]);
+  });
+
   test('stops at exactly 500,000 rows with a toast, and its export can be cancelled', async () => {
     const coils = Array.from({ length: 15 }, () => range(0, 1999, { functionCode: 1 }));
     const { id, poll, session } = await logging(coils, 1);

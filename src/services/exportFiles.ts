@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import type { LogSession } from '../types/model';
+import { sizeText } from '../values/counts';
+
 export interface ExportFile {
   append(text: string): Promise<void>;
   /** Resolves when the share sheet closes, whether or not anything was sent. */
@@ -8,7 +11,7 @@ export interface ExportFile {
 }
 
 export interface ExportFiles {
-  create(connectionId: string, logId: string, name: string): ExportFile;
+  create(log: LogSession, name: string): ExportFile;
   /** Removes one log's files, one connection's, or all. */
   remove(...ids: [] | [connectionId: string] | [connectionId: string, logId: string]): void;
 }
@@ -18,9 +21,14 @@ function folder(...ids: string[]): Directory {
 }
 
 export const exportFiles: ExportFiles = {
-  create(connectionId, logId, name) {
-    const file = new File(folder(connectionId, logId), name);
+  create({ connectionId, id, byteCount }, name) {
+    const file = new File(folder(connectionId, id), name);
     file.create({ intermediates: true, overwrite: true });
+    // On iOS an append to a full disk raises an exception that the library does not catch.
+    if (byteCount > (Paths.availableDiskSpace ?? Infinity)) {
+      file.delete();
+      throw new Error(`The file needs ${sizeText(byteCount)} of free storage`);
+    }
     return {
       append: async (text) => file.write(text, { append: true }),
       share: () =>

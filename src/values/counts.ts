@@ -1,6 +1,9 @@
+// Made once: Hermes builds a formatter in native code for each toLocaleString.
+const GROUPED = new Intl.NumberFormat('en-US');
+
 /** "1 row", "12,000 rows". */
 export function countText(count: number, thing: string): string {
-  return `${count.toLocaleString('en-US')} ${thing}${count === 1 ? '' : 's'}`;
+  return `${GROUPED.format(count)} ${thing}${count === 1 ? '' : 's'}`;
 }
 
 export function sizeText(bytes: number): string {

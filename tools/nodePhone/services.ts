@@ -14,7 +14,7 @@ import { SimulatedUsb } from '../standIns/usbSerial';
 
 function exportFilesIn(folder: string): ExportFiles {
   return {
-    create(connectionId, logId, name) {
+    create({ connectionId, id: logId }, name) {
       const file = join(folder, connectionId, logId, name);
       mkdirSync(join(file, '..'), { recursive: true });
       writeFileSync(file, '');

@@ -64,7 +64,17 @@ async function pollAndWrite(user: User, { tcp }: Simulator, shoot: Shoot): Promi
   await shoot('poll-table');
   await user.byId('U1.HR10').click();
   await shoot('register-detail');
+  await user.byId('Display mode list').click();
+  await shoot('display-modes');
+  await user.page
+    .getByRole('dialog')
+    .getByText(/^As the block/)
+    .click();
   await user.back();
+  await user.longPress(user.byId('U1.HR20'));
+  await shoot('write-hex');
+  await user.tap('Cancel');
+  await user.scrollToTop();
   await user.longPress(user.byId('U1.HR9'));
   await user.fill({ Value: '120,55' });
   await shoot('write-entry');

@@ -4,7 +4,7 @@ const urls = new Map<string, string>();
 
 /** The share sheet is a download. */
 export const exportFiles: ExportFiles = {
-  create(connectionId, logId, name) {
+  create({ connectionId, id: logId }, name) {
     const parts: Blob[] = [];
     return {
       append: async (text) => void parts.push(new Blob([text])),

@@ -1,8 +1,13 @@
+// What the screens expect of a phone, set up before they load.
+
 // On the web a covered screen loses its layout. Its lists would then measure every row as empty, and
-// mount them all. On a phone it keeps its layout, as it does with this rule.
+// mount them all.
 const style = document.createElement('style');
 style.textContent =
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
 document.head.append(style);
 
-export * from '@react-navigation/native-stack';
+// Safari has no idle callbacks.
+window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+
+export * from '../../../src/navigation/RootStack';
