@@ -1,13 +1,13 @@
 import { MAX_LOG_ROWS } from '../constants/limits';
-import type { Sample } from '../reducers/polls';
 import type { Services } from '../services';
 import { errorText } from '../services/errorText';
 import type { Block, LogRow } from '../types/model';
 import { CSV_HEAD, utf8Length } from '../values/csv';
 import { appendLogRows } from '../values/logRows';
+import type { Sample } from '../values/sample';
 import { newId } from './newId';
 
-export const LOG_FULL = 'Logging stopped: the log is full at 500,000 rows';
+const LOG_FULL = 'Logging stopped: the log is full at 500,000 rows';
 
 /** Bounds the text that goes to SQLite at once, however large a cycle is. */
 const MAX_BATCH_ROWS = 5000;

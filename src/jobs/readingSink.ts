@@ -1,7 +1,8 @@
 import { Alarm } from '../modbus/clock';
 import type { Traffic } from '../modbus/traffic';
-import { type Poll, pollUpdated, type Sample } from '../reducers/polls';
+import { type Poll, pollUpdated } from '../reducers/polls';
 import type { Block } from '../types/model';
+import type { Sample } from '../values/sample';
 import type { JobContext } from './context';
 import { LogRecorder } from './logRecorder';
 

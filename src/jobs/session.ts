@@ -4,6 +4,7 @@ import type { AdapterFailure } from '../modbus/failure';
 import { type CycleTiming, PollLoop } from '../modbus/pollLoop';
 import { Traffic } from '../modbus/traffic';
 import type { PollStatus } from '../reducers/polls';
+import { errorText } from '../services/errorText';
 import type { Block, Device, LastStatus } from '../types/model';
 import { sameRange } from '../values/addressing';
 import { sameTarget } from '../values/describeTarget';
@@ -156,7 +157,7 @@ export class Session {
     this.setStatus('polling');
     this.loop.run().catch((error: unknown) => {
       this.stop();
-      this.context.services.notify('error', `Polling stopped: ${String(error)}`);
+      this.context.services.notify('error', `Polling stopped: ${errorText(error)}`);
     });
   }
 

@@ -11,7 +11,7 @@ export interface WriteRequest {
   values: readonly number[];
 }
 
-export const ADDRESS_COUNT = 65536;
+const ADDRESS_COUNT = 65536;
 export const EXCEPTION_FLAG = 0x80;
 export const EXCEPTION_PDU_SIZE = 2;
 const WRITE_REPLY_PDU_SIZE = 5;

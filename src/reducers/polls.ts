@@ -1,21 +1,14 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { MAX_SAMPLES } from '../constants/limits';
-import type { AdapterFailure, Failure } from '../modbus/failure';
-import type { Cells } from '../modbus/pdu';
+import type { AdapterFailure } from '../modbus/failure';
 import type { CycleTiming } from '../modbus/pollLoop';
 import { type Counters, NO_COUNTS } from '../modbus/traffic';
 import type { Device } from '../types/model';
 import { sameRange } from '../values/addressing';
 import { sameTarget } from '../values/describeTarget';
+import type { Sample } from '../values/sample';
 import { deviceRemoved, deviceSaved } from './devices';
-
-/** How one read of a block ended: with cells, or with a failure. */
-export interface Sample {
-  at: number;
-  cells: Cells | null;
-  failure: Failure | null;
-}
 
 export interface Feed {
   /** Oldest first, and never empty. */

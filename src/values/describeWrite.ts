@@ -29,7 +29,7 @@ function valueText(row: Row, cells: Cells, offset: number): string {
 }
 
 /** `cells` start at the first row. */
-export function valuesText(rows: Row[], cells: Cells): string {
+function valuesText(rows: Row[], cells: Cells): string {
   const texts = rows.map((row) => valueText(row, cells, row.address - rows[0].address));
   if (rows.length === 1 || isBitCode(rows[0].block.functionCode)) return texts.join(', ');
   return texts.map((text, index) => `${rows[index].address}: ${text}`).join('\n');

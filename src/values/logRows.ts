@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 
-import { describeFailure, type Failure } from '../modbus/failure';
-import type { Cells } from '../modbus/pdu';
+import { describeFailure } from '../modbus/failure';
 import type { Block, LogRow } from '../types/model';
 import { registerKey } from './addressing';
 import { csvLines, utf8Length } from './csv';
 import { type Row, rowsOf } from './rows';
+import type { Sample } from './sample';
 import { FORMULA_ERROR, rawText, shownText } from './shownValue';
 
 /** What stays the same for one address from cycle to cycle. */
@@ -37,17 +37,11 @@ function columnsOf(block: Block): Column[] {
 
 const EMPTY_LINE_BYTES = utf8Length(csvLines([['', '', '', '', '', '']]));
 
-export interface Reading {
-  at: number;
-  cells: Cells | null;
-  failure: Failure | null;
-}
-
 /** Appends a row for each of the block's first `limit` addresses, and returns their size as CSV. */
 export function appendLogRows(
   rows: LogRow[],
   block: Block,
-  { at, cells, failure }: Reading,
+  { at, cells, failure }: Sample,
   limit: number,
 ): number {
   const timestamp = format(at, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");

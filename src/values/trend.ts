@@ -1,11 +1,8 @@
 import type { Cells } from '../modbus/pdu';
 import { compare, type Ratio } from './ratio';
 import type { Row } from './rows';
+import type { Sample } from './sample';
 import { chartValue, shownRatio, shownText } from './shownValue';
-
-interface Point {
-  cells: Cells | null;
-}
 
 export interface Plot {
   width: number;
@@ -15,7 +12,7 @@ export interface Plot {
 }
 
 /** An SVG path of a row's latest samples, broken wherever one has no number. */
-export function trendPath(row: Row, samples: readonly Point[], { width, height, slots }: Plot): string {
+export function trendPath(row: Row, samples: readonly Sample[], { width, height, slots }: Plot): string {
   const values = samples.slice(-slots).map((sample) => chartValue(row, sample.cells));
   const numbers = values.filter(Number.isFinite);
   // Halved, so that the span of two huge doubles stays finite.
@@ -44,7 +41,7 @@ interface Extreme {
 }
 
 /** The lowest and highest shown value, compared exactly. Null if no sample has a number. */
-export function extremesOf(row: Row, samples: readonly Point[]): { min: string; max: string } | null {
+export function extremesOf(row: Row, samples: readonly Sample[]): { min: string; max: string } | null {
   let min: Extreme | null = null;
   let max: Extreme | null = null;
   for (const { cells } of samples) {

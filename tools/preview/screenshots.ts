@@ -12,7 +12,11 @@ import { PHONE, User } from './user';
 
 type Shoot = (name: string) => Promise<void>;
 
-/** A browser has no system text size, so this doubles every font but those of icons and the app bar. */
+async function setFontScale(page: Page, scale: number): Promise<void> {
+  await page.evaluate(`previewText.fontScale = ${scale}; visualViewport.dispatchEvent(new Event('resize'))`);
+}
+
+/** The scale changes only the layout in a browser, so this doubles every font but those of icons and the app bar. */
 function doubleText(page: Page): Promise<void> {
   return page.evaluate(() => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input')) {
@@ -143,6 +147,7 @@ async function main(): Promise<void> {
   try {
     const user = await User.open(browser, preview.url);
     const shoot: Shoot = async (name) => {
+      if (values['large-text']) await setFontScale(user.page, 2);
       if (values.small) await user.page.setViewportSize({ width: 320, height: 568 });
       await user.page.waitForTimeout(600);
       if (values['large-text']) await doubleText(user.page).then(() => user.page.waitForTimeout(400));
@@ -153,6 +158,7 @@ async function main(): Promise<void> {
           Object.assign(element.style, { fontSize: '', lineHeight: '' });
         }
       });
+      await setFontScale(user.page, 1);
       await user.page.setViewportSize(PHONE);
     };
     for (const tour of [setUpMeter, pollAndWrite, scan]) await tour(user, simulator, shoot);

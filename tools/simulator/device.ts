@@ -1,6 +1,6 @@
-export const SIMULATED_ADDRESSES = 10_000;
+const SIMULATED_ADDRESSES = 10_000;
 /** Like a drive's setpoint, this holding register takes any write and keeps at most the limit. */
-export const CLAMPED = { address: 9, limit: 1000 };
+const CLAMPED = { address: 9, limit: 1000 };
 /** From here on, every register changes with each request. */
 export const BUSY_FROM = 1000;
 const METER_AT = 10;

@@ -15,7 +15,7 @@ interface Exchange {
 
 const STRAY = Uint8Array.of(0);
 
-export const RTU_FAULTS = {
+const RTU_FAULTS = {
   late: (x) => [x.lateMs, x.frame],
   drop: () => [],
   truncated: (x) => [x.frame.subarray(0, -1)],

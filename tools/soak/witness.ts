@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import type { CDPSession, JSHandle } from 'playwright-core';
 
 import type { Jobs } from '../../src/jobs';
-import type { Sample } from '../../src/reducers/polls';
+import type { Sample } from '../../src/values/sample';
 import type { User } from '../preview/user';
 import { busyTag } from '../simulator/device';
 import type { Tally } from './troubledDevice';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { MAX_BLOCKS } from '../../constants/limits';
 import { colors } from '../../constants/colors';
+import { MAX_BLOCKS } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
 import { TOO_MANY_BLOCKS } from '../../jobs/deviceEdits';

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
 import { Icon, type IconName } from './Icon';
 import { layout, text } from './textStyles';
+
+/** With less room than this, the status moves under the words. */
+const NARROWEST_WORDS = 130;
 
 interface Props {
   icon: IconName;
@@ -19,6 +22,7 @@ interface Props {
 
 /** Icon, bold name, detail line, status and chevron. */
 export function ListRow({ icon, title, detail, status, button, onPress, onLongPress }: Props): ReactNode {
+  const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       <Pressable
@@ -29,7 +33,7 @@ export function ListRow({ icon, title, detail, status, button, onPress, onLongPr
       >
         <Icon name={icon} />
         <View style={styles.middle}>
-          <View style={styles.words}>
+          <View style={[styles.words, { flexBasis }]}>
             <Text style={text.strong} numberOfLines={2}>
               {title}
             </Text>
@@ -77,6 +81,6 @@ const styles = StyleSheet.create({
   },
   alone: { paddingRight: space.medium },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  words: { flexGrow: 1, flexShrink: 1 },
   button: { width: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
@@ -17,13 +18,13 @@ export interface Choice<Value> {
 interface Props<Value> extends FieldBinding<Value> {
   label: string;
   choices: Choice<Value>[];
-  placeholder?: string;
   hint?: string;
   disabled?: boolean;
 }
 
 export function SelectField<Value>(props: Props<Value>): ReactNode {
-  const { label, choices, value, error, placeholder = '' } = props;
+  const { label, choices, value, error } = props;
+  const { bottom } = useSafeAreaInsets();
   return (
     <FieldFrame label={label} error={error} hint={props.hint}>
       <Dropdown
@@ -34,10 +35,12 @@ export function SelectField<Value>(props: Props<Value>): ReactNode {
         labelField="label"
         valueField="label"
         itemAccessibilityLabelField="label"
-        placeholder={placeholder}
+        placeholder=""
         disable={props.disabled || choices.length === 0}
         inverted={false}
+        // It scrolls a moment after opening, and so moves another choice under the finger.
         autoScroll={false}
+        containerStyle={{ marginBottom: bottom }}
         flatListProps={{ initialNumToRender: choices.length }}
         onChange={(choice: Choice<Value>) => props.onChange(choice.value)}
         renderItem={(choice: Choice<Value>) => <Text style={[text.body, styles.choice]}>{choice.label}</Text>}
@@ -45,7 +48,6 @@ export function SelectField<Value>(props: Props<Value>): ReactNode {
         activeColor={colors.band}
         style={[styles.box, error !== undefined && styles.failedBox]}
         selectedTextStyle={text.body}
-        placeholderStyle={styles.placeholder}
       />
     </FieldFrame>
   );
@@ -62,6 +64,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   failedBox: { borderWidth: 2, borderColor: colors.failure },
-  placeholder: { fontSize: 16, color: colors.secondaryText },
   choice: { minHeight: TOUCH_SIZE, paddingVertical: 14, paddingHorizontal: 16 },
 });

@@ -15,6 +15,6 @@ export const text = StyleSheet.create({
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   pressed: { backgroundColor: colors.pressed },
 });

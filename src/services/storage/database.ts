@@ -4,7 +4,7 @@ import { errorText } from '../errorText';
 import { serialQueue } from '../serialQueue';
 import { MIGRATIONS } from './migrations';
 
-export const DATABASE_NAME = 'modbus.db';
+const DATABASE_NAME = 'modbus.db';
 
 /**
  * One connection behind one queue. The library's transactions take in any query that runs beside

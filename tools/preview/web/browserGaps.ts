@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 // What the screens expect of a phone, set up before they load.
 
 // On the web a covered screen loses its layout. Its lists would then measure every row as empty, and
@@ -9,5 +11,10 @@ document.head.append(style);
 
 // Safari has no idle callbacks.
 window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+
+// A browser has no system text size. The screenshots set this one, and then resize the page.
+const previewText = { fontScale: 1 };
+Dimensions.addEventListener('change', (sizes) => Object.assign(sizes.window, previewText));
+Object.assign(globalThis, { previewText });
 
 export * from '../../../src/navigation/RootStack';
