@@ -37,6 +37,19 @@ describe('connections', () => {
     expect(screen.getByText('every 200 ms')).toBeTruthy();
   });
 
+  test('one without a name is called by its target, also after that changes', async () => {
+    await user.launch();
+    await user.tap('Add TCP');
+    await user.fill({ Host: '127.0.0.5' });
+    await user.save();
+    await user.tap('Options for 127.0.0.5:502');
+    await user.pick('Edit');
+    await user.fill({ Host: '127.0.0.6' });
+    await user.save();
+    await user.sees('127.0.0.6:502');
+    expect(screen.queryByText(/127.0.0.5/)).toBeNull();
+  });
+
   test('a pasted port fills its field, and Back asks before dropping edits', async () => {
     await user.launch();
     await user.tap('Add TCP');
@@ -138,6 +151,17 @@ describe('the Write sheet', () => {
     await user.tap('Confirm write');
     await user.seesNo(/Send this write|Writing/);
     expect([...tcp.device.holding.slice(0, 3)]).toEqual([7, 16, 0]);
+  });
+
+  test('clears the last write’s toast when it opens', async () => {
+    await user.pollDevice(5, 1);
+    await user.reviewWrite('U1.HR5', '1');
+    await user.tap('Confirm write');
+    await user.sees('Write done');
+    await user.seesNo('Writing…');
+    await user.longPressRow('U1.HR5');
+    await user.sees('Write register 5');
+    expect(screen.queryByText('Write done')).toBeNull();
   });
 
   test('says so when the device holds another value', async () => {

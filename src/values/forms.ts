@@ -72,7 +72,8 @@ export function connectionDraft(type: Target['type'], known: Partial<ConnectionS
     ...(target?.type === 'tcp' && { host: target.host, port: String(target.port) }),
     ...(target?.type === 'rtu' && { ...target, baud: String(target.baud) }),
     type,
-    name: text('name'),
+    // A name that was taken from the target must follow it, or it would name another device.
+    name: target && known.name === describeTarget(target) ? '' : text('name'),
     timeoutMs: text('timeoutMs'),
     defaultUnit: text('defaultUnit'),
     settleMs: text('settleMs'),

@@ -53,7 +53,7 @@ export function ConnectionForm({ type, device, known }: Props): ReactNode {
   return (
     <Editor form={form} save={save} leave={device ? undefined : () => navigation.popToTop()}>
       <Fields>
-        <TextField label="Name" {...form.bind('name')} />
+        <TextField label="Name" hint="Optional" {...form.bind('name')} />
         {type === 'tcp' ? <TcpFields form={form} /> : <RtuFields form={form} />}
         <FieldPair>
           <TextField

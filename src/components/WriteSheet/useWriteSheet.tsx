@@ -3,10 +3,13 @@ import { Portal } from 'react-native-paper';
 
 import { useJobs } from '../../hooks/useJobs';
 import { selectDevice } from '../../reducers/store';
+import { hideToast } from '../../services/toast';
 import type { Device } from '../../types/model';
 import { TABLES } from '../../values/addressing';
 import { isWritable, type Row } from '../../values/rows';
 import { WriteSheet } from './WriteSheet';
+
+const LACKS_PARTNERS = 'This register lacks the partners that its display mode needs';
 
 /** The sheet works on the connection and row as they were when it opened. */
 export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (row: Row) => void] {
@@ -17,12 +20,11 @@ export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (r
     (row: Row) => {
       const device = selectDevice(store.getState(), connectionId);
       const { name, writable } = TABLES[row.block.functionCode];
-      if (device && isWritable(row)) setSubject({ device, row });
-      else
-        services.notify(
-          'info',
-          writable ? 'This register lacks the partners that its display mode needs' : `${name} are read-only`,
-        );
+      if (!device || !isWritable(row))
+        return services.notify('info', writable ? LACKS_PARTNERS : `${name} are read-only`);
+      // The last write's result must not pass for this one's.
+      hideToast();
+      setSubject({ device, row });
     },
     [store, services, connectionId],
   );
