@@ -14,6 +14,7 @@ import { BlockMenu } from './BlockMenu';
 import { PollActions } from './PollActions';
 import { PollHead } from './PollHead';
 import { RegisterRow } from './RegisterRow';
+import { ThrottledScrollView } from './ThrottledScrollView';
 
 type Item = Block | Row;
 
@@ -21,8 +22,6 @@ type Item = Block | Row;
 const MIN_HEIGHT_FOR_FIXED_HEAD = 640;
 /** Every mounted row renders on every reply, so few are kept beyond the screen's edges. */
 const DRAW_DISTANCE = 100;
-/** The list renders on nearly every scroll event, on the thread that also polls. */
-const SCROLL_EVENT_MS = 64;
 
 const isRow = (item: Item): item is Row => 'block' in item;
 const keyOf = (item: Item): string => (isRow(item) ? `${item.block.id}:${item.address}` : item.id);
@@ -73,7 +72,7 @@ export function PollTable({ device }: { device: Device }): ReactNode {
         keyExtractor={keyOf}
         getItemType={typeOf}
         drawDistance={DRAW_DISTANCE}
-        scrollEventThrottle={SCROLL_EVENT_MS}
+        renderScrollComponent={ThrottledScrollView}
         ListHeaderComponent={isHeadFixed ? null : head}
         ListEmptyComponent={NO_BLOCKS}
       />
