@@ -12,6 +12,8 @@ export interface Ratio {
 /** A result that ends within this many digits is shown in full: any 64-bit value, scaled, does. */
 const EXACT_DIGITS = 25;
 const ROUNDED_DIGITS = 12;
+/** A double gives any 15 digits back unchanged, and prints them far faster than big.js. */
+const FITS_A_DOUBLE = /^-?\d{1,15}0{0,99}e-\d{1,2}$/;
 
 export function whole(top: bigint): Ratio {
   return { top, bottom: 1n };
@@ -69,21 +71,24 @@ export function round({ top, bottom }: Ratio): bigint {
   return (2n * top + (top < 0n ? -bottom : bottom)) / (2n * bottom);
 }
 
-function expand({ top, bottom }: Ratio, digits: number): { decimal: Big; exact: boolean } {
+/** As `1234e-1`. It is cut off after at least `digits` digits, unless it ends before that. */
+function expand({ top, bottom }: Ratio, digits: number): { text: string; exact: boolean } {
   const zeros = String(bottom).length - 1;
   // Most formulas scale by tens, and then there is nothing to divide.
-  if (bottom === powerOfTen(zeros)) return { decimal: new Big(`${top}e-${zeros}`), exact: true };
+  if (bottom === powerOfTen(zeros)) return { text: `${top}e-${zeros}`, exact: true };
   const places = Math.max(0, digits + 3 + zeros - String(top).length);
   const scaled = top * powerOfTen(places);
-  return { decimal: new Big(`${scaled / bottom}e-${places}`), exact: scaled % bottom === 0n };
+  return { text: `${scaled / bottom}e-${places}`, exact: scaled % bottom === 0n };
 }
 
 export function toNumber(ratio: Ratio): number {
-  return expand(ratio, 2 * EXACT_DIGITS).decimal.toNumber();
+  return Number(expand(ratio, 2 * EXACT_DIGITS).text);
 }
 
 export function toText(ratio: Ratio): string {
-  const { decimal, exact } = expand(ratio, EXACT_DIGITS);
+  const { text, exact } = expand(ratio, EXACT_DIGITS);
+  if (exact && FITS_A_DOUBLE.test(text)) return String(Number(text));
+  const decimal = new Big(text);
   if (exact && decimal.c.length <= EXACT_DIGITS) return decimal.toString();
   const integerDigits = decimal.e + 1;
   return decimal.prec(Math.min(EXACT_DIGITS, Math.max(ROUNDED_DIGITS, integerDigits + 2))).toString();
