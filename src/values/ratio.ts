@@ -12,8 +12,9 @@ export interface Ratio {
 /** A result that ends within this many digits is shown in full: any 64-bit value, scaled, does. */
 const EXACT_DIGITS = 25;
 const ROUNDED_DIGITS = 12;
-/** A double gives any 15 digits back unchanged, and prints them far faster than big.js. */
-const FITS_A_DOUBLE = /^-?\d{1,15}0{0,99}e-\d{1,2}$/;
+/** A double gives back unchanged any number within these. */
+const DOUBLE_DIGITS = 15;
+const DOUBLE_EXPONENT = 290;
 
 export function whole(top: bigint): Ratio {
   return { top, bottom: 1n };
@@ -27,10 +28,12 @@ function powerOfTen(exponent: number): bigint {
 
 /** Takes JavaScript's own notation: `-12.5`, `1e-7`. */
 export function fromDecimal(text: string): Ratio {
-  const [mantissa, exponent = '0'] = text.split('e');
-  const [integer, fraction = ''] = mantissa.split('.');
-  const top = BigInt(integer + fraction);
-  const shift = Number(exponent) - fraction.length;
+  const exponentAt = text.indexOf('e');
+  const mantissa = exponentAt < 0 ? text : text.slice(0, exponentAt);
+  const pointAt = mantissa.indexOf('.');
+  const top = BigInt(mantissa.replace('.', ''));
+  const exponent = exponentAt < 0 ? 0 : Number(text.slice(exponentAt + 1));
+  const shift = pointAt < 0 ? exponent : exponent - (mantissa.length - pointAt - 1);
   return shift >= 0 ? whole(top * powerOfTen(shift)) : { top, bottom: powerOfTen(-shift) };
 }
 
@@ -71,25 +74,30 @@ export function round({ top, bottom }: Ratio): bigint {
   return (2n * top + (top < 0n ? -bottom : bottom)) / (2n * bottom);
 }
 
-/** As `1234e-1`. It is cut off after at least `digits` digits, unless it ends before that. */
-function expand({ top, bottom }: Ratio, digits: number): { text: string; exact: boolean } {
+/** The value is `scaled` / 10^`places`: exactly, or else cut off after more than `digits` digits. */
+function expand({ top, bottom }: Ratio, digits: number): { scaled: bigint; places: number; exact: boolean } {
   const zeros = String(bottom).length - 1;
   // Most formulas scale by tens, and then there is nothing to divide.
-  if (bottom === powerOfTen(zeros)) return { text: `${top}e-${zeros}`, exact: true };
+  if (bottom === powerOfTen(zeros)) return { scaled: top, places: zeros, exact: true };
   const places = Math.max(0, digits + 3 + zeros - String(top).length);
-  const scaled = top * powerOfTen(places);
-  return { text: `${scaled / bottom}e-${places}`, exact: scaled % bottom === 0n };
+  const dividend = top * powerOfTen(places);
+  return { scaled: dividend / bottom, places, exact: dividend % bottom === 0n };
 }
 
 export function toNumber(ratio: Ratio): number {
-  return Number(expand(ratio, 2 * EXACT_DIGITS).text);
+  const { scaled, places } = expand(ratio, 2 * EXACT_DIGITS);
+  return Number(`${scaled}e-${places}`);
 }
 
 export function toText(ratio: Ratio): string {
-  const { text, exact } = expand(ratio, EXACT_DIGITS);
-  if (exact && FITS_A_DOUBLE.test(text)) return String(Number(text));
-  const decimal = new Big(text);
-  if (exact && decimal.c.length <= EXACT_DIGITS) return decimal.toString();
-  const integerDigits = decimal.e + 1;
-  return decimal.prec(Math.min(EXACT_DIGITS, Math.max(ROUNDED_DIGITS, integerDigits + 2))).toString();
+  const { scaled, places, exact } = expand(ratio, EXACT_DIGITS);
+  const length = String(scaled < 0n ? -scaled : scaled).length;
+  const endsInTime = exact && (length <= EXACT_DIGITS || scaled % powerOfTen(length - EXACT_DIGITS) === 0n);
+  const wanted = endsInTime ? length : Math.max(ROUNDED_DIGITS, length - places + 2);
+  const kept = Math.min(length, wanted, EXACT_DIGITS);
+  const exponent = length - kept - places;
+  const text = `${kept < length ? round({ top: scaled, bottom: powerOfTen(length - kept) }) : scaled}e${exponent}`;
+  // Both print alike, but a double is far faster without a JIT.
+  const fitsDouble = kept <= DOUBLE_DIGITS && Math.abs(exponent) <= DOUBLE_EXPONENT;
+  return String(fitsDouble ? Number(text) : new Big(text));
 }
