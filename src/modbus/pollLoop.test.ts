@@ -69,6 +69,23 @@ test('after an overrun the next cycle starts at once, with no timer and no burst
   expect(starts()).toEqual([0, 100, 450, 550, 650]);
 });
 
+test.each([
+  { delayMs: 149, expected: [0, 100, 249, 300, 400] },
+  { delayMs: 150, expected: [0, 100, 250, 350, 450] },
+])('a cycle of $delayMs ms at 100 ms leaves starts at $expected', async ({ delayMs, expected }) => {
+  const { clock, starts } = polling({ script: [null, { delayMs }] });
+  await clock.advance(490);
+  expect(starts()).toEqual(expected);
+});
+
+test('a timer that rings very late is not followed by a burst', async () => {
+  const { clock, starts } = polling({});
+  await clock.advance(150);
+  clock.time = 290;
+  await clock.advance(200);
+  expect(starts()).toEqual([0, 100, 290, 390, 490]);
+});
+
 test('a shorter interval cuts the wait under way', async () => {
   const { clock, loop, plan, starts } = polling({ intervalMs: 60_000 });
   await clock.advance(5000);

@@ -53,15 +53,11 @@ export class PollLoop<Block extends ReadRange> {
         });
         previousStart = startedAt;
 
-        if (this.slotAt + intervalMs() <= endedAt) {
-          // An overrun moves the grid, so that no burst follows to catch up.
-          this.slotAt = startedAt = endedAt;
-        } else if (!this.stopped) {
-          await this.nextSlot();
-          startedAt = clock.now();
-          const slotAt = this.slotAt + intervalMs();
-          this.slotAt = startedAt - slotAt < intervalMs() ? slotAt : startedAt;
-        }
+        if (endedAt < this.slotAt + intervalMs() && !this.stopped) await this.nextSlot();
+        startedAt = clock.now();
+        const slotAt = this.slotAt + intervalMs();
+        // A short delay is made up by the next wait. A long one moves the grid, so that no burst follows.
+        this.slotAt = startedAt - slotAt < intervalMs() / 2 ? slotAt : startedAt;
       }
     } finally {
       release();
