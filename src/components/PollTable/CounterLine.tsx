@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
 import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { Action } from '../shared/Action';
 import { Icon } from '../shared/Icon';
 import { layout, text } from '../shared/textStyles';
@@ -16,7 +17,7 @@ type CounterProps = Props & { name: 'tx' | 'rx' | 'err' };
 
 /** Bare text, as it renders on every cycle. */
 function Count({ connectionId, name }: CounterProps): string {
-  return `${name.toUpperCase()} ${usePoll(connectionId, (poll) => poll.counters[name])}`;
+  return `${name.toUpperCase()} ${usePacedPoll(connectionId, 'numbers', (poll) => poll.counters[name])}`;
 }
 
 function Counter({ connectionId, name }: CounterProps): ReactNode {

@@ -5,6 +5,7 @@ import { colors } from '../../constants/colors';
 import { MAX_BLOCKS } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { TOO_MANY_BLOCKS } from '../../jobs/deviceEdits';
 import type { Device } from '../../types/model';
 import { countText } from '../../values/counts';
@@ -13,7 +14,7 @@ import { BottomBar } from '../shared/BottomBar';
 import { text } from '../shared/textStyles';
 
 function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
-  const rowCount = usePoll(connectionId, (poll) => poll.log?.rowCount ?? 0);
+  const rowCount = usePacedPoll(connectionId, 'numbers', (poll) => poll.log?.rowCount ?? 0);
   return <Text style={[text.detail, styles.logged]}>{`Logging: ${countText(rowCount, 'row')}`}</Text>;
 }
 

@@ -14,14 +14,12 @@ import { BlockMenu } from './BlockMenu';
 import { PollActions } from './PollActions';
 import { PollHead } from './PollHead';
 import { RegisterRow } from './RegisterRow';
-import { ThrottledScrollView } from './ThrottledScrollView';
+import { DRAW_DISTANCE, SteppedScrollView } from './SteppedScrollView';
 
 type Item = Block | Row;
 
 /** On a shorter screen, or with larger text, the head scrolls away to leave room for the rows. */
 const MIN_HEIGHT_FOR_FIXED_HEAD = 640;
-/** Every mounted row renders on every reply, so few are kept beyond the screen's edges. */
-const DRAW_DISTANCE = 100;
 
 const isRow = (item: Item): item is Row => 'block' in item;
 const keyOf = (item: Item): string => (isRow(item) ? `${item.block.id}:${item.address}` : item.id);
@@ -72,7 +70,7 @@ export function PollTable({ device }: { device: Device }): ReactNode {
         keyExtractor={keyOf}
         getItemType={typeOf}
         drawDistance={DRAW_DISTANCE}
-        renderScrollComponent={ThrottledScrollView}
+        renderScrollComponent={SteppedScrollView}
         ListHeaderComponent={isHeadFixed ? null : head}
         ListEmptyComponent={NO_BLOCKS}
       />

@@ -4,7 +4,8 @@ import { shallowEqual } from 'react-redux';
 
 import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import { useFeed, usePoll } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useJobs';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { feedState } from '../../reducers/feedState';
 import { registerKey, spanText } from '../../values/addressing';
 import { isWritable, type Row } from '../../values/rows';
@@ -23,9 +24,12 @@ interface Props {
   onWrite(row: Row): void;
 }
 
-/** Bare text, which costs far less to render on every reply than the Text around it. */
+/**
+ * Bare text, which costs far less to render on every reply than the Text around it.
+ * Not memoised: when the row fails or goes live, it must show the value that goes with that.
+ */
 function Value({ connectionId, row }: Pick<Props, 'connectionId' | 'row'>): string {
-  const cells = useFeed(connectionId, row.block)?.lastGood?.cells;
+  const cells = usePacedPoll(connectionId, 'numbers', (poll) => poll.feeds[row.block.id]?.lastGood?.cells);
   return cells ? withUnit(row, shownText(row, cells)) : NO_VALUE;
 }
 

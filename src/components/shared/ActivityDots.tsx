@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { usePoll } from '../../hooks/useJobs';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
 
 /** An odd number, so that the usual even block counts still move the lit dot. */
 const DOTS = [0, 1, 2, 3, 4, 5, 6];
 
 function Dot({ connectionId, place }: { connectionId: string; place: number }): ReactNode {
-  const isLit = usePoll(connectionId, (poll) => poll.counters.rx % DOTS.length === place);
+  const isLit = usePacedPoll(connectionId, 'numbers', (poll) => poll.counters.rx % DOTS.length === place);
   return <View style={isLit ? styles.lit : styles.dot} />;
 }
 

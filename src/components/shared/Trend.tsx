@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/colors';
-import { useIdleFeed } from '../../hooks/useIdleFeed';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
 import type { Row } from '../../values/rows';
 import { type Plot, trendPath } from '../../values/trend';
 
@@ -17,7 +17,7 @@ interface Props {
 
 /** Reads the samples itself, so that a reply renders the line and not the canvas around it. */
 function Line({ connectionId, row, plot }: Props): ReactNode {
-  const feed = useIdleFeed(connectionId, row.block);
+  const feed = usePacedPoll(connectionId, 'drawings', (poll) => poll.feeds[row.block.id]);
   if (!feed) return null;
   return (
     <Path
