@@ -20,3 +20,15 @@ check('a sparkline grows with the replies', BUSY_BLOCK, async (user) => {
   await user.page.waitForFunction((path) => path.getAttribute('d').split('L').length > 8, line);
   assert.equal(await user.counter('err'), 0);
 });
+
+check('a scroll that stops between two steps leaves no blank strip', BUSY_BLOCK, async (user) => {
+  const list = await user.page.getByTestId('registers').elementHandle();
+  for (const offset of [2000, 2060, 1995, 1930, 30]) {
+    await list.evaluate((element, top) => (element.scrollTop = top), offset);
+    await user.page.waitForFunction((element) => {
+      const { left, top, bottom } = element.getBoundingClientRect();
+      const isRowAt = (y) => document.elementFromPoint(left + 5, y).closest('[data-testid^="U1."]');
+      return isRowAt(top + 40) && isRowAt(bottom - 2);
+    }, list);
+  }
+});

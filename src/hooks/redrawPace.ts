@@ -1,12 +1,12 @@
+import { SCROLL_REST_MS } from '../constants/metrics';
 import type { Clock } from '../modbus/clock';
 
-/** While a list scrolls, its readings are redrawn at most this often. */
-const SCROLLING_REDRAW_MS = 400;
-/** Scroll events further apart than this belong to separate scrolls. */
-export const SCROLL_REST_MS = 200;
+/** How often a scrolling screen redraws its readings. */
+const WHILE_SCROLLING_MS = { numbers: 400, drawings: 1000 };
 const LONGEST_IDLE_WAIT = { timeout: 400 };
 
 type Subscribe = (listener: () => void) => () => void;
+type Schedule = (notify: () => void) => void;
 
 /** When a screen hears of new readings. Drawing them shares a thread with polling, and must leave it room. */
 export interface RedrawPace {
@@ -18,7 +18,7 @@ export interface RedrawPace {
 }
 
 /** Passes changes on when `schedule` says, to all listeners together so that React renders them in one go. */
-function relay(source: Subscribe, schedule: (notify: () => void) => void): Subscribe {
+function relay(source: Subscribe, schedule: Schedule): Subscribe {
   const listeners = new Set<() => void>();
   let unsubscribe: (() => void) | null = null;
   let isDue = false;
@@ -42,17 +42,22 @@ function relay(source: Subscribe, schedule: (notify: () => void) => void): Subsc
 
 export function redrawPace(changes: Subscribe, clock: Clock): RedrawPace {
   let scrolledAt = -Infinity;
-  let drawnAt = -Infinity;
-  const numbers = relay(changes, (notify) => {
-    const now = clock.now();
-    const waitMs = now - scrolledAt < SCROLL_REST_MS ? drawnAt + SCROLLING_REDRAW_MS - now : 0;
-    drawnAt = now + Math.max(0, waitMs);
-    if (waitMs > 0) clock.after(waitMs, notify);
-    else notify();
-  });
+
+  function whileScrollingEvery(periodMs: number): Schedule {
+    let notifiedAt = -Infinity;
+    return function attempt(notify) {
+      const waitMs = Math.min(notifiedAt + periodMs, scrolledAt + SCROLL_REST_MS) - clock.now();
+      if (waitMs > 0) return void clock.after(Math.ceil(waitMs), () => attempt(notify));
+      notifiedAt = clock.now();
+      notify();
+    };
+  }
+
+  const numbers = relay(changes, whileScrollingEvery(WHILE_SCROLLING_MS.numbers));
+  const dueDrawings = relay(numbers, whileScrollingEvery(WHILE_SCROLLING_MS.drawings));
   return {
     numbers,
-    drawings: relay(numbers, (notify) => requestIdleCallback(notify, LONGEST_IDLE_WAIT)),
+    drawings: relay(dueDrawings, (notify) => requestIdleCallback(notify, LONGEST_IDLE_WAIT)),
     noteScroll: () => void (scrolledAt = clock.now()),
   };
 }

@@ -24,7 +24,7 @@ export function reachableHosts(cidrs: string[]): (host: string) => boolean {
 
 function serve(page: WebSocket, mayReach: (host: string) => boolean): void {
   const sockets = new TcpSocketsStandIn('android', (name, event) => {
-    // The page reports this one itself, which saves it a third of its messages.
+    // The page reports this one itself, which saves a message for each request.
     if (name !== 'written') page.send(JSON.stringify([name, event]));
   });
   sockets.mayReach = (host) => {

@@ -6,10 +6,10 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 
-import { SCROLL_REST_MS } from '../../hooks/redrawPace';
+import { SCROLL_EVENT_MS, SCROLL_REST_MS } from '../../constants/metrics';
+import { useJobs } from '../../hooks/useJobs';
 import { useRedrawPace } from '../../hooks/usePacedPoll';
 
-const SCROLL_EVENT_MS = 64;
 const STEP_POINTS = 70;
 /** FlashList keeps as little as 0.6 of this drawn beyond an edge, which must cover a step. */
 export const DRAW_DISTANCE = 170;
@@ -19,10 +19,11 @@ export const DRAW_DISTANCE = 170;
  * or three rows costs little more than one, so this tells it in steps, and again where the scroll rests.
  */
 export function SteppedScrollView({ onScroll, ...props }: ScrollViewProps): ReactNode {
+  const { clock } = useJobs().services;
   const { noteScroll } = useRedrawPace();
   const reportedY = useRef(0);
-  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(restTimer.current), []);
+  const cancelReport = useRef<() => void>(null);
+  useEffect(() => () => cancelReport.current?.(), []);
 
   const follow = (pooledEvent: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const event = { ...pooledEvent };
@@ -32,9 +33,9 @@ export function SteppedScrollView({ onScroll, ...props }: ScrollViewProps): Reac
       onScroll?.(event);
     };
     noteScroll();
-    clearTimeout(restTimer.current);
+    cancelReport.current?.();
     if (Math.abs(y - reportedY.current) >= STEP_POINTS) report();
-    else restTimer.current = setTimeout(report, SCROLL_REST_MS);
+    else cancelReport.current = clock.after(SCROLL_REST_MS, report);
   };
 
   // Android's throttle can drop the last event, which would leave rows blank, so each end counts as one.

@@ -1,27 +1,32 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-import { BRIDGE_METHODS, BRIDGE_PATH, type BridgeCall } from '../bridgeProtocol';
+import { BRIDGE_METHODS, type BridgeCall } from '../bridgeProtocol';
 
-let bridge: Promise<WebSocket> | null = null;
 const openIds = new Set<number>();
+// Started now, so that its loading does not count against the first connect.
+let bridge: Worker | null = openBridge();
 
-function openBridge(): Promise<WebSocket> {
-  const socket = new WebSocket(`ws://${location.host}${BRIDGE_PATH}`);
-  socket.onmessage = ({ data }: MessageEvent<string>) => {
+function loseBridge(): void {
+  bridge?.terminate();
+  bridge = null;
+  const lost = [...openIds];
+  openIds.clear();
+  for (const id of lost) {
+    DeviceEventEmitter.emit('error', { id, error: 'the preview’s server has stopped' });
+    DeviceEventEmitter.emit('close', { id });
+  }
+}
+
+function openBridge(): Worker {
+  const worker = new Worker(new URL('./bridgeWorker', window.location.href));
+  worker.onerror = loseBridge;
+  worker.onmessage = ({ data }: MessageEvent<string | null>) => {
+    if (data === null) return loseBridge();
     const [name, event] = JSON.parse(data) as [string, { id: number }];
     if (name === 'close') openIds.delete(event.id);
     DeviceEventEmitter.emit(name, event);
   };
-  socket.onclose = () => {
-    bridge = null;
-    const lost = [...openIds];
-    openIds.clear();
-    for (const id of lost) {
-      DeviceEventEmitter.emit('error', { id, error: 'the preview’s server has stopped' });
-      DeviceEventEmitter.emit('close', { id });
-    }
-  };
-  return new Promise((resolve) => (socket.onopen = () => resolve(socket)));
+  return worker;
 }
 
 function call(...message: BridgeCall): void {
@@ -29,7 +34,7 @@ function call(...message: BridgeCall): void {
   if (method === 'connect') openIds.add(id);
   if (!openIds.has(id)) return;
   bridge ??= openBridge();
-  void bridge.then((socket) => socket.send(JSON.stringify(message)));
+  bridge.postMessage(JSON.stringify(message));
   if (method === 'write') DeviceEventEmitter.emit('written', { id, msgId: message[3] });
 }
 
