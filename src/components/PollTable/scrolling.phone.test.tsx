@@ -49,7 +49,7 @@ test.each(['scrollEndDrag', 'momentumScrollEnd'])('%s stands in for a dropped la
 
 test.each([
   ['a stop', ({ meter }) => act(() => meter.session.stop()), 'not live'],
-  ['a failure', ({ tcp }) => tcp.script.push({ exception: 2 }), /^Exception 02/],
+  ['a failure', ({ tcp }) => tcp.script.push('exception'), /^Exception /],
 ])('while scrolling, %s shows at once, beside the last value read', async (_, cause, mark) => {
   const shown = await table();
   shown.tcp.device.holding[0] = 77;
