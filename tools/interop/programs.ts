@@ -4,7 +4,7 @@ import { mkdirSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 
-export const BUILD_FOLDER = join(__dirname, '../../.build');
+import { BUILD_FOLDER } from '../node/folders';
 
 export async function freePort(): Promise<number> {
   const server = createServer();

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { androidLibraryFolders } from './autolinking';
-import { prebuild, read, ROOT } from './project';
+import { ROOT } from '../node/folders';
+import { prebuild, read } from './project';
 import { elements } from './xml';
 
 const project = prebuild('android');

@@ -1,4 +1,5 @@
-import { ROOT, runExpo } from './project';
+import { ROOT } from '../node/folders';
+import { runExpo } from './project';
 
 interface ExpoModule {
   packageName: string;

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import type { ExpoConfig } from 'expo/config';
 
-import { read, ROOT, runExpo } from './project';
+import { ROOT } from '../node/folders';
+import { read, runExpo } from './project';
 
 const config = JSON.parse(runExpo('cli', ['config', '--type', 'public', '--json'], ROOT)) as ExpoConfig;
 

@@ -3,7 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export const ROOT = path.resolve(__dirname, '../..');
+import { ROOT } from '../node/folders';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'modules', 'plugins', 'src/assets'];
 

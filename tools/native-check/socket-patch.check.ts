@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { read, ROOT } from './project';
+import { ROOT } from '../node/folders';
+import { read } from './project';
 
 const LIBRARY = 'react-native-tcp-socket';
 

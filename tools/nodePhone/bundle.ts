@@ -2,6 +2,8 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { ROOT } from '../node/folders';
+
 const NATIVE_SIDE = join(__dirname, 'nativeSide.ts');
 const EXPO_SQLITE = 'expo-sqlite/build/SQLiteDatabase.js';
 
@@ -20,7 +22,7 @@ export function bundleForNode(entry: string, outfile: string): void {
       expo: NATIVE_SIDE,
       'expo/devtools': NATIVE_SIDE,
       // Its index also brings in React hooks.
-      'expo-sqlite': join(__dirname, '../../node_modules', EXPO_SQLITE),
+      'expo-sqlite': join(ROOT, 'node_modules', EXPO_SQLITE),
       // The package that phones get, in place of Node's native base64.
       buffer: require.resolve('buffer/'),
     },

@@ -7,9 +7,8 @@ import { promisify } from 'node:util';
 
 import sirv from 'sirv';
 
+import { BUILD_FOLDER, ROOT } from '../node/folders';
 import { attachBridge, reachableHosts } from './bridge';
-
-export const PROJECT_ROOT = join(__dirname, '../..');
 
 export interface Preview {
   url: string;
@@ -18,10 +17,10 @@ export interface Preview {
 
 /** Runs `expo export` without the network, and returns the folder. */
 export async function exportBundle(name: string, ...options: string[]): Promise<string> {
-  const folder = join(PROJECT_ROOT, '.build', name);
+  const folder = join(BUILD_FOLDER, name);
   const cli = require.resolve('expo/bin/cli');
   await promisify(execFile)(process.execPath, [cli, 'export', '--output-dir', folder, ...options], {
-    cwd: PROJECT_ROOT,
+    cwd: ROOT,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   return folder;

@@ -1,8 +1,8 @@
 import { execFile, spawn } from 'node:child_process';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-const ROOT = join(__dirname, '../..');
+import { ROOT } from '../node/folders';
+
 const nodeArgs = (file, args) => [...(file.endsWith('.ts') ? ['--import', 'tsx'] : []), file, ...args];
 
 /** Runs one of the project's programs to its end. */

@@ -1,4 +1,5 @@
 import { BLANK_REGISTER, rowsOf } from '../../src/values/rows';
+import { connectionTo } from '../simulator/workloads';
 
 export const SEEDED = { seed: 502, numRuns: 400 };
 
@@ -19,10 +20,7 @@ export function blockOf(settings = {}, registers = {}) {
 
 export const rowOf = (displayMode, formula = '') => rowsOf(blockOf({ displayMode }, { 0: { formula } }))[0];
 
-export function tcpSettings(port, changes = {}) {
-  const target = { type: 'tcp', host: '127.0.0.1', port };
-  return { name: 'Meter', target, timeoutMs: 1000, settleMs: 0, gapMs: 0, defaultUnit: 1, ...changes };
-}
+export const tcpSettings = (port, changes = {}) => ({ ...connectionTo(port), ...changes });
 
 export function range(startAddress, quantity, changes = {}) {
   return { unitId: 1, functionCode: 3, startAddress, quantity, displayMode: 'uint16', ...changes };
