@@ -70,11 +70,12 @@ test('after an overrun the next cycle starts at once, with no timer and no burst
 });
 
 test.each([
-  { delayMs: 149, expected: [0, 100, 249, 300, 400] },
-  { delayMs: 150, expected: [0, 100, 250, 350, 450] },
+  { delayMs: 120, expected: [0, 100, 220, 300, 400, 500] },
+  { delayMs: 199, expected: [0, 100, 299, 349, 400, 500] },
+  { delayMs: 200, expected: [0, 100, 300, 400, 500] },
 ])('a cycle of $delayMs ms at 100 ms leaves starts at $expected', async ({ delayMs, expected }) => {
   const { clock, starts } = polling({ script: [null, { delayMs }] });
-  await clock.advance(490);
+  await clock.advance(550);
   expect(starts()).toEqual(expected);
 });
 
@@ -83,7 +84,7 @@ test('a timer that rings very late is not followed by a burst', async () => {
   await clock.advance(150);
   clock.time = 290;
   await clock.advance(200);
-  expect(starts()).toEqual([0, 100, 290, 390, 490]);
+  expect(starts()).toEqual([0, 100, 290, 340, 400]);
 });
 
 test('a shorter interval cuts the wait under way', async () => {

@@ -24,6 +24,7 @@ export interface PollOptions<Block extends ReadRange> {
 export class PollLoop<Block extends ReadRange> {
   private stopped = false;
   private slotAt = 0;
+  private startedAt = 0;
   private resume: (() => void) | null = null;
   private readonly alarm: Alarm;
 
@@ -35,7 +36,7 @@ export class PollLoop<Block extends ReadRange> {
     const { client, clock, blocks, intervalMs, onReading, onCycle } = this.options;
     const release = client.hold();
     let previousStart: number | null = null;
-    let startedAt = (this.slotAt = clock.now());
+    this.startedAt = this.slotAt = clock.now();
     try {
       while (!this.stopped) {
         let noLink: Failed | null = null;
@@ -46,6 +47,7 @@ export class PollLoop<Block extends ReadRange> {
           if (!outcome.ok && !outcome.sent) noLink = outcome;
           onReading(block, outcome);
         }
+        const { startedAt } = this;
         const endedAt = clock.now();
         onCycle({
           busyMs: endedAt - startedAt,
@@ -53,11 +55,11 @@ export class PollLoop<Block extends ReadRange> {
         });
         previousStart = startedAt;
 
-        if (endedAt < this.slotAt + intervalMs() && !this.stopped) await this.nextSlot();
-        startedAt = clock.now();
+        if (endedAt < this.dueAt() && !this.stopped) await this.nextSlot();
+        this.startedAt = clock.now();
         const slotAt = this.slotAt + intervalMs();
-        // A short delay is made up by the next wait. A long one moves the grid, so that no burst follows.
-        this.slotAt = startedAt - slotAt < intervalMs() / 2 ? slotAt : startedAt;
+        // A slot that has passed whole is given up, and the grid moves, so that no burst follows.
+        this.slotAt = this.startedAt - slotAt < intervalMs() ? slotAt : this.startedAt;
       }
     } finally {
       release();
@@ -66,7 +68,7 @@ export class PollLoop<Block extends ReadRange> {
 
   /** Applies a changed interval to the wait under way. */
   reschedule(): void {
-    if (this.alarm.isSet) this.alarm.set(this.slotAt + this.options.intervalMs());
+    if (this.alarm.isSet) this.alarm.set(this.dueAt());
   }
 
   /** The caller cancels the client's request, if it does not want to wait for it. */
@@ -76,10 +78,16 @@ export class PollLoop<Block extends ReadRange> {
     this.resume?.();
   }
 
+  /** After a late start, cycles return to the grid with at least half an interval between them. */
+  private dueAt(): number {
+    const intervalMs = this.options.intervalMs();
+    return Math.max(this.slotAt + intervalMs, this.startedAt + intervalMs / 2);
+  }
+
   private nextSlot(): Promise<void> {
     return new Promise((resolve) => {
       this.resume = resolve;
-      this.alarm.set(this.slotAt + this.options.intervalMs());
+      this.alarm.set(this.dueAt());
     });
   }
 }
