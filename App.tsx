@@ -4,9 +4,9 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { CrashScreen, ErrorBoundary } from './src/components/shared/ErrorBoundary';
-import { paperSettings, paperTheme } from './src/components/shared/paperTheme';
-import { Toasts } from './src/components/shared/Toasts';
+import { CrashScreen, ErrorBoundary } from './src/components/ui/ErrorBoundary';
+import { paperSettings, paperTheme } from './src/components/ui/paperTheme';
+import { Toasts } from './src/components/ui/Toasts';
 import { JobsContext } from './src/hooks/useJobs';
 import { useStartUp } from './src/hooks/useStartUp';
 import { RootStack } from './src/navigation/RootStack';

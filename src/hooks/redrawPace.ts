@@ -1,5 +1,5 @@
 import { SCROLL_REST_MS } from '../constants/metrics';
-import type { Clock } from '../modbus/clock';
+import type { Clock } from '../modbus/link/clock';
 
 /** How often a scrolling screen redraws its readings. */
 const WHILE_SCROLLING_MS = { numbers: 400, drawings: 1000 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Checked, FieldErrors } from '../values/parsed';
+import type { Checked, FieldErrors } from '../values/input/parsed';
 
 export interface FieldBinding<Value> {
   value: Value;

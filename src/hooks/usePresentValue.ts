@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ReadOutcome } from '../modbus/client';
+import type { ReadOutcome } from '../modbus/client/client';
 import type { Device, ReadRange } from '../types/model';
 import { useAttempt, useJobs } from './useJobs';
 

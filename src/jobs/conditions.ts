@@ -1,5 +1,5 @@
-import { Alarm } from '../modbus/clock';
-import type { Dial } from '../modbus/link';
+import { Alarm } from '../modbus/link/clock';
+import type { Dial } from '../modbus/link/link';
 import { networkChanged } from '../reducers/network';
 import type { AppStore } from '../reducers/store';
 import type { Services } from '../services';

@@ -1,4 +1,4 @@
-import type { AdapterFailure } from '../modbus/failure';
+import type { AdapterFailure } from '../modbus/messages/failure';
 import type { AppStore } from '../reducers/store';
 import type { Services } from '../services';
 import type { Conditions } from './conditions';

@@ -2,12 +2,12 @@ import { devicesLoaded } from '../reducers/devices';
 import { createAppStore } from '../reducers/store';
 import type { Services } from '../services';
 import { errorText } from '../services/errorText';
-import { Catalog } from './catalog';
 import { Conditions } from './conditions';
+import { Catalog } from './connections/catalog';
 import type { JobContext } from './context';
-import { LogArchive } from './logArchive';
-import { Scanner } from './scanner';
-import { Writer } from './writer';
+import { Scanner } from './discovery/scanner';
+import { LogArchive } from './logging/logArchive';
+import { Writer } from './writing/writer';
 
 export interface Jobs extends JobContext {
   catalog: Catalog;

@@ -1,5 +1,5 @@
-import { describeFailure } from '../modbus/failure';
-import { durationText, timeText } from '../values/durations';
+import { describeFailure } from '../modbus/messages/failure';
+import { durationText, timeText } from '../values/numbers/durations';
 import type { Feed } from './polls';
 
 export interface FeedState {

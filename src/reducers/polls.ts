@@ -1,13 +1,13 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { MAX_SAMPLES } from '../constants/limits';
-import type { AdapterFailure } from '../modbus/failure';
-import type { CycleTiming } from '../modbus/pollLoop';
-import { type Counters, NO_COUNTS } from '../modbus/traffic';
+import type { CycleTiming } from '../modbus/client/pollLoop';
+import { type Counters, NO_COUNTS } from '../modbus/client/traffic';
+import type { AdapterFailure } from '../modbus/messages/failure';
 import type { Device } from '../types/model';
-import { sameRange } from '../values/addressing';
-import { sameTarget } from '../values/describeTarget';
-import type { Sample } from '../values/sample';
+import { sameTarget } from '../values/input/describeTarget';
+import { sameRange } from '../values/registers/addressing';
+import type { Sample } from '../values/registers/sample';
 import { deviceRemoved, deviceSaved } from './devices';
 
 export interface Feed {

@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { AdapterFailure } from '../modbus/failure';
+import type { AdapterFailure } from '../modbus/messages/failure';
 import type { Parity, Target } from '../types/model';
 
 export interface ScanHit {

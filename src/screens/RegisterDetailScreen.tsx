@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { RegisterForm } from '../components/RegisterDetail/RegisterForm';
 import { useDevice } from '../hooks/useJobs';
 import type { ScreenProps } from '../types/routes';
-import { rowAt } from '../values/rows';
+import { rowAt } from '../values/registers/rows';
 
 export function RegisterDetailScreen({ route }: ScreenProps<'RegisterDetail'>): ReactNode {
   const { connectionId, blockId, address } = route.params;

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { LogSession } from '../types/model';
-import { sizeText } from '../values/counts';
+import { sizeText } from '../values/numbers/counts';
 
 export interface ExportFile {
   append(text: string): Promise<void>;

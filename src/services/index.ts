@@ -1,4 +1,4 @@
-import { type Clock, systemClock } from '../modbus/clock';
+import { type Clock, systemClock } from '../modbus/link/clock';
 import { type ExportFiles, exportFiles } from './exportFiles';
 import { type Lifecycle, lifecycle } from './lifecycle';
 import { network, type NetworkService } from './network';

@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import { startSimulator } from '../../tools/simulator/server';
 import { range } from '../../tools/testing/fixtures';
 import { phone } from '../../tools/testing/phone';
-import { systemClock } from '../modbus/clock';
-import { createClient } from '../modbus/createClient';
-import { describeFailure } from '../modbus/failure';
-import { Traffic } from '../modbus/traffic';
+import { createClient } from '../modbus/client/createClient';
+import { Traffic } from '../modbus/client/traffic';
+import { systemClock } from '../modbus/link/clock';
+import { describeFailure } from '../modbus/messages/failure';
 import { dialTcp } from './tcpSocket';
 
 let simulator;

@@ -1,6 +1,6 @@
 import TcpSocket from 'react-native-tcp-socket';
 
-import { type ByteLink, type Dial, type LinkEvents, socketFault } from '../modbus/link';
+import { type ByteLink, type Dial, type LinkEvents, socketFault } from '../modbus/link/link';
 import type { TcpTarget } from '../types/model';
 
 type Options = Parameters<typeof TcpSocket.createConnection>[0];

@@ -1,5 +1,5 @@
-import type { AdapterFailure, AdapterProblem } from '../modbus/failure';
-import type { Dial } from '../modbus/link';
+import type { Dial } from '../modbus/link/link';
+import type { AdapterFailure, AdapterProblem } from '../modbus/messages/failure';
 import type { RtuTarget, UsbAdapter } from '../types/model';
 import { errorText } from './errorText';
 import type { UsbSerialModule } from './usbSerialModule';

@@ -1,7 +1,7 @@
 import type { Bounds } from '../../src/constants/limits';
 import { errorText } from '../../src/services/errorText';
-import type { Parsed } from '../../src/values/parsed';
-import { parseInteger } from '../../src/values/typedNumber';
+import type { Parsed } from '../../src/values/input/parsed';
+import { parseInteger } from '../../src/values/input/typedNumber';
 
 /** The value, or an error that names the argument. */
 export function required<T>(name: string, parsed: Parsed<T>): T {

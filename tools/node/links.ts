@@ -9,7 +9,7 @@ import {
   type LinkEvents,
   type LinkFault,
   socketFault,
-} from '../../src/modbus/link';
+} from '../../src/modbus/link/link';
 import { errorText } from '../../src/services/errorText';
 
 const READ_BUFFER_BYTES = 4096;

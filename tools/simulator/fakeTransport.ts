@@ -1,6 +1,6 @@
-import type { Clock } from '../../src/modbus/clock';
-import { TIMEOUT } from '../../src/modbus/failure';
-import type { ModbusTransport, Response, TransportListener } from '../../src/modbus/transport';
+import type { Clock } from '../../src/modbus/link/clock';
+import type { ModbusTransport, Response, TransportListener } from '../../src/modbus/link/transport';
+import { TIMEOUT } from '../../src/modbus/messages/failure';
 import { SimulatedDevice } from './device';
 
 export type FakeFault = { exception: number } | { delayMs: number } | 'drop';

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/modbus/clock';
+import type { Clock } from '../../src/modbus/link/clock';
 
 /** Bytes to send, a wait in milliseconds, or something to do. A function may return bytes to send. */
 export type Step = Uint8Array | number | (() => Uint8Array | void);

@@ -1,6 +1,6 @@
-import { joinBytes } from '../../src/modbus/bytes';
-import { crc16 } from '../../src/modbus/crc';
-import { type LineSettings, rtuFrame } from '../../src/modbus/rtu';
+import { crc16 } from '../../src/modbus/framing/crc';
+import { type LineSettings, rtuFrame } from '../../src/modbus/framing/rtu';
+import { joinBytes } from '../../src/modbus/pdu/bytes';
 import type { Parity } from '../../src/types/model';
 import { SimulatedDevice } from './device';
 import type { Step } from './outbox';

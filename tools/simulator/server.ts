@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 
-import { systemClock } from '../../src/modbus/clock';
+import { systemClock } from '../../src/modbus/link/clock';
 import { TcpDevice } from './tcpDevice';
 
 export const SIMULATOR_PORT = 5020;

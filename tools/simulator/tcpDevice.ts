@@ -1,5 +1,5 @@
-import { joinBytes, NO_BYTES, wordAt } from '../../src/modbus/bytes';
-import { Alarm, type Clock } from '../../src/modbus/clock';
+import { Alarm, type Clock } from '../../src/modbus/link/clock';
+import { joinBytes, NO_BYTES, wordAt } from '../../src/modbus/pdu/bytes';
 import { SimulatedDevice } from './device';
 import { Outbox } from './outbox';
 import { type Exchange, mbapFrame, TCP_FAULTS, type TcpFault } from './tcpFaults';

@@ -1,4 +1,4 @@
-import { joinBytes } from '../../src/modbus/bytes';
+import { joinBytes } from '../../src/modbus/pdu/bytes';
 import type { Step } from './outbox';
 
 export interface FrameParts {

@@ -1,5 +1,5 @@
 import type { Block, ConnectionSettings, ModeId, Timing } from '../../src/types/model';
-import { BLANK_REGISTER } from '../../src/values/rows';
+import { BLANK_REGISTER } from '../../src/values/registers/rows';
 import { BUSY_FROM } from './device';
 
 export const HOST = '127.0.0.1';

@@ -1,4 +1,4 @@
-import { BLANK_REGISTER, rowsOf } from '../../src/values/rows';
+import { BLANK_REGISTER, rowsOf } from '../../src/values/registers/rows';
 import { connectionTo } from '../simulator/workloads';
 
 export const SEEDED = { seed: 502, numRuns: 400 };

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startJobs } from '../../src/jobs';
-import { nodeServices } from '../nodePhone/services';
 import { busyBlocks, connectionTo } from '../simulator/workloads';
+import { nodeServices } from '../standIns/nodePhone/services';
 
 // Logs without a pause until it is killed, and prints how many rows it has saved.
 async function main([folder, port]) {

@@ -1,4 +1,4 @@
-import { socketFault } from '../../src/modbus/link';
+import { socketFault } from '../../src/modbus/link/link';
 
 const LATENCY_MS = 1;
 

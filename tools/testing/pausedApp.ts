@@ -1,9 +1,9 @@
 import { startJobs } from '../../src/jobs';
-import { addBlock, changeInterval } from '../../src/jobs/deviceEdits';
+import { addBlock, changeInterval } from '../../src/jobs/connections/deviceEdits';
 import { selectDevice, selectPoll } from '../../src/reducers/store';
 import { usbService } from '../../src/services/usb';
-import { rowAt } from '../../src/values/rows';
-import { planWrite } from '../../src/values/writePlan';
+import { rowAt } from '../../src/values/registers/rows';
+import { planWrite } from '../../src/values/writes/writePlan';
 import { TcpDevice } from '../simulator/tcpDevice';
 import { SimulatedUsb } from '../standIns/usbSerial';
 import { MemoryNetwork } from './memoryNetwork';

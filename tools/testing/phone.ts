@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
-import { systemClock } from '../../src/modbus/clock';
+import { systemClock } from '../../src/modbus/link/clock';
 import { expoSqlite } from '../standIns/expoSqlite';
 import { NetInfoStandIn, ON_WIFI } from '../standIns/netInfo';
 import { TcpSocketsStandIn } from '../standIns/tcpSockets';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { systemClock } from '../../src/modbus/clock';
-import { createClient } from '../../src/modbus/createClient';
-import { describeFailure } from '../../src/modbus/failure';
-import { Traffic } from '../../src/modbus/traffic';
+import { createClient } from '../../src/modbus/client/createClient';
+import { Traffic } from '../../src/modbus/client/traffic';
+import { systemClock } from '../../src/modbus/link/clock';
+import { describeFailure } from '../../src/modbus/messages/failure';
 import { usbService } from '../../src/services/usb';
 import { dialNodeSocket } from '../node/links';
 import { startSimulator } from '../simulator/server';

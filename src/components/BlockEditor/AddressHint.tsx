@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { codeLabel } from '../../modbus/pdu';
-import { readManualNotation } from '../../values/addressing';
-import type { BlockDraft } from '../../values/forms';
-import { Banner } from '../shared/Banner';
+import { codeLabel } from '../../modbus/pdu/pdu';
+import type { BlockDraft } from '../../values/input/forms';
+import { readManualNotation } from '../../values/registers/addressing';
+import { Banner } from '../ui/Banner';
 
 interface Props {
   typed: string;

@@ -2,20 +2,20 @@ import type { ReactNode } from 'react';
 
 import { useForm } from '../../hooks/useForm';
 import { useJobs } from '../../hooks/useJobs';
-import { addBlock, changeBlock, droppedAddresses } from '../../jobs/deviceEdits';
-import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu';
+import { addBlock, changeBlock, droppedAddresses } from '../../jobs/connections/deviceEdits';
+import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu/pdu';
 import type { Block, BlockSettings, Device } from '../../types/model';
-import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/addressing';
-import { countText } from '../../values/counts';
-import { unitWord } from '../../values/describeTarget';
-import { DEFAULT_MODE, MODES } from '../../values/displayModes';
-import { type BlockDraft, checkBlock } from '../../values/forms';
-import { MODE_CHOICES } from '../shared/choices';
-import { Editor } from '../shared/Editor';
-import { Fields } from '../shared/Fields';
-import { SelectField } from '../shared/SelectField';
-import { TextField } from '../shared/TextField';
-import type { Ask } from '../shared/useQuestion';
+import { unitWord } from '../../values/input/describeTarget';
+import { type BlockDraft, checkBlock } from '../../values/input/forms';
+import { countText } from '../../values/numbers/counts';
+import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/registers/addressing';
+import { DEFAULT_MODE, MODES } from '../../values/registers/displayModes';
+import type { Ask } from '../dialogs/useQuestion';
+import { MODE_CHOICES } from '../forms/choices';
+import { Editor } from '../forms/Editor';
+import { Fields } from '../forms/Fields';
+import { SelectField } from '../forms/SelectField';
+import { TextField } from '../forms/TextField';
 import { AddressHint } from './AddressHint';
 
 const CODE_CHOICES = READ_CODES.map((code) => ({

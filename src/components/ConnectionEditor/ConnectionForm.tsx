@@ -2,16 +2,16 @@ import { type ReactNode, useState } from 'react';
 
 import { useForm } from '../../hooks/useForm';
 import { useJobs, useRoutes } from '../../hooks/useJobs';
-import { blocksOnDefaultUnit, changeSettings } from '../../jobs/deviceEdits';
+import { blocksOnDefaultUnit, changeSettings } from '../../jobs/connections/deviceEdits';
 import type { ConnectionSettings, Device, Target } from '../../types/model';
-import { countText } from '../../values/counts';
-import { unitWord } from '../../values/describeTarget';
-import { checkConnection, connectionDraft } from '../../values/forms';
-import { Action } from '../shared/Action';
-import { Editor } from '../shared/Editor';
-import { FieldPair, Fields } from '../shared/Fields';
-import { TextField } from '../shared/TextField';
-import type { Ask, Question } from '../shared/useQuestion';
+import { unitWord } from '../../values/input/describeTarget';
+import { checkConnection, connectionDraft } from '../../values/input/forms';
+import { countText } from '../../values/numbers/counts';
+import type { Ask, Question } from '../dialogs/useQuestion';
+import { Editor } from '../forms/Editor';
+import { FieldPair, Fields } from '../forms/Fields';
+import { TextField } from '../forms/TextField';
+import { Action } from '../ui/Action';
 import { RtuFields, TcpFields } from './TargetFields';
 
 interface Props {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import type { Form } from '../../hooks/useForm';
 import type { ConnectionSettings } from '../../types/model';
-import type { ConnectionDraft } from '../../values/forms';
-import { parseEndpoint } from '../../values/typedHost';
-import { AdapterField } from '../shared/AdapterField';
-import { PARITY_CHOICES } from '../shared/choices';
-import { FieldPair } from '../shared/Fields';
-import { type Choice, SelectField } from '../shared/SelectField';
-import { TextField } from '../shared/TextField';
+import type { ConnectionDraft } from '../../values/input/forms';
+import { parseEndpoint } from '../../values/input/typedHost';
+import { AdapterField } from '../forms/AdapterField';
+import { PARITY_CHOICES } from '../forms/choices';
+import { FieldPair } from '../forms/Fields';
+import { type Choice, SelectField } from '../forms/SelectField';
+import { TextField } from '../forms/TextField';
 
 interface Props {
   form: Form<ConnectionDraft, ConnectionSettings>;

@@ -4,16 +4,16 @@ import { ScrollView, View } from 'react-native';
 
 import { useAppState, useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
 import type { Device, Target } from '../../types/model';
-import { describeTarget } from '../../values/describeTarget';
-import { Action, type ActionProps } from '../shared/Action';
-import { SectionBand } from '../shared/Bands';
-import { BottomBar } from '../shared/BottomBar';
-import { EmptyState } from '../shared/EmptyState';
-import { TARGET_ICONS } from '../shared/Icon';
-import { ListRow, RowButton } from '../shared/ListRow';
-import { type MenuItem, MenuSheet } from '../shared/MenuSheet';
-import { layout } from '../shared/textStyles';
-import { useQuestion } from '../shared/useQuestion';
+import { describeTarget } from '../../values/input/describeTarget';
+import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
+import { useQuestion } from '../dialogs/useQuestion';
+import { Action, type ActionProps } from '../ui/Action';
+import { SectionBand } from '../ui/Bands';
+import { BottomBar } from '../ui/BottomBar';
+import { EmptyState } from '../ui/EmptyState';
+import { TARGET_ICONS } from '../ui/Icon';
+import { ListRow, RowButton } from '../ui/ListRow';
+import { layout } from '../ui/textStyles';
 import { ConnectionStatus } from './ConnectionStatus';
 
 function AddActions(look: Pick<ActionProps, 'look' | 'stacked'>): ReactNode {

@@ -5,9 +5,9 @@ import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { usePoll } from '../../hooks/useJobs';
 import type { Device, LastStatus } from '../../types/model';
-import { ActivityDots } from '../shared/ActivityDots';
-import { Icon, type IconName } from '../shared/Icon';
-import { text } from '../shared/textStyles';
+import { ActivityDots } from '../ui/ActivityDots';
+import { Icon, type IconName } from '../ui/Icon';
+import { text } from '../ui/textStyles';
 
 const LAST_STATUS: Record<LastStatus, { label: string; icon: IconName; color: string }> = {
   ok: { label: 'OK', icon: 'check-circle', color: colors.good },

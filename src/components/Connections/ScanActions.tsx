@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useJobs, useRoutes } from '../../hooks/useJobs';
-import { Action } from '../shared/Action';
+import { Action } from '../ui/Action';
 
 export function ScanActions(): ReactNode {
   const navigation = useRoutes();

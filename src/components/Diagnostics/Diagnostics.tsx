@@ -5,12 +5,12 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useJobs, usePoll } from '../../hooks/useJobs';
-import type { CapturedFrame } from '../../modbus/traffic';
+import type { CapturedFrame } from '../../modbus/client/traffic';
 import type { Device } from '../../types/model';
-import { Action } from '../shared/Action';
-import { SectionBand } from '../shared/Bands';
-import { BottomBar } from '../shared/BottomBar';
-import { layout, text } from '../shared/textStyles';
+import { Action } from '../ui/Action';
+import { SectionBand } from '../ui/Bands';
+import { BottomBar } from '../ui/BottomBar';
+import { layout, text } from '../ui/textStyles';
 import { FrameLine } from './FrameLine';
 import { Statistics } from './Statistics';
 

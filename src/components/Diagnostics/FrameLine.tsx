@@ -4,9 +4,9 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { MONO_FONT, space } from '../../constants/metrics';
-import { describeFrame, frameHex } from '../../modbus/frameText';
-import type { CapturedFrame } from '../../modbus/traffic';
-import type { FrameKind } from '../../modbus/transport';
+import type { CapturedFrame } from '../../modbus/client/traffic';
+import type { FrameKind } from '../../modbus/link/transport';
+import { describeFrame, frameHex } from '../../modbus/messages/frameText';
 
 const INK: Record<FrameKind, string> = {
   sent: colors.terminalSent,

@@ -6,16 +6,16 @@ import { Portal } from 'react-native-paper';
 
 import { useLogs } from '../../hooks/useLogs';
 import type { LogSession } from '../../types/model';
-import { countText, sizeText } from '../../values/counts';
-import { Action } from '../shared/Action';
-import { SectionBand } from '../shared/Bands';
-import { BottomSpace } from '../shared/BottomBar';
-import { EmptyState } from '../shared/EmptyState';
-import { ListRow, RowButton } from '../shared/ListRow';
-import { Progress } from '../shared/Progress';
-import { Sheet } from '../shared/Sheet';
-import { layout, text } from '../shared/textStyles';
-import { useQuestion } from '../shared/useQuestion';
+import { countText, sizeText } from '../../values/numbers/counts';
+import { Sheet } from '../dialogs/Sheet';
+import { useQuestion } from '../dialogs/useQuestion';
+import { Action } from '../ui/Action';
+import { SectionBand } from '../ui/Bands';
+import { BottomSpace } from '../ui/BottomBar';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow, RowButton } from '../ui/ListRow';
+import { Progress } from '../ui/Progress';
+import { layout, text } from '../ui/textStyles';
 
 const NO_LOGS = (
   <EmptyState

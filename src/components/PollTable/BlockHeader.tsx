@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 
 import { usePoll } from '../../hooks/useJobs';
-import { codeLabel } from '../../modbus/pdu';
+import { codeLabel } from '../../modbus/pdu/pdu';
 import type { Block, Target } from '../../types/model';
-import { placeText } from '../../values/addressing';
-import { unitWord } from '../../values/describeTarget';
-import { timeText } from '../../values/durations';
-import { SectionBand } from '../shared/Bands';
-import { RowButton } from '../shared/ListRow';
+import { unitWord } from '../../values/input/describeTarget';
+import { timeText } from '../../values/numbers/durations';
+import { placeText } from '../../values/registers/addressing';
+import { SectionBand } from '../ui/Bands';
+import { RowButton } from '../ui/ListRow';
 
 interface Props {
   connectionId: string;

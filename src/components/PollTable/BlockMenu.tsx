@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
-import { type DeviceEdit, moveBlock, removeBlock } from '../../jobs/deviceEdits';
+import { type DeviceEdit, moveBlock, removeBlock } from '../../jobs/connections/deviceEdits';
 import type { Block, Device } from '../../types/model';
-import { type MenuItem, MenuSheet } from '../shared/MenuSheet';
-import type { Ask } from '../shared/useQuestion';
+import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
+import type { Ask } from '../dialogs/useQuestion';
 import { blockTitle } from './BlockHeader';
 
 interface Props {

@@ -5,9 +5,9 @@ import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
 import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
-import { Action } from '../shared/Action';
-import { Icon } from '../shared/Icon';
-import { layout, text } from '../shared/textStyles';
+import { Action } from '../ui/Action';
+import { Icon } from '../ui/Icon';
+import { layout, text } from '../ui/textStyles';
 
 interface Props {
   connectionId: string;

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { POLL_MS } from '../../constants/limits';
 import { useForm } from '../../hooks/useForm';
 import { useAttempt, useJobs } from '../../hooks/useJobs';
-import { changeInterval } from '../../jobs/deviceEdits';
+import { changeInterval } from '../../jobs/connections/deviceEdits';
 import type { Device } from '../../types/model';
-import { checkFields } from '../../values/parsed';
-import { parseInteger } from '../../values/typedNumber';
-import { Action } from '../shared/Action';
-import { Sheet } from '../shared/Sheet';
-import { TextField } from '../shared/TextField';
-import { useDismissGuard } from '../shared/useQuestion';
+import { checkFields } from '../../values/input/parsed';
+import { parseInteger } from '../../values/input/typedNumber';
+import { Sheet } from '../dialogs/Sheet';
+import { useDismissGuard } from '../dialogs/useQuestion';
+import { TextField } from '../forms/TextField';
+import { Action } from '../ui/Action';
 
 export function IntervalSheet({ device, onClose }: { device: Device; onClose(): void }): ReactNode {
   const { catalog } = useJobs();

@@ -6,12 +6,12 @@ import { MAX_BLOCKS } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
-import { TOO_MANY_BLOCKS } from '../../jobs/deviceEdits';
+import { TOO_MANY_BLOCKS } from '../../jobs/connections/deviceEdits';
 import type { Device } from '../../types/model';
-import { countText } from '../../values/counts';
-import { Action } from '../shared/Action';
-import { BottomBar } from '../shared/BottomBar';
-import { text } from '../shared/textStyles';
+import { countText } from '../../values/numbers/counts';
+import { Action } from '../ui/Action';
+import { BottomBar } from '../ui/BottomBar';
+import { text } from '../ui/textStyles';
 
 function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
   const rowCount = usePacedPoll(connectionId, 'numbers', (poll) => poll.log?.rowCount ?? 0);

@@ -4,10 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useRoutes } from '../../hooks/useJobs';
 import type { Block, Device } from '../../types/model';
-import { type Row, rowsOf } from '../../values/rows';
-import { EmptyState } from '../shared/EmptyState';
-import { layout } from '../shared/textStyles';
-import { useQuestion } from '../shared/useQuestion';
+import { type Row, rowsOf } from '../../values/registers/rows';
+import { useQuestion } from '../dialogs/useQuestion';
+import { EmptyState } from '../ui/EmptyState';
+import { layout } from '../ui/textStyles';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
 import { BlockHeader } from './BlockHeader';
 import { BlockMenu } from './BlockMenu';

@@ -7,13 +7,13 @@ import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
 import { usePoll } from '../../hooks/useJobs';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { feedState } from '../../reducers/feedState';
-import { registerKey, spanText } from '../../values/addressing';
-import { isWritable, type Row } from '../../values/rows';
-import { NO_VALUE, shownText, withUnit } from '../../values/shownValue';
-import type { Plot } from '../../values/trend';
-import { Icon } from '../shared/Icon';
-import { layout, text } from '../shared/textStyles';
-import { Trend } from '../shared/Trend';
+import { registerKey, spanText } from '../../values/registers/addressing';
+import { isWritable, type Row } from '../../values/registers/rows';
+import { NO_VALUE, shownText, withUnit } from '../../values/registers/shownValue';
+import type { Plot } from '../../values/registers/trend';
+import { Icon } from '../ui/Icon';
+import { layout, text } from '../ui/textStyles';
+import { Trend } from '../ui/Trend';
 
 const SPARKLINE: Plot = { width: 52, height: 20, slots: 27 };
 

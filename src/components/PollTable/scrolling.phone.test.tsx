@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { JobsContext } from '../../hooks/useJobs';
-import { rowAt } from '../../values/rows';
+import { rowAt } from '../../values/registers/rows';
 import { RegisterRow } from './RegisterRow';
 import { SteppedScrollView } from './SteppedScrollView';
 

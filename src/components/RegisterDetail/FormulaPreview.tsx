@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useFeed } from '../../hooks/useJobs';
 import { feedState } from '../../reducers/feedState';
-import type { Row } from '../../values/rows';
-import { shownText, withUnit } from '../../values/shownValue';
-import { FieldNote } from '../shared/FieldFrame';
+import type { Row } from '../../values/registers/rows';
+import { shownText, withUnit } from '../../values/registers/shownValue';
+import { FieldNote } from '../forms/FieldFrame';
 
 export function FormulaPreview({ connectionId, row }: { connectionId: string; row: Row }): ReactNode {
   const feed = useFeed(connectionId, row.block);

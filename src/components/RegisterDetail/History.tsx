@@ -6,14 +6,14 @@ import { MAX_SAMPLES } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useFeed } from '../../hooks/useJobs';
 import { feedState } from '../../reducers/feedState';
-import { timeText } from '../../values/durations';
-import type { Row } from '../../values/rows';
-import { NO_VALUE, shownText, withUnit } from '../../values/shownValue';
-import { extremesOf } from '../../values/trend';
-import { Banner } from '../shared/Banner';
-import { Facts } from '../shared/Facts';
-import { text } from '../shared/textStyles';
-import { Trend, TREND_INSET } from '../shared/Trend';
+import { timeText } from '../../values/numbers/durations';
+import type { Row } from '../../values/registers/rows';
+import { NO_VALUE, shownText, withUnit } from '../../values/registers/shownValue';
+import { extremesOf } from '../../values/registers/trend';
+import { Banner } from '../ui/Banner';
+import { Facts } from '../ui/Facts';
+import { text } from '../ui/textStyles';
+import { Trend, TREND_INSET } from '../ui/Trend';
 
 const CHART_HEIGHT = 100;
 

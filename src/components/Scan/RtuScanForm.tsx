@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useForm } from '../../hooks/useForm';
 import { useAppState, useAttempt, useJobs } from '../../hooks/useJobs';
-import { checkRtuScan, type RtuScanDraft } from '../../values/forms';
-import { AdapterField } from '../shared/AdapterField';
-import { PARITY_CHOICES } from '../shared/choices';
-import { FieldPair } from '../shared/Fields';
-import { SelectField } from '../shared/SelectField';
-import { TextField } from '../shared/TextField';
+import { checkRtuScan, type RtuScanDraft } from '../../values/input/forms';
+import { AdapterField } from '../forms/AdapterField';
+import { PARITY_CHOICES } from '../forms/choices';
+import { FieldPair } from '../forms/Fields';
+import { SelectField } from '../forms/SelectField';
+import { TextField } from '../forms/TextField';
 import { ScanView } from './ScanView';
 
 const DEFAULTS: RtuScanDraft = {

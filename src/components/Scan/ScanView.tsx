@@ -5,16 +5,16 @@ import { Keyboard, View } from 'react-native';
 import { useAppState, useJobs, useRoutes } from '../../hooks/useJobs';
 import type { Scan, ScanHit } from '../../reducers/scans';
 import type { Target } from '../../types/model';
-import { Action } from '../shared/Action';
-import { SectionBand } from '../shared/Bands';
-import { AdapterBanner, OfflineBanner } from '../shared/Banner';
-import { BottomSpace } from '../shared/BottomBar';
-import { EmptyState } from '../shared/EmptyState';
-import { AboveKeyboard, Fields, FORM_SCROLLING } from '../shared/Fields';
-import { TARGET_ICONS } from '../shared/Icon';
-import { ListRow } from '../shared/ListRow';
-import { Progress } from '../shared/Progress';
-import { SwitchPill } from '../shared/SwitchPill';
+import { AboveKeyboard, Fields, FORM_SCROLLING } from '../forms/Fields';
+import { Action } from '../ui/Action';
+import { SectionBand } from '../ui/Bands';
+import { AdapterBanner, OfflineBanner } from '../ui/Banner';
+import { BottomSpace } from '../ui/BottomBar';
+import { EmptyState } from '../ui/EmptyState';
+import { TARGET_ICONS } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Progress } from '../ui/Progress';
+import { SwitchPill } from '../ui/SwitchPill';
 import { describeHit, emptyScanAdvice } from './scanWords';
 
 interface Props {

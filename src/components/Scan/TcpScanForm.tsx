@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useForm } from '../../hooks/useForm';
 import { useAppState, useAttempt, useJobs } from '../../hooks/useJobs';
-import { checkTcpScan } from '../../values/forms';
-import { FieldPair } from '../shared/Fields';
-import { TextField } from '../shared/TextField';
+import { checkTcpScan } from '../../values/input/forms';
+import { FieldPair } from '../forms/Fields';
+import { TextField } from '../forms/TextField';
 import { ScanView } from './ScanView';
 
 /** The subnet is null until typed, and follows the phone's address until then. */

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
 import type { Scan, ScanHit } from '../../reducers/scans';
-import { describeTarget } from '../../values/describeTarget';
-import { PARITY_NAMES } from '../shared/choices';
+import { describeTarget } from '../../values/input/describeTarget';
+import { PARITY_NAMES } from '../forms/choices';
 
 export function describeHit({ target, units, gateway }: ScanHit): { title: string; detail: string } {
   if (target.type === 'rtu')

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { ReadOutcome } from '../../modbus/client';
+import type { ReadOutcome } from '../../modbus/client/client';
 import type { Device } from '../../types/model';
-import { planFacts, planWarnings } from '../../values/describeWrite';
-import type { WritePlan } from '../../values/writePlan';
-import { Action } from '../shared/Action';
-import { Banner } from '../shared/Banner';
-import { ConfirmAction } from '../shared/ConfirmAction';
-import { Facts } from '../shared/Facts';
-import { Sheet } from '../shared/Sheet';
+import { planFacts, planWarnings } from '../../values/writes/describeWrite';
+import type { WritePlan } from '../../values/writes/writePlan';
+import { ConfirmAction } from '../dialogs/ConfirmAction';
+import { Sheet } from '../dialogs/Sheet';
+import { Action } from '../ui/Action';
+import { Banner } from '../ui/Banner';
+import { Facts } from '../ui/Facts';
 
 interface Props {
   device: Device;

@@ -2,20 +2,20 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Form } from '../../hooks/useForm';
-import type { ReadOutcome } from '../../modbus/client';
-import { isBitCode } from '../../modbus/pdu';
+import type { ReadOutcome } from '../../modbus/client/client';
+import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Device } from '../../types/model';
-import { spanText } from '../../values/addressing';
-import { readText } from '../../values/describeWrite';
-import type { Row } from '../../values/rows';
-import { takesRawValue } from '../../values/typedValue';
-import { writableRun, type WriteDraft, type WritePlan } from '../../values/writePlan';
-import { Action } from '../shared/Action';
-import { OfflineBanner } from '../shared/Banner';
-import { Facts } from '../shared/Facts';
-import { Sheet } from '../shared/Sheet';
-import { SwitchPill } from '../shared/SwitchPill';
-import { TextField } from '../shared/TextField';
+import { spanText } from '../../values/registers/addressing';
+import type { Row } from '../../values/registers/rows';
+import { readText } from '../../values/writes/describeWrite';
+import { takesRawValue } from '../../values/writes/typedValue';
+import { writableRun, type WriteDraft, type WritePlan } from '../../values/writes/writePlan';
+import { Sheet } from '../dialogs/Sheet';
+import { TextField } from '../forms/TextField';
+import { Action } from '../ui/Action';
+import { OfflineBanner } from '../ui/Banner';
+import { Facts } from '../ui/Facts';
+import { SwitchPill } from '../ui/SwitchPill';
 
 interface Props {
   device: Device;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import type { WriteReport } from '../../jobs/writer';
-import { adviseOn } from '../../modbus/advice';
-import { describeFailure } from '../../modbus/failure';
-import { describeWrite, type WriteOutcome } from '../../modbus/writeOutcome';
-import { newValuesText, readText } from '../../values/describeWrite';
-import type { WritePlan } from '../../values/writePlan';
-import { Action } from '../shared/Action';
-import { Banner } from '../shared/Banner';
-import { Facts } from '../shared/Facts';
-import { Sheet } from '../shared/Sheet';
+import type { WriteReport } from '../../jobs/writing/writer';
+import { describeWrite, type WriteOutcome } from '../../modbus/client/writeOutcome';
+import { adviseOn } from '../../modbus/messages/advice';
+import { describeFailure } from '../../modbus/messages/failure';
+import { newValuesText, readText } from '../../values/writes/describeWrite';
+import type { WritePlan } from '../../values/writes/writePlan';
+import { Sheet } from '../dialogs/Sheet';
+import { Action } from '../ui/Action';
+import { Banner } from '../ui/Banner';
+import { Facts } from '../ui/Facts';
 
 interface Props {
   plan: WritePlan;

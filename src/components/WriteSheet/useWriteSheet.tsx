@@ -5,8 +5,8 @@ import { useJobs } from '../../hooks/useJobs';
 import { selectDevice } from '../../reducers/store';
 import { hideToast } from '../../services/toast';
 import type { Device } from '../../types/model';
-import { TABLES } from '../../values/addressing';
-import { isWritable, type Row } from '../../values/rows';
+import { TABLES } from '../../values/registers/addressing';
+import { isWritable, type Row } from '../../values/registers/rows';
 import { WriteSheet } from './WriteSheet';
 
 const LACKS_PARTNERS = 'This register lacks the partners that its display mode needs';

@@ -1,4 +1,4 @@
-import { systemClock } from '../../../src/modbus/clock';
+import { systemClock } from '../../../src/modbus/link/clock';
 import { SimulatedUsb } from '../../standIns/usbSerial';
 
 export const usbSerialModule = new SimulatedUsb(systemClock);

@@ -1,0 +1,68 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { Keyboard, Text } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { Action } from '../ui/Action';
+import { text } from '../ui/textStyles';
+import { ConfirmAction } from './ConfirmAction';
+import { Sheet } from './Sheet';
+
+export interface Question {
+  title: string;
+  message: string;
+  yes: string;
+  /** A second way to go on, besides Cancel. */
+  no?: string;
+}
+
+type Answer = 'yes' | 'no' | 'cancel';
+
+export type Ask = (question: Question) => Promise<Answer>;
+
+export const DISCARD_QUESTION: Question = {
+  title: 'Discard changes?',
+  message: 'What you entered here will be lost.',
+  yes: 'Discard',
+};
+
+/** A confirmation dialog: render the first part, and await the second. */
+export function useQuestion(): [dialog: ReactNode, ask: Ask] {
+  const [open, setOpen] = useState<(Question & { resolve(answer: Answer): void }) | null>(null);
+  const ask = useCallback<Ask>((question) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setOpen({ ...question, resolve }));
+  }, []);
+  if (!open) return [null, ask];
+
+  const answer = (value: Answer) => (): void => {
+    setOpen(null);
+    open.resolve(value);
+  };
+  const actions = (
+    <>
+      <ConfirmAction label={open.yes} onPress={answer('yes')} />
+      {open.no && <Action label={open.no} onPress={answer('no')} />}
+      <Action label="Cancel" onPress={answer('cancel')} />
+    </>
+  );
+  const dialog = (
+    <Portal>
+      <Sheet title={open.title} onDismiss={answer('cancel')} actions={actions}>
+        <Text style={text.body}>{open.message}</Text>
+      </Sheet>
+    </Portal>
+  );
+  return [dialog, ask];
+}
+
+/** For a sheet's Back and outside tap, which may be slips: asks before typed text is dropped. */
+export function useDismissGuard(
+  isDirty: boolean,
+  close: () => void,
+): [dialog: ReactNode, dismiss: () => void] {
+  const [dialog, ask] = useQuestion();
+  const dismiss = async (): Promise<void> => {
+    if (!isDirty || (await ask(DISCARD_QUESTION)) === 'yes') close();
+  };
+  return [dialog, dismiss];
+}

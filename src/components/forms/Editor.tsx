@@ -1,0 +1,54 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, Text } from 'react-native';
+
+import type { Form } from '../../hooks/useForm';
+import { useAttempt, useRoutes } from '../../hooks/useJobs';
+import { type Ask, DISCARD_QUESTION, useQuestion } from '../dialogs/useQuestion';
+import { Action } from '../ui/Action';
+import { BottomBar } from '../ui/BottomBar';
+import { text } from '../ui/textStyles';
+import { AboveKeyboard, FORM_SCROLLING } from './Fields';
+
+interface Props<Draft, Value> {
+  form: Form<Draft, Value>;
+  /** Resolves to false if the user backed out of a question. */
+  save(value: Value, ask: Ask): Promise<boolean>;
+  /** Where to go after saving, if not back. */
+  leave?(): void;
+  children: ReactNode;
+}
+
+/** A form screen: scrolls above the keyboard, saves once, and asks before dropping edits. */
+export function Editor<Draft, Value>({ form, save, leave, children }: Props<Draft, Value>): ReactNode {
+  const navigation = useRoutes();
+  const attempt = useAttempt();
+  const [question, ask] = useQuestion();
+  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
+
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    if (stage.current === 'saved' || (await ask(DISCARD_QUESTION)) === 'yes')
+      navigation.dispatch(data.action);
+  });
+
+  const onSave = async (): Promise<void> => {
+    const value = stage.current === 'editing' ? form.submit() : null;
+    if (value === null) return;
+    stage.current = 'saving';
+    let saved = false;
+    await attempt('save', async () => (saved = await save(value, ask)));
+    stage.current = saved ? 'saved' : 'editing';
+    if (saved) (leave ?? navigation.goBack)();
+  };
+
+  return (
+    <AboveKeyboard>
+      <ScrollView {...FORM_SCROLLING}>{children}</ScrollView>
+      <BottomBar column>
+        {form.hasErrors && <Text style={text.failure}>Not saved: check the marked fields.</Text>}
+        <Action look="filled" label="Save" onPress={onSave} />
+      </BottomBar>
+      {question}
+    </AboveKeyboard>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/metrics';
+import { text } from '../ui/textStyles';
+
+interface NoteProps {
+  error?: string;
+  hint?: string;
+}
+
+export function FieldNote({ error, hint }: NoteProps): ReactNode {
+  if (!error && !hint) return null;
+  return (
+    <Text role={error ? 'alert' : undefined} style={[error ? text.failure : text.detail, styles.note]}>
+      {error ?? hint}
+    </Text>
+  );
+}
+
+interface Props extends NoteProps {
+  label: string;
+  focused?: boolean;
+  children: ReactNode;
+}
+
+/** A label that floats on a field's outline, and a note under it. Paper's own label clips large text. */
+export function FieldFrame({ label, focused, error, hint, children }: Props): ReactNode {
+  const color = error ? colors.failure : focused ? colors.focus : colors.secondaryText;
+  return (
+    <View>
+      <Text aria-hidden style={[styles.label, { color }]}>
+        {label}
+      </Text>
+      {children}
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginHorizontal: space.medium,
+    marginBottom: -space.small,
+    paddingHorizontal: space.tight,
+    backgroundColor: colors.page,
+    fontSize: 13,
+  },
+  note: { paddingTop: space.tight, paddingHorizontal: space.tight },
+});

@@ -1,0 +1,79 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/metrics';
+import { useAppState, useJobs } from '../../hooks/useJobs';
+import { OFFLINE } from '../../jobs/conditions';
+import { adviseOn } from '../../modbus/messages/advice';
+import { type AdapterFailure, describeFailure } from '../../modbus/messages/failure';
+import { Action, type ActionProps } from './Action';
+import { Icon } from './Icon';
+import { text } from './textStyles';
+
+interface Props {
+  tone: 'notice' | 'failure';
+  message: string;
+  advice?: string;
+  action?: Pick<ActionProps, 'label' | 'onPress'>;
+}
+
+const TONES = {
+  notice: { icon: 'information-outline', color: colors.notice, backgroundColor: colors.noticeBackground },
+  failure: { icon: 'alert-circle', color: colors.failure, backgroundColor: colors.failureBackground },
+} as const;
+
+export function Banner({ tone, message, advice, action }: Props): ReactNode {
+  const { icon, color, backgroundColor } = TONES[tone];
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} size={20} color={color} />
+      <View style={styles.content}>
+        <View style={styles.words}>
+          <Text style={[text.detail, styles.message, { color }]}>{message}</Text>
+          {advice && <Text style={[text.detail, { color }]}>{advice}</Text>}
+        </View>
+        {action && <Action {...action} />}
+      </View>
+    </View>
+  );
+}
+
+export function OfflineBanner(): ReactNode {
+  const { conditions } = useJobs();
+  const offline = useAppState((state) => state.network.offline);
+  useEffect(() => conditions.watchNetwork(), [conditions]);
+  if (!offline) return null;
+  return (
+    <Banner
+      tone="notice"
+      message={OFFLINE}
+      action={{ label: 'Try anyway', onPress: () => conditions.tryAnyway() }}
+    />
+  );
+}
+
+export function AdapterBanner({ failure, onRetry }: { failure: AdapterFailure; onRetry(): void }): ReactNode {
+  const action = { label: 'Retry', onPress: onRetry };
+  return (
+    <Banner
+      tone="failure"
+      message={describeFailure(failure)}
+      advice={adviseOn(failure, false)}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.side,
+    paddingRight: space.medium,
+    gap: space.small,
+  },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: space.small },
+  message: { fontWeight: '600' },
+});

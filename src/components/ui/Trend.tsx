@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { colors } from '../../constants/colors';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
+import type { Row } from '../../values/registers/rows';
+import { type Plot, trendPath } from '../../values/registers/trend';
+
+/** Room for the line's own thickness at the edges. */
+export const TREND_INSET = 2;
+
+interface Props {
+  connectionId: string;
+  row: Row;
+  plot: Plot;
+}
+
+/** Reads the samples itself, so that a reply renders the line and not the canvas around it. */
+function Line({ connectionId, row, plot }: Props): ReactNode {
+  const feed = usePacedPoll(connectionId, 'drawings', (poll) => poll.feeds[row.block.id]);
+  if (!feed) return null;
+  return (
+    <Path
+      d={trendPath(row, feed.samples, plot)}
+      fill="none"
+      stroke={feed.live ? colors.focus : colors.outline}
+      strokeWidth={1.5}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+export function Trend(props: Props): ReactNode {
+  const width = props.plot.width + 2 * TREND_INSET;
+  const height = props.plot.height + 2 * TREND_INSET;
+  return (
+    <Svg width={width} height={height} viewBox={`${-TREND_INSET} ${-TREND_INSET} ${width} ${height}`}>
+      <Line {...props} />
+    </Svg>
+  );
+}

@@ -1,0 +1,264 @@
+import { range, tcpSettings } from '../../../tools/testing/fixtures';
+import { pausedApp } from '../../../tools/testing/pausedApp';
+import { RTU_TARGET } from '../../../tools/testing/rigs';
+import { describeWrite } from '../../modbus/client/writeOutcome';
+import { feedState } from '../../reducers/feedState';
+import { addBlock, changeBlock, changeRegister, changeSettings } from '../connections/deviceEdits';
+
+let app;
+let meter;
+let tcp;
+
+async function startPolling(connection = meter, ms = 250) {
+  await connection.session.start();
+  await app.clock.advance(ms);
+}
+
+beforeEach(async () => {
+  app = await pausedApp();
+  meter = await app.connect(tcpSettings(1), [range(0, 6), range(20, 1)]);
+  tcp = app.at(1).tcp;
+});
+
+describe('polling', () => {
+  test('keeps the screen awake and the socket open until Stop, then marks values as not live', async () => {
+    await startPolling();
+    expect([app.phone.awake, app.openSockets(), feedState(meter.feed()).isCurrent]).toEqual([true, 1, true]);
+    expect(meter.device().lastStatus).toBe('ok');
+    meter.session.stop();
+    expect([app.phone.awake, app.openSockets(), feedState(meter.feed()).isCurrent]).toEqual([
+      false,
+      0,
+      false,
+    ]);
+    expect(meter.counts()).toEqual([6, 6, 0]);
+  });
+
+  test('does not call old values live after a restart', async () => {
+    await startPolling();
+    meter.session.stop();
+    app.at(1).state = 'silent';
+    await startPolling();
+    expect(feedState(meter.feed()).isCurrent).toBe(false);
+  });
+
+  test('fails every row with one ERR a cycle while the device is unreachable, and recovers', async () => {
+    await startPolling();
+    app.at(1).state = 'refusing';
+    tcp.script.push('close');
+    await app.clock.advance(2100);
+    expect(meter.counts()).toEqual([7, 6, 3]);
+    expect([0, 1].map((block) => feedState(meter.feed(block)).problem)).toEqual(
+      Array(2).fill('Timeout: connection refused · value 2 s old'),
+    );
+    expect(meter.feed().lastGood.cells[0]).toBe(1234);
+    expect(meter.device().lastStatus).toBe('error');
+
+    app.at(1).state = 'up';
+    await app.clock.advance(500);
+    expect(feedState(meter.feed())).toEqual({ isCurrent: true, isStopped: false, problem: null });
+  });
+
+  test('keeps 300 samples', async () => {
+    await startPolling(meter, 40_050);
+    const { samples } = meter.feed();
+    expect([samples.length, samples[299].at - samples[0].at]).toEqual([300, 29_900]);
+  });
+
+  test('runs for several connections at once', async () => {
+    const other = await app.connect(tcpSettings(2), [range(0, 1)]);
+    await other.session.start();
+    await startPolling();
+    other.session.stop();
+    expect([meter.counts(), other.counts(), app.phone.awake]).toEqual([[6, 6, 0], [3, 3, 0], true]);
+  });
+
+  test('drops a reply that was on its way when its block was edited', async () => {
+    tcp.script.push('late');
+    tcp.lateMs = 300;
+    await startPolling(meter, 100);
+    await meter.edit(changeBlock(meter.device().blocks[0].id, range(100, 6)));
+    await app.clock.advance(500);
+    expect(new Set(meter.feed().samples.map(({ cells }) => cells[0]))).toEqual(new Set([0]));
+  });
+
+  test('keeps history when only an alias changes, and drops it with the target', async () => {
+    await startPolling();
+    await meter.edit(
+      changeRegister(meter.device().blocks[0].id, 0, {
+        alias: 'A',
+        unit: '',
+        displayMode: null,
+        formula: '',
+      }),
+    );
+    expect(meter.feed().samples).toHaveLength(3);
+    app.at(2).tcp.device.holding[0] = 7;
+    await meter.edit(changeSettings(tcpSettings(2), false));
+    await app.clock.advance(50);
+    expect(meter.feed().samples.map(({ cells }) => cells[0])).toEqual([7]);
+    expect(app.at(1).open).toBe(0);
+  });
+
+  test('refuses a 201st block', async () => {
+    for (let count = 2; count < 200; count++) await meter.edit(addBlock(range(count, 1)));
+    await expect(meter.edit(addBlock(range(0, 1)))).rejects.toThrow('at most 200 blocks');
+  });
+});
+
+describe.each([
+  ['without a network', { online: false }, { online: true }],
+  ['in the background', { visibility: 'background' }, { visibility: 'active' }],
+])('%s', (_, away, back) => {
+  test('polling pauses without an ERR, resumes, and the log tells the gap', async () => {
+    tcp.script.push(null, null, 'drop');
+    await meter.session.start();
+    meter.session.startLog();
+    await app.clock.advance(150);
+    await app.change(away);
+    await app.clock.advance(42_000);
+    expect([meter.poll().status, app.openSockets(), ...meter.counts()]).toEqual(['paused', 0, 3, 2, 0]);
+    await app.change(back);
+    await app.clock.advance(50);
+    expect([meter.poll().status, ...meter.counts()]).toEqual(['polling', 5, 4, 0]);
+    expect([app.toasts, app.logged.length]).toEqual([['Logging resumed after a gap of 42 s'], 14]);
+  });
+
+  test('a write is not sent, and not kept for later', async () => {
+    await app.change(away);
+    const { outcome } = await app.jobs.writer.send(meter.device(), meter.plan(5, '42'));
+    await app.change(back);
+    await app.clock.advance(5000);
+    expect([outcome.status, tcp.requestCount]).toEqual(['not-sent', 0]);
+  });
+
+  test('a write on the wire is aborted and reported as not confirmed', async () => {
+    tcp.script.push('drop');
+    const report = app.jobs.writer.send(meter.device(), meter.plan(5, '42'));
+    await app.clock.advance(50);
+    await app.change(away);
+    expect([(await report).outcome.status, app.at(1).aborts]).toEqual(['unconfirmed', 1]);
+  });
+});
+
+test('a network that returns without an event is noticed, and Try anyway needs none', async () => {
+  await app.change({ online: false });
+  await startPolling();
+  app.phone.online = true;
+  await app.clock.advance(3000);
+  expect(meter.poll().status).toBe('polling');
+  await app.change({ online: false });
+  app.jobs.conditions.tryAnyway();
+  expect(meter.poll().status).toBe('polling');
+});
+
+test('a system prompt over the app on iOS pauses nothing', async () => {
+  await startPolling();
+  await app.change({ visibility: 'covered' });
+  expect(meter.poll().status).toBe('polling');
+});
+
+describe('a write', () => {
+  const send = (plan) => app.jobs.writer.send(meter.device(), plan);
+
+  test('works with polling stopped, once for a double tap, and is read back on the same socket', async () => {
+    const plan = meter.plan(5, '42');
+    const [{ outcome, readBack }] = await app.clock.until(Promise.all([send(plan), send(plan)]));
+    expect([outcome.status, readBack.cells[0], tcp.requestCount, tcp.connectionCount]).toEqual([
+      'done',
+      42,
+      2,
+      1,
+    ]);
+    expect([app.toasts, app.openSockets(), meter.counts()]).toEqual([['Write done'], 0, [2, 2, 0]]);
+  });
+
+  test.each([
+    ['Polling was stopped', () => meter.session.stop()],
+    ['The connection was edited', () => meter.edit(changeSettings(tcpSettings(1, { defaultUnit: 2 }), true))],
+    ['The connection was edited', () => meter.edit(changeSettings(tcpSettings(2), false))],
+  ])('that is still waiting is not sent: %s', async (reason, interrupt) => {
+    tcp.script.push('drop');
+    await startPolling();
+    const report = send(meter.plan(5, '42'));
+    await interrupt();
+    await app.clock.advance(5000);
+    expect(describeWrite((await report).outcome)).toBe(`Write not sent (${reason})`);
+    expect([tcp.device.holding[5], app.at(2).tcp.device.holding[5]]).toEqual([0, 0]);
+  });
+
+  test('on the wire gets its answer although polling is stopped', async () => {
+    await startPolling();
+    tcp.script.push('late');
+    tcp.lateMs = 300;
+    const report = send(meter.plan(5, '42'));
+    await app.clock.advance(10);
+    meter.session.stop();
+    expect((await app.clock.until(report)).outcome.status).toBe('done');
+  });
+
+  test('that was planned before its block changed is not sent', async () => {
+    const plan = meter.plan(5, '42');
+    await meter.edit(changeBlock(meter.device().blocks[0].id, range(0, 6, { unitId: 2 })));
+    expect([(await send(plan)).outcome.status, tcp.requestCount]).toEqual(['not-sent', 0]);
+  });
+
+  test('leaves the reads around it out of the log', async () => {
+    await meter.session.start();
+    meter.session.startLog();
+    await app.clock.advance(50);
+    await app.clock.until(send(meter.plan(5, '42')));
+    expect(app.logged).toHaveLength(7);
+  });
+});
+
+describe('over USB', () => {
+  const connectDrive = () =>
+    app.connect(tcpSettings(0, { target: RTU_TARGET }), [range(0, 1, { unitId: 7 })]);
+  const stateOf = (drive) => [drive.poll().status, drive.poll().stoppedBy?.problem];
+
+  test('denied permission stops the poll, and Retry starts it, with or without a network', async () => {
+    const drive = await connectDrive();
+    await app.change({ online: false });
+    app.usb.answers.push(false);
+    await startPolling(drive);
+    expect(stateOf(drive)).toEqual(['stopped', 'denied']);
+    await startPolling(drive);
+    expect([...stateOf(drive), drive.feed().lastGood.cells[0]]).toEqual(['polling', undefined, 1234]);
+  });
+
+  test.each([
+    ['between requests', 250],
+    ['during a request', 201],
+  ])('unplugging %s stops the poll, and the adapter is found again after replugging', async (_, ms) => {
+    const drive = await connectDrive();
+    await startPolling(drive, ms);
+    app.usb.unplug();
+    await app.clock.advance(0);
+    expect([...stateOf(drive), app.phone.awake]).toEqual(['stopped', 'removed', false]);
+    await startPolling(drive);
+    expect(stateOf(drive)).toEqual(['stopped', 'missing']);
+    app.usb.attached = true;
+    await startPolling(drive);
+    expect(stateOf(drive)).toEqual(['polling', undefined]);
+  });
+
+  test('a normal Stop closes the port and blames nothing', async () => {
+    const drive = await connectDrive();
+    await startPolling(drive);
+    drive.session.stop();
+    await app.clock.advance(100);
+    expect([...stateOf(drive), app.usb.line]).toEqual(['stopped', undefined, null]);
+  });
+
+  test('a second poll on the adapter is refused and leaves the first alone', async () => {
+    const [first, second] = [await connectDrive(), await connectDrive()];
+    await startPolling(first);
+    await startPolling(second);
+    expect([stateOf(second), stateOf(first), first.counts()[2]]).toEqual([
+      ['stopped', 'in-use'],
+      ['polling', undefined],
+      0,
+    ]);
+  });
+});

@@ -1,0 +1,201 @@
+import type { ModbusClient, ReadOutcome } from '../../modbus/client/client';
+import { createClient } from '../../modbus/client/createClient';
+import { type CycleTiming, PollLoop } from '../../modbus/client/pollLoop';
+import { Traffic } from '../../modbus/client/traffic';
+import type { AdapterFailure } from '../../modbus/messages/failure';
+import type { PollStatus } from '../../reducers/polls';
+import { errorText } from '../../services/errorText';
+import type { Block, Device, LastStatus } from '../../types/model';
+import { sameTarget } from '../../values/input/describeTarget';
+import { durationText } from '../../values/numbers/durations';
+import { sameRange } from '../../values/registers/addressing';
+import { type JobContext, prepareLink } from '../context';
+import { ReadingSink } from './readingSink';
+
+const STOPPED = 'Polling was stopped';
+const EDITED = 'The connection was edited';
+
+/** One connection at run time: its client, its counters and its poll. */
+export class Session {
+  readonly traffic: Traffic;
+  readonly sink: ReadingSink;
+  client: ModbusClient;
+
+  private status: PollStatus = 'stopped';
+  private starts = 0;
+  private loop: PollLoop<Block> | null = null;
+  private blocksById: Map<string, Block>;
+  private endWork: (() => void) | null = null;
+  private pausedAt = 0;
+  private cycleStatus: LastStatus = 'never';
+  private reportedStatus: LastStatus;
+  private readonly unsubscribe: () => void;
+
+  constructor(
+    private readonly context: JobContext,
+    public device: Device,
+    private readonly saveStatus: (status: LastStatus) => void,
+  ) {
+    this.traffic = new Traffic(context.services.clock);
+    this.sink = new ReadingSink(context, device.id, this.traffic);
+    this.client = this.newClient();
+    this.blocksById = byId(device.blocks);
+    this.reportedStatus = device.lastStatus;
+    this.unsubscribe = context.conditions.onChange(() => this.followConditions());
+  }
+
+  prepare(): Promise<AdapterFailure | null> {
+    const { target } = this.device;
+    return prepareLink(this.context, target.type === 'rtu' ? target.adapterId : null);
+  }
+
+  async start(): Promise<void> {
+    if (this.status !== 'stopped') return;
+    const start = ++this.starts;
+    this.endWork = this.context.conditions.beginWork();
+    this.setStatus('starting');
+    const failure = await this.prepare();
+    if (start !== this.starts) return;
+    if (failure) return this.stop(failure);
+    if (this.context.conditions.obstacle(this.device.target.type)) this.pause();
+    else this.runLoop();
+  }
+
+  stop(stoppedBy: AdapterFailure | null = null): void {
+    if (this.status === 'stopped') return;
+    this.starts++;
+    this.stopLoop();
+    this.client.cancel(STOPPED);
+    this.sink.endLog();
+    this.endWork?.();
+    this.setStatus('stopped', stoppedBy);
+    if (stoppedBy) this.reportStatus('error');
+  }
+
+  startLog(): void {
+    if (this.status === 'polling') this.sink.startLog();
+  }
+
+  resetCounters(): void {
+    this.traffic.reset();
+    this.sink.flush({ cycle: null });
+  }
+
+  /** Call before the store takes the edit, so that no older reading lands after it. */
+  update(device: Device): void {
+    const previous = this.device;
+    this.sink.flush();
+    this.device = device;
+    if (!sameTarget(device.target, previous.target)) {
+      this.changeTarget();
+    } else if (device.blocks !== previous.blocks || device.target !== previous.target) {
+      this.client.cancelWaitingWrites(EDITED);
+    }
+    if (device.blocks !== previous.blocks) this.blocksById = byId(device.blocks);
+    this.loop?.reschedule();
+  }
+
+  dispose(): void {
+    this.stop();
+    this.client.abort(STOPPED);
+    this.sink.flush();
+    this.unsubscribe();
+  }
+
+  private changeTarget(): void {
+    this.stopLoop();
+    this.client.abort(EDITED);
+    this.client = this.newClient();
+    this.reportedStatus = 'never';
+    // A log names units and addresses only, so it cannot tell two devices apart.
+    this.sink.endLog('Logging stopped: the connection now points at another device');
+    this.resetCounters();
+    if (this.status === 'polling') this.runLoop();
+  }
+
+  private newClient(): ModbusClient {
+    const { target } = this.device;
+    return createClient({
+      dial: this.context.conditions.dial(target),
+      line: target.type === 'rtu' ? target : undefined,
+      clock: this.context.services.clock,
+      traffic: this.traffic,
+      timing: () => this.device,
+      onAdapterLost: (failure) => this.stop(failure),
+    });
+  }
+
+  private followConditions(): void {
+    const obstacle = this.context.conditions.obstacle(this.device.target.type);
+    if (obstacle) {
+      if (this.status === 'polling') this.pause();
+      this.client.abort(obstacle);
+    } else if (this.status === 'paused') {
+      const { clock, notify } = this.context.services;
+      const gap = durationText(clock.wall() - this.pausedAt);
+      if (this.sink.isLogging) notify('info', `Logging resumed after a gap of ${gap}`);
+      this.runLoop();
+    }
+  }
+
+  private pause(): void {
+    this.stopLoop();
+    this.pausedAt = this.context.services.clock.wall();
+    this.setStatus('paused');
+  }
+
+  private runLoop(): void {
+    this.cycleStatus = 'never';
+    this.loop = new PollLoop<Block>({
+      client: this.client,
+      clock: this.context.services.clock,
+      blocks: () => this.device.blocks,
+      intervalMs: () => this.device.pollMs,
+      onReading: (block, outcome) => this.onReading(block, outcome),
+      onCycle: (timing) => this.onCycle(timing),
+    });
+    this.setStatus('polling');
+    this.loop.run().catch((error: unknown) => {
+      this.stop();
+      this.context.services.notify('error', `Polling stopped: ${errorText(error)}`);
+    });
+  }
+
+  private stopLoop(): void {
+    this.loop?.stop();
+    this.loop = null;
+  }
+
+  private onReading(asked: Block, outcome: ReadOutcome): void {
+    const failure = outcome.ok ? null : outcome.failure;
+    if (failure?.kind === 'adapter') return this.stop(failure);
+    const block = this.blocksById.get(asked.id);
+    if (!block || !sameRange(block, asked)) return;
+    this.sink.add(block, {
+      at: this.context.services.clock.wall(),
+      cells: outcome.ok ? outcome.cells : null,
+      failure,
+    });
+    if (this.cycleStatus !== 'error') this.cycleStatus = failure ? 'error' : 'ok';
+  }
+
+  private onCycle(cycle: CycleTiming): void {
+    this.sink.flush({ cycle });
+    if (this.cycleStatus !== 'never') this.reportStatus(this.cycleStatus);
+    this.cycleStatus = 'never';
+  }
+
+  private reportStatus(status: LastStatus): void {
+    if (status !== this.reportedStatus) this.saveStatus(status);
+    this.reportedStatus = status;
+  }
+
+  private setStatus(status: PollStatus, stoppedBy: AdapterFailure | null = null): void {
+    this.status = status;
+    this.sink.flush({ status, stoppedBy });
+  }
+}
+
+function byId(blocks: Block[]): Map<string, Block> {
+  return new Map(blocks.map((block) => [block.id, block]));
+}

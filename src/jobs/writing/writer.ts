@@ -1,0 +1,83 @@
+import type { ReadOutcome } from '../../modbus/client/client';
+import { describeWrite, type WriteOutcome } from '../../modbus/client/writeOutcome';
+import type { Failure } from '../../modbus/messages/failure';
+import type { Cells } from '../../modbus/pdu/pdu';
+import type { Device, ReadRange } from '../../types/model';
+import { sameTarget } from '../../values/input/describeTarget';
+import { rangeOfRows, type WritePlan } from '../../values/writes/writePlan';
+import type { Catalog } from '../connections/catalog';
+import type { JobContext } from '../context';
+import type { Session } from '../polling/session';
+
+export interface WriteReport {
+  outcome: WriteOutcome;
+  /** Null if the write cannot have been applied, so that nothing was read. */
+  readBack: ReadOutcome | null;
+}
+
+export function holdsWhatWasWritten({ request }: WritePlan, cells: Cells): boolean {
+  return request.values.every((value, index) => cells[index] === value);
+}
+
+function cancelled(reason: string): Failure {
+  return { kind: 'cancelled', reason };
+}
+
+/** Sends confirmed writes, and makes the reads around them, which reach neither table nor log. */
+export class Writer {
+  private readonly reports = new WeakMap<WritePlan, Promise<WriteReport>>();
+
+  constructor(
+    private readonly context: JobContext,
+    private readonly catalog: Catalog,
+  ) {}
+
+  async readPresent(device: Device, range: ReadRange): Promise<ReadOutcome> {
+    const session = this.catalog.session(device.id);
+    const failure = await session.prepare();
+    return failure ? { ok: false, failure, sent: false } : this.read(session, device, range);
+  }
+
+  /** `device` and `plan` are what the user saw when confirming. A plan is sent once, however often asked. */
+  send(device: Device, plan: WritePlan): Promise<WriteReport> {
+    const report = this.reports.get(plan) ?? this.sendOnce(device, plan);
+    this.reports.set(plan, report);
+    return report;
+  }
+
+  private async sendOnce(device: Device, plan: WritePlan): Promise<WriteReport> {
+    const session = this.catalog.session(device.id);
+    const { client } = session;
+    const obstacle = session.device.blocks.includes(plan.rows[0].block)
+      ? this.obstacle(session, device)
+      : 'The block was edited';
+    const release = client.hold();
+    try {
+      const outcome: WriteOutcome = obstacle
+        ? { status: 'not-sent', failure: cancelled(obstacle) }
+        : await client.write(plan.request);
+      session.sink.flush();
+      this.context.services.notify(outcome.status === 'done' ? 'success' : 'error', describeWrite(outcome));
+      const mayBeApplied = outcome.status === 'done' || outcome.status === 'unconfirmed';
+      return {
+        outcome,
+        readBack: mayBeApplied ? await this.read(session, device, rangeOfRows(plan.rows)) : null,
+      };
+    } finally {
+      release();
+    }
+  }
+
+  private async read(session: Session, device: Device, range: ReadRange): Promise<ReadOutcome> {
+    const obstacle = this.obstacle(session, device);
+    if (obstacle) return { ok: false, failure: cancelled(obstacle), sent: false };
+    const outcome = await session.client.read(range);
+    session.sink.flush();
+    return outcome;
+  }
+
+  private obstacle(session: Session, { target }: Device): string | null {
+    if (!sameTarget(session.device.target, target)) return 'The connection was edited';
+    return this.context.conditions.obstacle(target.type);
+  }
+}

@@ -1,0 +1,136 @@
+import type { ReadRange } from '../../types/model';
+import type { Failed, ModbusTransport, Response } from '../link/transport';
+import { matchLength } from '../pdu/bytes';
+import { type Cells, decodeRead, encodeRead, encodeWrite, isWrite, type WriteRequest } from '../pdu/pdu';
+import type { Traffic } from './traffic';
+import { type WriteOutcome, writeOutcomeOf } from './writeOutcome';
+
+export type ReadOutcome = { ok: true; cells: Cells } | Failed;
+
+interface Job {
+  unit: number;
+  pdu: Uint8Array;
+  /** Taken back from the transport to let a write pass. */
+  yielded: boolean;
+  cancelled: boolean;
+  finish(response: Response): void;
+}
+
+const WRONG_ECHO: Failed = { ok: false, failure: { kind: 'echo' }, sent: true };
+
+/** Queues reads and writes for one transport, counts how each ends, and closes the link when idle. */
+export class ModbusClient {
+  private writes: Job[] = [];
+  private reads: Job[] = [];
+  private current: Job | null = null;
+  private holders = 0;
+
+  constructor(
+    private readonly transport: ModbusTransport,
+    private readonly traffic: Traffic,
+    private readonly timeoutMs: () => number,
+  ) {}
+
+  /** Keeps the link open between requests, until the returned function is called. */
+  hold(): () => void {
+    this.holders++;
+    return () => {
+      this.holders--;
+      this.next();
+    };
+  }
+
+  read(range: ReadRange): Promise<ReadOutcome> {
+    return new Promise((resolve) => {
+      const finish = (response: Response): void =>
+        resolve(response.ok ? { ok: true, cells: decodeRead(response.pdu, range.quantity) } : response);
+      this.reads.push({
+        unit: range.unitId,
+        pdu: encodeRead(range),
+        yielded: false,
+        cancelled: false,
+        finish,
+      });
+      this.next();
+    });
+  }
+
+  /** Sends at most one frame, whatever happens. */
+  write(write: WriteRequest): Promise<WriteOutcome> {
+    return new Promise((resolve) => {
+      const finish = (response: Response): void => resolve(writeOutcomeOf(response));
+      this.writes.push({
+        unit: write.unitId,
+        pdu: encodeWrite(write),
+        yielded: false,
+        cancelled: false,
+        finish,
+      });
+      if (this.current && !isWrite(this.current.pdu[0])) {
+        this.current.yielded = true;
+        this.transport.withdraw('A write goes first');
+      }
+      this.next();
+    });
+  }
+
+  /** Ends the writes that have not been sent. */
+  cancelWaitingWrites(reason: string): void {
+    cancelAll(this.writes.splice(0), reason);
+    if (this.isWriting) this.transport.withdraw(reason);
+  }
+
+  /** Ends every request but a write on the wire, whose answer the user needs. */
+  cancel(reason: string): void {
+    this.cancelWaitingWrites(reason);
+    if (this.isWriting) cancelAll(this.reads.splice(0), reason);
+    else this.abort(reason);
+  }
+
+  /** Ends every request and closes the link. */
+  abort(reason: string): void {
+    cancelAll([...this.writes.splice(0), ...this.reads.splice(0)], reason);
+    if (this.current) this.current.cancelled = true;
+    this.transport.close(reason);
+  }
+
+  private get isWriting(): boolean {
+    return this.current !== null && isWrite(this.current.pdu[0]);
+  }
+
+  private next(): void {
+    if (this.current) return;
+    const job = this.writes.length > 0 ? this.writes.shift() : this.reads.shift();
+    if (job) {
+      this.current = job;
+      void this.transport.request(job.unit, job.pdu, this.timeoutMs()).then(this.onResponse);
+    } else if (this.holders === 0) {
+      this.transport.close('Idle');
+    }
+  }
+
+  private readonly onResponse = (answer: Response): void => {
+    const job = this.current as Job;
+    this.current = null;
+    const writing = isWrite(job.pdu[0]);
+    const wrongEcho = writing && answer.ok && matchLength(job.pdu, 0, answer.pdu) < answer.pdu.length;
+    const response = wrongEcho ? WRONG_ECHO : answer;
+    this.traffic.ended(response);
+    if (!response.ok && !writing && !job.cancelled && deservesAnotherTurn(job, response)) {
+      job.yielded = false;
+      this.reads.unshift(job);
+    } else {
+      job.finish(response);
+    }
+    this.next();
+  };
+}
+
+/** The second try of a stale socket's read runs on a new socket, so there is never a third. */
+function deservesAnotherTurn(read: Job, { failure }: Failed): boolean {
+  return failure.kind === 'closed' ? failure.stale : failure.kind === 'cancelled' && read.yielded;
+}
+
+function cancelAll(jobs: Job[], reason: string): void {
+  for (const job of jobs) job.finish({ ok: false, failure: { kind: 'cancelled', reason }, sent: false });
+}

@@ -1,0 +1,93 @@
+import type { ReadRange } from '../../types/model';
+import { Alarm, type Clock } from '../link/clock';
+import type { Failed } from '../link/transport';
+import type { ModbusClient, ReadOutcome } from './client';
+
+export interface CycleTiming {
+  /** From the first request to the last reply. */
+  busyMs: number;
+  /** Since the start of the cycle before; null for the first. */
+  periodMs: number | null;
+}
+
+export interface PollOptions<Block extends ReadRange> {
+  client: ModbusClient;
+  clock: Clock;
+  /** Read at the start of each cycle. */
+  blocks(): readonly Block[];
+  intervalMs(): number;
+  onReading(block: Block, outcome: ReadOutcome): void;
+  onCycle(timing: CycleTiming): void;
+}
+
+/** One run of polling, from `run` to `stop`. */
+export class PollLoop<Block extends ReadRange> {
+  private stopped = false;
+  private slotAt = 0;
+  private startedAt = 0;
+  private resume: (() => void) | null = null;
+  private readonly alarm: Alarm;
+
+  constructor(private readonly options: PollOptions<Block>) {
+    this.alarm = new Alarm(options.clock, () => this.resume?.());
+  }
+
+  async run(): Promise<void> {
+    const { client, clock, blocks, intervalMs, onReading, onCycle } = this.options;
+    const release = client.hold();
+    let previousStart: number | null = null;
+    this.startedAt = this.slotAt = clock.now();
+    try {
+      while (!this.stopped) {
+        let noLink: Failed | null = null;
+        for (const block of blocks()) {
+          // One failed connect stands for the whole cycle.
+          const outcome: ReadOutcome = noLink ?? (await client.read(block));
+          if (this.stopped) return;
+          if (!outcome.ok && !outcome.sent) noLink = outcome;
+          onReading(block, outcome);
+        }
+        const { startedAt } = this;
+        const endedAt = clock.now();
+        onCycle({
+          busyMs: endedAt - startedAt,
+          periodMs: previousStart === null ? null : startedAt - previousStart,
+        });
+        previousStart = startedAt;
+
+        if (endedAt < this.dueAt() && !this.stopped) await this.nextSlot();
+        this.startedAt = clock.now();
+        const slotAt = this.slotAt + intervalMs();
+        // A slot that has passed whole is given up, and the grid moves, so that no burst follows.
+        this.slotAt = this.startedAt - slotAt < intervalMs() ? slotAt : this.startedAt;
+      }
+    } finally {
+      release();
+    }
+  }
+
+  /** Applies a changed interval to the wait under way. */
+  reschedule(): void {
+    if (this.alarm.isSet) this.alarm.set(this.dueAt());
+  }
+
+  /** The caller cancels the client's request, if it does not want to wait for it. */
+  stop(): void {
+    this.stopped = true;
+    this.alarm.cancel();
+    this.resume?.();
+  }
+
+  /** After a late start, cycles return to the grid with at least half an interval between them. */
+  private dueAt(): number {
+    const intervalMs = this.options.intervalMs();
+    return Math.max(this.slotAt + intervalMs, this.startedAt + intervalMs / 2);
+  }
+
+  private nextSlot(): Promise<void> {
+    return new Promise((resolve) => {
+      this.resume = resolve;
+      this.alarm.set(this.dueAt());
+    });
+  }
+}

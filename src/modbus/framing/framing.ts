@@ -1,0 +1,68 @@
+import type { Failure } from '../messages/failure';
+import { EXCEPTION_FLAG, expectedPduSize, isRead } from '../pdu/pdu';
+
+export interface Request {
+  unit: number;
+  pdu: Uint8Array;
+}
+
+/** Where a parser reports. `at` is the position of a frame's unit byte. */
+export interface FrameSink {
+  reply(frame: Uint8Array, pdu: Uint8Array): void;
+  failure(frame: Uint8Array, failure: Failure): void;
+  late(frame: Uint8Array, at: number): void;
+  noise(kind: 'skipped' | 'echo', bytes: Uint8Array): void;
+  /** Whether this could be the reply to a request that has timed out. */
+  isOverdue(bytes: Uint8Array, at: number): boolean;
+}
+
+/** Wraps requests and finds their replies in a byte stream. It does no I/O and keeps no time. */
+export interface Framing {
+  /** A socket can hold undelivered data or die unnoticed; a serial line cannot. */
+  readonly overSocket: boolean;
+  /** The quiet that the line needs before a request. */
+  readonly silenceMs: number;
+  /** Part of a frame has come, so whatever follows would be read as its rest. */
+  readonly midFrame: boolean;
+  /** A frame of unknown size has come, so nothing on this link can be trusted any more. */
+  readonly outOfStep: boolean;
+  /** The awaited reply seems to have come, damaged. */
+  readonly sawDamagedReply: boolean;
+  /** The time that a request and its reply spend on the wire. */
+  wireMs(pdu: Uint8Array): number;
+  /** Returns the frame to send, and awaits its reply from now on. */
+  encode(request: Request): Uint8Array;
+  push(bytes: Uint8Array): void;
+  /** Time is up: reports a last verdict on the awaited reply, if the bytes allow one. */
+  expire(): void;
+  /** Forgets the stream, as its link is gone. */
+  reset(): void;
+}
+
+/** Units that mean "the device itself" on TCP, which many devices put in every reply. */
+function isAnyUnit(unit: number): boolean {
+  return unit === 0 || unit === 255;
+}
+
+/** Judges the unit, function code and byte count that start at `at`. Null means that they fit. */
+export function judgeHead(request: Request, bytes: Uint8Array, at: number, tcp: boolean): Failure | null {
+  const unit = bytes[at];
+  if (unit !== request.unit && !(tcp && (isAnyUnit(unit) || isAnyUnit(request.unit)))) {
+    return { kind: 'unit', expected: request.unit, got: unit };
+  }
+  const code = request.pdu[0];
+  if (bytes[at + 1] !== code) {
+    return bytes[at + 1] === code + EXCEPTION_FLAG
+      ? { kind: 'exception', code: bytes[at + 2] }
+      : { kind: 'function', expected: code, got: bytes[at + 1] };
+  }
+  if (!isRead(code)) return null;
+  const expected = expectedPduSize(request.pdu) - 2;
+  return bytes[at + 2] === expected
+    ? null
+    : { kind: 'length', field: 'byte count', expected, got: bytes[at + 2] };
+}
+
+export function isAnswer(verdict: Failure | null): boolean {
+  return verdict === null || verdict.kind === 'exception';
+}

@@ -1,0 +1,29 @@
+import type { CapturedFrame } from '../client/traffic';
+import { MBAP_UNIT_AT } from '../framing/mbap';
+import { hex, wordAt } from '../pdu/bytes';
+import { codeLabel, EXCEPTION_FLAG, isRead } from '../pdu/pdu';
+import { describeException } from './failure';
+
+export function frameHex(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => hex(byte, 2)).join(' ');
+}
+
+function describePdu(pdu: Uint8Array, isRequest: boolean): string {
+  const code = pdu[0];
+  if (code & EXCEPTION_FLAG) return describeException(pdu[1]);
+  if (isRead(code) && !isRequest) return `${codeLabel(code)}, ${pdu[1]} data bytes`;
+  const operand = wordAt(pdu, 3);
+  const detail = code === 5 || code === 6 ? `value 0x${hex(operand, 4)}` : `quantity ${operand}`;
+  return `${codeLabel(code)}, address ${wordAt(pdu, 1)}, ${detail}`;
+}
+
+/** A captured frame in one line. */
+export function describeFrame({ kind, bytes }: CapturedFrame, tcp: boolean): string {
+  if (kind === 'skipped') return 'Skipped: not a frame';
+  if (kind === 'echo') return 'Copy of the request';
+  if (kind === 'rejected') return 'Rejected: does not fit the request';
+  const unitAt = tcp ? MBAP_UNIT_AT : 0;
+  const id = tcp ? `#${wordAt(bytes, 0)} ` : '';
+  const text = `${id}unit ${bytes[unitAt]}, ${describePdu(bytes.subarray(unitAt + 1), kind === 'sent')}`;
+  return kind === 'late' ? `Late: ${text}` : text;
+}

@@ -1,0 +1,64 @@
+import { inverseOf } from '../formula/formula';
+import { accept, type Parsed, reject } from '../input/parsed';
+import { parseNumber, parseWhole } from '../input/typedNumber';
+import { toPlain } from '../input/typedText';
+import { compare, type Ratio, round, toNumber } from '../numbers/ratio';
+import { type DisplayMode, encodeValue } from '../registers/displayModes';
+import type { Row } from '../registers/rows';
+import { shownRatio, shownText } from '../registers/shownValue';
+
+export interface EncodedValue {
+  words: number[];
+  /** The type cannot hold what was typed, so the nearest value that it can is taken. */
+  rounded: boolean;
+}
+
+/** True if the row has a formula that a write cannot undo. */
+export function takesRawValue(row: Row): boolean {
+  return row.formula !== null && inverseOf(row.formula) === null;
+}
+
+function parseDigits(prefix: '0x' | '0b', text: string): Parsed<bigint> {
+  const typed = toPlain(text).replace(/[ _]/g, '').toLowerCase();
+  // "0b12" is four hex digits; only the field's own prefix is dropped.
+  const digits = typed.startsWith(prefix) ? typed.slice(2) : typed;
+  if (prefix === '0x' ? /^[\da-f]+$/.test(digits) : /^[01]+$/.test(digits))
+    return parseWhole(prefix + digits);
+  return reject(prefix === '0x' ? 'Enter hex digits, 0–9 and A–F' : 'Enter binary digits, 0 and 1');
+}
+
+function encodeInteger(row: Row, mode: DisplayMode, raw: bigint): Parsed<number[]> {
+  const [min, max] = mode.range ?? [raw, raw];
+  if (raw >= min && raw <= max) return accept(encodeValue(mode, raw));
+  const ends = [min, max].map((end) => shownText(row, Uint16Array.from(encodeValue(mode, end)), 0));
+  if (Number(ends[0]) > Number(ends[1])) ends.reverse();
+  return reject(`Out of range: ${mode.label} holds ${ends[0]} to ${ends[1]}`);
+}
+
+function encodeFloat(mode: DisplayMode, raw: Ratio): Parsed<number[]> {
+  const value = mode.words === 2 ? Math.fround(toNumber(raw)) : toNumber(raw);
+  if (!Number.isFinite(value)) return reject(`Out of range: too large for a ${mode.label}`);
+  if (value === 0 && raw.top !== 0n) return reject(`Out of range: too close to 0 for a ${mode.label}`);
+  return accept(encodeValue(mode, value));
+}
+
+/** Turns what the user typed for a row into the words to send. */
+export function parseValue(shownRow: Row, text: string): Parsed<EncodedValue> {
+  const { mode } = shownRow;
+  if (!mode) return reject('This register lacks its partners');
+  const inverse = shownRow.formula && inverseOf(shownRow.formula);
+  const row: Row = { ...shownRow, offset: 0, formula: inverse && shownRow.formula };
+
+  if (mode.range && !inverse) {
+    const raw = mode.radix ? parseDigits(mode.radix.prefix, text) : parseWhole(text);
+    const words = raw.ok ? encodeInteger(row, mode, raw.value) : raw;
+    return words.ok ? accept({ words: words.value, rounded: false }) : words;
+  }
+  const typed = parseNumber(text);
+  if (!typed.ok) return typed;
+  const raw = inverse ? inverse(typed.value) : typed.value;
+  const words = mode.range ? encodeInteger(row, mode, round(raw)) : encodeFloat(mode, raw);
+  if (!words.ok) return words;
+  const reallySet = shownRatio(row, Uint16Array.from(words.value));
+  return accept({ words: words.value, rounded: !reallySet || compare(reallySet, typed.value) !== 0 });
+}

@@ -1,0 +1,46 @@
+import { appendFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { systemClock } from '../../../src/modbus/link/clock';
+import type { Services } from '../../../src/services';
+import type { ExportFiles } from '../../../src/services/exportFiles';
+import { openDatabase } from '../../../src/services/storage/database';
+import { deviceStorage } from '../../../src/services/storage/deviceStorage';
+import { logStorage } from '../../../src/services/storage/logStorage';
+import { dialTcp } from '../../../src/services/tcpSocket';
+import { usbService } from '../../../src/services/usb';
+import { expoSqlite } from '../expoSqlite';
+import { SimulatedUsb } from '../usbSerial';
+
+function exportFilesIn(folder: string): ExportFiles {
+  return {
+    create({ connectionId, id: logId }, name) {
+      const file = join(folder, connectionId, logId, name);
+      mkdirSync(join(file, '..'), { recursive: true });
+      writeFileSync(file, '');
+      return { append: async (text) => appendFileSync(file, text), share: async () => undefined };
+    },
+    remove: (...ids) => rmSync(join(folder, ...ids), { recursive: true, force: true }),
+  };
+}
+
+/** The app's own socket, USB and storage adapters, on a phone that is always awake and online. */
+export async function nodeServices(folder: string): Promise<Services> {
+  expoSqlite.defaultDatabaseDirectory = folder;
+  const database = await openDatabase();
+  const neverChanges = () => () => undefined;
+  return {
+    clock: systemClock,
+    dialTcp,
+    usb: usbService(new SimulatedUsb(systemClock)),
+    network: {
+      read: async () => ({ available: true, address: '127.0.0.1', needsWifi: () => false }),
+      onChange: neverChanges,
+    },
+    lifecycle: { visibility: () => 'active', onChange: neverChanges, keepAwake: () => undefined },
+    devices: deviceStorage(database),
+    logs: logStorage(database),
+    files: exportFilesIn(join(folder, 'exports')),
+    notify: () => undefined,
+  };
+}
