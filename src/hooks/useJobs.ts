@@ -5,9 +5,9 @@ import { type EqualityFn, useSelector } from 'react-redux';
 
 import type { Jobs } from '../jobs';
 import type { Feed, Poll } from '../reducers/polls';
-import { type AppState, selectDevice, selectPoll } from '../reducers/store';
+import { type AppState, selectConnection, selectPoll } from '../reducers/store';
 import { errorText } from '../services/errorText';
-import type { Block, Device } from '../types/model';
+import type { Block, Connection } from '../types/model';
 import type { Routes } from '../types/routes';
 
 export const JobsContext = createContext<Jobs | null>(null);
@@ -20,8 +20,8 @@ export function useJobs(): Jobs {
 
 export const useAppState = useSelector.withTypes<AppState>();
 
-export function useDevice(connectionId: string | undefined): Device | undefined {
-  return useAppState((state) => selectDevice(state, connectionId ?? ''));
+export function useConnection(connectionId: string | undefined): Connection | undefined {
+  return useAppState((state) => selectConnection(state, connectionId ?? ''));
 }
 
 /** Renders again only when the picked part changes. */

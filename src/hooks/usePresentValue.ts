@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { ReadOutcome } from '../modbus/client/client';
-import type { Device, ReadRange } from '../types/model';
+import type { Connection, ReadRange } from '../types/model';
 import { useAttempt, useJobs } from './useJobs';
 
 /** Reads a range once, and again if it changes. Null while the read is under way. */
-export function usePresentValue(device: Device, range: ReadRange): ReadOutcome | null {
+export function usePresentValue(connection: Connection, range: ReadRange): ReadOutcome | null {
   const { writer } = useJobs();
   const attempt = useAttempt();
   const { unitId, functionCode, startAddress, quantity } = range;
@@ -15,12 +15,12 @@ export function usePresentValue(device: Device, range: ReadRange): ReadOutcome |
   useEffect(() => {
     let wanted = true;
     void attempt('read the present value', async () => {
-      const outcome = await writer.readPresent(device, { unitId, functionCode, startAddress, quantity });
+      const outcome = await writer.readPresent(connection, { unitId, functionCode, startAddress, quantity });
       if (wanted) setRead({ key, outcome });
     });
     return () => {
       wanted = false;
     };
-  }, [attempt, writer, device, key, unitId, functionCode, startAddress, quantity]);
+  }, [attempt, writer, connection, key, unitId, functionCode, startAddress, quantity]);
   return read?.key === key ? read.outcome : null;
 }

@@ -1,4 +1,4 @@
-import { devicesLoaded } from '../reducers/devices';
+import { connectionsLoaded } from '../reducers/connections';
 import { createAppStore } from '../reducers/store';
 import type { Services } from '../services';
 import { errorText } from '../services/errorText';
@@ -31,7 +31,7 @@ async function tidyLastRun({ logs, files, notify }: Services): Promise<void> {
 
 export async function startJobs(services: Services): Promise<Jobs> {
   const store = createAppStore();
-  store.dispatch(devicesLoaded(await services.devices.load()));
+  store.dispatch(connectionsLoaded(await services.connections.load()));
   await tidyLastRun(services);
 
   const context = { services, store, conditions: new Conditions(services, store) };

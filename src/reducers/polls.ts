@@ -4,11 +4,11 @@ import { MAX_SAMPLES } from '../constants/limits';
 import type { CycleTiming } from '../modbus/client/pollLoop';
 import { type Counters, NO_COUNTS } from '../modbus/client/traffic';
 import type { AdapterFailure } from '../modbus/messages/failure';
-import type { Device } from '../types/model';
+import type { Connection } from '../types/model';
 import { sameTarget } from '../values/input/describeTarget';
 import { sameRange } from '../values/registers/addressing';
 import type { Sample } from '../values/registers/sample';
-import { deviceRemoved, deviceSaved } from './devices';
+import { connectionRemoved, connectionSaved } from './connections';
 
 export interface Feed {
   /** Oldest first, and never empty. */
@@ -69,11 +69,11 @@ function update(poll: Poll, { id: _, samples = [], ...changes }: PollUpdate): Po
 }
 
 /** History never outlives the target and range that it was read from. */
-function keepValidFeeds(poll: Poll, device: Device, previous: Device): Poll {
-  if (!sameTarget(device.target, previous.target)) return { ...poll, feeds: {} };
-  if (device.blocks === previous.blocks) return poll;
+function keepValidFeeds(poll: Poll, connection: Connection, previous: Connection): Poll {
+  if (!sameTarget(connection.target, previous.target)) return { ...poll, feeds: {} };
+  if (connection.blocks === previous.blocks) return poll;
   const before = new Map(previous.blocks.map((block) => [block.id, block]));
-  const unchanged = device.blocks.filter((block) => sameRange(block, before.get(block.id) ?? block));
+  const unchanged = connection.blocks.filter((block) => sameRange(block, before.get(block.id) ?? block));
   return { ...poll, feeds: Object.fromEntries(unchanged.map(({ id }) => [id, poll.feeds[id]])) };
 }
 
@@ -83,10 +83,12 @@ export function pollsReducer(state: Polls = {}, action: UnknownAction): Polls {
     const { id } = action.payload;
     return { ...state, [id]: update(state[id] ?? IDLE_POLL, action.payload) };
   }
-  if (deviceSaved.match(action)) {
-    const { device, previous } = action.payload;
-    const poll = state[device.id];
-    return poll && previous ? { ...state, [device.id]: keepValidFeeds(poll, device, previous) } : state;
+  if (connectionSaved.match(action)) {
+    const { connection, previous } = action.payload;
+    const poll = state[connection.id];
+    return poll && previous
+      ? { ...state, [connection.id]: keepValidFeeds(poll, connection, previous) }
+      : state;
   }
-  return deviceRemoved.match(action) ? { ...state, [action.payload]: undefined } : state;
+  return connectionRemoved.match(action) ? { ...state, [action.payload]: undefined } : state;
 }

@@ -6,7 +6,7 @@ import type { Parity, Target } from '../types/model';
 export interface ScanHit {
   target: Target;
   /** The units that answered Modbus. Empty for a port that is only open. */
-  units: number[];
+  unitIds: number[];
   /** A gateway answered that it has no device at some unit. */
   gateway: boolean;
 }

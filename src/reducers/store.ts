@@ -1,13 +1,13 @@
 import { configureStore, type Store, Tuple } from '@reduxjs/toolkit';
 
-import type { Device } from '../types/model';
-import { devicesReducer } from './devices';
+import type { Connection } from '../types/model';
+import { connectionsReducer } from './connections';
 import { networkReducer, type NetworkState } from './network';
 import { IDLE_POLL, type Poll, type Polls, pollsReducer } from './polls';
 import { type Scans, scansReducer } from './scans';
 
 export interface AppState {
-  devices: Device[];
+  connections: Connection[];
   polls: Polls;
   scans: Scans;
   network: NetworkState;
@@ -17,15 +17,20 @@ export type AppStore = Store<AppState>;
 
 export function createAppStore(): AppStore {
   return configureStore({
-    reducer: { devices: devicesReducer, polls: pollsReducer, scans: scansReducer, network: networkReducer },
+    reducer: {
+      connections: connectionsReducer,
+      polls: pollsReducer,
+      scans: scansReducer,
+      network: networkReducer,
+    },
     // The default development checks walk every sample on every action.
     middleware: () => new Tuple(),
     devTools: false,
   });
 }
 
-export function selectDevice(state: AppState, id: string): Device | undefined {
-  return state.devices.find((device) => device.id === id);
+export function selectConnection(state: AppState, id: string): Connection | undefined {
+  return state.connections.find((connection) => connection.id === id);
 }
 
 export function selectPoll(state: AppState, id: string): Poll {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ConnectionForm } from '../components/ConnectionEditor/ConnectionForm';
-import { useDevice } from '../hooks/useJobs';
+import { useConnection } from '../hooks/useJobs';
 import type { ScreenProps } from '../types/routes';
 
 export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactNode {
   const { type, connectionId, known = {} } = route.params;
-  return <ConnectionForm type={type} device={useDevice(connectionId)} known={known} />;
+  return <ConnectionForm type={type} connection={useConnection(connectionId)} known={known} />;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { PollTable } from '../components/PollTable/PollTable';
-import { useDevice } from '../hooks/useJobs';
+import { useConnection } from '../hooks/useJobs';
 import type { ScreenProps } from '../types/routes';
 
 export function PollTableScreen({ route }: ScreenProps<'PollTable'>): ReactNode {
-  const device = useDevice(route.params.connectionId);
-  return device && <PollTable device={device} />;
+  const connection = useConnection(route.params.connectionId);
+  return connection && <PollTable connection={connection} />;
 }

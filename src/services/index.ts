@@ -2,8 +2,8 @@ import { type Clock, systemClock } from '../modbus/link/clock';
 import { type ExportFiles, exportFiles } from './exportFiles';
 import { type Lifecycle, lifecycle } from './lifecycle';
 import { network, type NetworkService } from './network';
+import { type ConnectionStorage, connectionStorage } from './storage/connectionStorage';
 import { openDatabase } from './storage/database';
-import { type DeviceStorage, deviceStorage } from './storage/deviceStorage';
 import { type LogStorage, logStorage } from './storage/logStorage';
 import { dialTcp } from './tcpSocket';
 import { notify, type Notify } from './toast';
@@ -18,7 +18,7 @@ export interface Services {
   usb: UsbService | null;
   network: NetworkService;
   lifecycle: Lifecycle;
-  devices: DeviceStorage;
+  connections: ConnectionStorage;
   logs: LogStorage;
   files: ExportFiles;
   notify: Notify;
@@ -32,7 +32,7 @@ export async function openServices(): Promise<Services> {
     usb: usbSerialModule && usbService(usbSerialModule),
     network,
     lifecycle,
-    devices: deviceStorage(database),
+    connections: connectionStorage(database),
     logs: logStorage(database),
     files: exportFiles,
     notify,

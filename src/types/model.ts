@@ -46,13 +46,6 @@ export interface ConnectionSettings extends Timing {
 
 export type LastStatus = 'ok' | 'error' | 'never';
 
-export interface Connection extends ConnectionSettings {
-  id: string;
-  pollMs: number;
-  createdAt: number;
-  lastStatus: LastStatus;
-}
-
 /** What one read asks for. */
 export interface ReadRange {
   unitId: number;
@@ -78,8 +71,13 @@ export interface Block extends BlockSettings {
   registers: Partial<Record<number, RegisterSettings>>;
 }
 
-/** A connection with its blocks in polling order. */
-export interface Device extends Connection {
+/** What the user saved. A device is what answers it. */
+export interface Connection extends ConnectionSettings {
+  id: string;
+  pollMs: number;
+  createdAt: number;
+  lastStatus: LastStatus;
+  /** In polling order. */
   blocks: Block[];
 }
 

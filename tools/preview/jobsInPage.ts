@@ -23,7 +23,9 @@ export function jobsInPage(page: Page): Promise<JSHandle<Jobs>> {
 export async function replaceBlocks(jobs: JSHandle<Jobs>, blocks: Block[]): Promise<void> {
   await jobs.evaluate(
     ({ catalog, store }, blocks) =>
-      catalog.edit(store.getState().devices[0].id, (device) => ({ ...device, blocks })).then(() => undefined),
+      catalog
+        .edit(store.getState().connections[0].id, (connection) => ({ ...connection, blocks }))
+        .then(() => undefined),
     blocks,
   );
 }

@@ -6,7 +6,7 @@ import { SimulatedDevice } from './device';
 import type { Step } from './outbox';
 
 interface Exchange {
-  unit: number;
+  unitId: number;
   pdu: Uint8Array;
   frame: Uint8Array;
   lateMs: number;
@@ -21,28 +21,30 @@ const RTU_FAULTS = {
   truncated: (x) => [x.frame.subarray(0, -1)],
   'bad-crc': (x) => [x.frame.map((byte, at) => (at === x.frame.length - 3 ? byte ^ 0x10 : byte))],
   'stray-bytes': (x) => [joinBytes(joinBytes(STRAY, x.frame), STRAY)],
-  'wrong-unit': (x) => [rtuFrame(x.unit + 1, x.pdu)],
+  'wrong-unit': (x) => [rtuFrame(x.unitId + 1, x.pdu)],
   'other-slave-first': (x) => [
     rtuFrame(
-      x.unit + 1,
+      x.unitId + 1,
       x.pdu.map((byte, at) => (at > 1 ? ~byte : byte)),
     ),
     x.frame,
   ],
   'wrong-function': (x) => [
     rtuFrame(
-      x.unit,
+      x.unitId,
       x.pdu.map((byte, at) => (at === 0 ? 4 : byte)),
     ),
   ],
   'wrong-echo': (x) => [
     rtuFrame(
-      x.unit,
+      x.unitId,
       x.pdu.map((byte, at) => (at === 2 ? byte ^ 1 : byte)),
     ),
   ],
-  'extra-data': (x) => [rtuFrame(x.unit, Uint8Array.of(x.pdu[0], x.pdu[1] + 2, ...x.pdu.subarray(2), 0, 0))],
-  exception: (x) => [rtuFrame(x.unit, Uint8Array.of(x.pdu[0] | 0x80, x.exceptionCode))],
+  'extra-data': (x) => [
+    rtuFrame(x.unitId, Uint8Array.of(x.pdu[0], x.pdu[1] + 2, ...x.pdu.subarray(2), 0, 0)),
+  ],
+  exception: (x) => [rtuFrame(x.unitId, Uint8Array.of(x.pdu[0] | 0x80, x.exceptionCode))],
 } satisfies Record<string, (exchange: Exchange) => Step[]>;
 
 export type RtuFault = keyof typeof RTU_FAULTS;
@@ -52,7 +54,7 @@ export class RtuBus {
   readonly device = new SimulatedDevice();
   /** The faults of the slave's next replies, in order. Null is a good reply. */
   readonly script: (RtuFault | null)[] = [];
-  unit = 7;
+  unitId = 7;
   baud = 19200;
   parity: Parity = 'N';
   /** The adapter hears its own request. */
@@ -66,12 +68,12 @@ export class RtuBus {
     this.requestCount++;
     const echo = this.echoes ? [request] : [];
     const heard = line.baud === this.baud && line.parity === this.parity && line.dataBits === 8;
-    if (!heard || request[0] !== this.unit || crc16(request, 0, request.length) !== 0) return echo;
+    if (!heard || request[0] !== this.unitId || crc16(request, 0, request.length) !== 0) return echo;
 
-    const { unit, lateMs, exceptionCode } = this;
+    const { unitId, lateMs, exceptionCode } = this;
     const pdu = this.device.handle(request.subarray(1, -2));
-    const frame = rtuFrame(unit, pdu);
+    const frame = rtuFrame(unitId, pdu);
     const fault = this.script.shift();
-    return [...echo, ...(fault ? RTU_FAULTS[fault]({ unit, pdu, frame, lateMs, exceptionCode }) : [frame])];
+    return [...echo, ...(fault ? RTU_FAULTS[fault]({ unitId, pdu, frame, lateMs, exceptionCode }) : [frame])];
   }
 }

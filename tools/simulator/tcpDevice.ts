@@ -18,7 +18,7 @@ export interface Peer {
 
 export interface SeenRequest {
   id: number;
-  unit: number;
+  unitId: number;
   pdu: Uint8Array;
 }
 
@@ -58,7 +58,7 @@ export class TcpDevice {
     this.openCount++;
 
     const answer = (request: SeenRequest): void => {
-      const { id, unit } = request;
+      const { id, unitId } = request;
       newestId = id;
       this.requestCount++;
       this.onRequest(request);
@@ -66,11 +66,11 @@ export class TcpDevice {
       const pdu = this.device.handle(request.pdu);
       const exchange: Exchange = {
         id,
-        unit,
+        unitId,
         pdu,
         lateMs: this.lateMs,
         exceptionCode: this.exceptionCode,
-        frame: (changes) => mbapFrame({ id: stamping ? newestId : id, unit, pdu, ...changes }),
+        frame: (changes) => mbapFrame({ id: stamping ? newestId : id, unitId, pdu, ...changes }),
         stampCurrentId: () => void (stamping = true),
         freeze: () => stop(),
         close: () => stop(wire.end),
@@ -87,7 +87,7 @@ export class TcpDevice {
           if (wordAt(input, 2) !== 0 || wordAt(input, 4) < 2) return stop(wire.end);
           const frame = input.subarray(0, 6 + wordAt(input, 4));
           input = input.subarray(frame.length);
-          answer({ id: wordAt(frame, 0), unit: frame[6], pdu: frame.subarray(7) });
+          answer({ id: wordAt(frame, 0), unitId: frame[6], pdu: frame.subarray(7) });
         }
       },
       closed: () => {

@@ -3,7 +3,7 @@ import type { Step } from './outbox';
 
 export interface FrameParts {
   id: number;
-  unit: number;
+  unitId: number;
   pdu: Uint8Array;
   /** What the header claims, if not the truth. */
   length?: number;
@@ -12,7 +12,7 @@ export interface FrameParts {
 /** What a fault has to work with when a request has come. */
 export interface Exchange {
   id: number;
-  unit: number;
+  unitId: number;
   /** The right reply. The device has applied a write by now. */
   pdu: Uint8Array;
   lateMs: number;
@@ -26,8 +26,8 @@ export interface Exchange {
   reset(): void;
 }
 
-export function mbapFrame({ id, unit, pdu, length = pdu.length + 1 }: FrameParts): Uint8Array {
-  return joinBytes(Uint8Array.of(id >> 8, id, 0, 0, length >> 8, length, unit), pdu);
+export function mbapFrame({ id, unitId, pdu, length = pdu.length + 1 }: FrameParts): Uint8Array {
+  return joinBytes(Uint8Array.of(id >> 8, id, 0, 0, length >> 8, length, unitId), pdu);
 }
 
 const HEARTBEAT = new TextEncoder().encode('www.gateway:alive');
@@ -54,9 +54,9 @@ export const TCP_FAULTS = {
   duplicate: (x) => [joinBytes(x.frame(), x.frame())],
   'id-zero': (x) => [x.frame({ id: 0 })],
   'id-swapped': (x) => [x.frame({ id: ((x.id & 0xff) << 8) | (x.id >> 8) })],
-  'unit-zero': (x) => [x.frame({ unit: 0 })],
-  'unit-255': (x) => [x.frame({ unit: 255 })],
-  'wrong-unit': (x) => [x.frame({ unit: (x.unit % 247) + 1 })],
+  'unit-zero': (x) => [x.frame({ unitId: 0 })],
+  'unit-255': (x) => [x.frame({ unitId: 255 })],
+  'wrong-unit': (x) => [x.frame({ unitId: (x.unitId % 247) + 1 })],
   'wrong-function': (x) => [x.frame({ pdu: altered(x.pdu, 0, (code) => (code === 4 ? 3 : 4)) })],
   'wrong-echo': (x) => [
     x.frame({ pdu: x.pdu[0] > 4 && x.pdu[0] < 0x80 ? altered(x.pdu, 2, (byte) => byte ^ 1) : x.pdu }),

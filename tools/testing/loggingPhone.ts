@@ -8,7 +8,7 @@ import { nodeServices } from '../standIns/nodePhone/services';
 async function main([folder, port]) {
   const { catalog, archive } = await startJobs(await nodeServices(folder));
   const { id } = await catalog.add(connectionTo(Number(port)));
-  await catalog.edit(id, (device) => ({ ...device, blocks: busyBlocks(8, 125), pollMs: 0 }));
+  await catalog.edit(id, (connection) => ({ ...connection, blocks: busyBlocks(8, 125), pollMs: 0 }));
   await catalog.session(id).start();
   catalog.session(id).startLog();
   for (; ; await sleep(10)) console.log((await archive.list(id))[0].rowCount);

@@ -1,6 +1,6 @@
 import { startJobs } from '../../src/jobs';
-import { addBlock, changeInterval } from '../../src/jobs/connections/deviceEdits';
-import { selectDevice, selectPoll } from '../../src/reducers/store';
+import { addBlock, changeInterval } from '../../src/jobs/connections/connectionEdits';
+import { selectConnection, selectPoll } from '../../src/reducers/store';
 import { usbService } from '../../src/services/usb';
 import { rowAt } from '../../src/values/registers/rows';
 import { planWrite } from '../../src/values/writes/writePlan';
@@ -40,7 +40,7 @@ export async function pausedApp() {
       onChange: subscribe(listeners.lifecycle),
       keepAwake: (on) => (phone.awake = on),
     },
-    devices: { load: async () => [], save: nothing, remove: nothing },
+    connections: { load: async () => [], save: nothing, remove: nothing },
     logs: {
       create: nothing,
       end: nothing,
@@ -69,20 +69,21 @@ export async function pausedApp() {
     async connect(settings, blocks, pollMs = 100) {
       const { id } = await jobs.catalog.add(settings);
       const edit = (change) => jobs.catalog.edit(id, change);
-      const device = () => selectDevice(jobs.store.getState(), id);
+      const connection = () => selectConnection(jobs.store.getState(), id);
       const poll = () => selectPoll(jobs.store.getState(), id);
       for (const block of blocks) await edit(addBlock(block));
       await edit(changeInterval(pollMs));
       return {
         id,
         edit,
-        device,
+        connection,
         poll,
         session: jobs.catalog.session(id),
-        feed: (index = 0) => poll().feeds[device().blocks[index].id],
+        feed: (index = 0) => poll().feeds[connection().blocks[index].id],
         counts: () => [poll().counters.tx, poll().counters.rx, poll().counters.err],
         plan: (address, text, index = 0) =>
-          planWrite(rowAt(device().blocks[index], address), { texts: [text], preferMultiple: false }).value,
+          planWrite(rowAt(connection().blocks[index], address), { texts: [text], preferMultiple: false })
+            .value,
       };
     },
   };

@@ -15,7 +15,7 @@ import { PausedClock } from './pausedClock';
 export const TIMEOUT_MS = 600;
 
 /** A client wired to `peer`, a simulated device whose holding registers 100 to 199 hold 1000 + address. */
-function rig({ clock, peer, dial, line, unitId = 1, timing, stop }) {
+function rig({ clock, peer, dial, line, unitId: defaultUnitId = 1, timing, stop }) {
   const traffic = new Traffic(clock);
   const client = createClient({
     dial,
@@ -36,12 +36,12 @@ function rig({ clock, peer, dial, line, unitId = 1, timing, stop }) {
     until,
     wait: (ms) => clock.advance?.(ms) ?? sleep(ms),
     /** The values, or the message. */
-    async read(startAddress, quantity = 2, functionCode = 3, unit = unitId) {
-      const outcome = await until(client.read({ unitId: unit, functionCode, startAddress, quantity }));
+    async read(startAddress, quantity = 2, functionCode = 3, unitId = defaultUnitId) {
+      const outcome = await until(client.read({ unitId: unitId, functionCode, startAddress, quantity }));
       return outcome.ok ? [...outcome.cells] : describeFailure(outcome.failure);
     },
     write: (functionCode, startAddress, values) =>
-      until(client.write({ unitId, functionCode, startAddress, values })),
+      until(client.write({ unitId: defaultUnitId, functionCode, startAddress, values })),
     counts() {
       const { tx, rx, err } = traffic.counters();
       return [tx, rx, err];
@@ -82,7 +82,7 @@ export async function rtuRig({ echoes = false, baud = 19200, ...timing } = {}) {
   await usb.requestPermission(SIMULATED_ADAPTER.id);
   const line = { ...RTU_TARGET, baud };
   return {
-    ...rig({ clock, peer: usb.bus, dial: usbService(usb).dial(line), line, unitId: usb.bus.unit, timing }),
+    ...rig({ clock, peer: usb.bus, dial: usbService(usb).dial(line), line, unitId: usb.bus.unitId, timing }),
     usb,
   };
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useForm } from '../../hooks/useForm';
 import { useJobs } from '../../hooks/useJobs';
-import { addBlock, changeBlock, droppedAddresses } from '../../jobs/connections/deviceEdits';
+import { addBlock, changeBlock, droppedAddresses } from '../../jobs/connections/connectionEdits';
 import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu/pdu';
-import type { Block, BlockSettings, Device } from '../../types/model';
+import type { Block, BlockSettings, Connection } from '../../types/model';
 import { unitWord } from '../../values/input/describeTarget';
 import { type BlockDraft, checkBlock } from '../../values/input/forms';
 import { countText } from '../../values/numbers/counts';
@@ -23,9 +23,9 @@ const CODE_CHOICES = READ_CODES.map((code) => ({
   label: `${codeLabel(code)} ${TABLES[code].name}`,
 }));
 
-function draftOf(device: Device, block: Block | undefined): BlockDraft {
+function draftOf(connection: Connection, block: Block | undefined): BlockDraft {
   return {
-    unitId: String(block?.unitId ?? device.defaultUnit),
+    unitId: String(block?.unitId ?? connection.defaultUnit),
     functionCode: block?.functionCode ?? 3,
     startAddress: String(block?.startAddress ?? 0),
     quantity: String(block?.quantity ?? 1),
@@ -45,10 +45,16 @@ function modeHint({ displayMode, quantity }: BlockSettings): string | undefined 
     : `Each value takes ${words} registers, so make the quantity a multiple of ${words}.`;
 }
 
-export function BlockForm({ device, block }: { device: Device; block: Block | undefined }): ReactNode {
+export function BlockForm({
+  connection,
+  block,
+}: {
+  connection: Connection;
+  block: Block | undefined;
+}): ReactNode {
   const { catalog } = useJobs();
-  const { type } = device.target;
-  const form = useForm(draftOf(device, block), (draft) => checkBlock(draft, type));
+  const { type } = connection.target;
+  const form = useForm(draftOf(connection, block), (draft) => checkBlock(draft, type));
   const { draft } = form;
   const checked = checkBlock(draft, type);
 
@@ -59,7 +65,7 @@ export function BlockForm({ device, block }: { device: Device; block: Block | un
       const message = `The new range leaves out ${dropped.join(', ')}. Alias, unit, mode and formula are deleted there.`;
       if ((await ask({ title, message, yes: 'Drop and save' })) !== 'yes') return false;
     }
-    await catalog.edit(device.id, block ? changeBlock(block.id, settings) : addBlock(settings));
+    await catalog.edit(connection.id, block ? changeBlock(block.id, settings) : addBlock(settings));
     return true;
   };
 

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import { useForm } from '../../hooks/useForm';
 import { useJobs, useRoutes } from '../../hooks/useJobs';
-import { blocksOnDefaultUnit, changeSettings } from '../../jobs/connections/deviceEdits';
-import type { ConnectionSettings, Device, Target } from '../../types/model';
+import { blocksOnDefaultUnit, changeSettings } from '../../jobs/connections/connectionEdits';
+import type { ConnectionSettings, Connection, Target } from '../../types/model';
 import { unitWord } from '../../values/input/describeTarget';
 import { checkConnection, connectionDraft } from '../../values/input/forms';
 import { countText } from '../../values/numbers/counts';
@@ -17,41 +17,41 @@ import { RtuFields, TcpFields } from './TargetFields';
 interface Props {
   type: Target['type'];
   /** The connection to edit, or none for a new one. */
-  device: Device | undefined;
+  connection: Connection | undefined;
   known: Partial<ConnectionSettings>;
 }
 
-function moveQuestion(device: Device, newUnit: number): Question | null {
-  const count = blocksOnDefaultUnit(device).length;
-  if (count === 0 || newUnit === device.defaultUnit) return null;
-  const unit = unitWord(device.target.type).toLowerCase();
+function moveQuestion(connection: Connection, newUnit: number): Question | null {
+  const count = blocksOnDefaultUnit(connection).length;
+  if (count === 0 || newUnit === connection.defaultUnit) return null;
+  const unit = unitWord(connection.target.type).toLowerCase();
   return {
     title: `Move ${countText(count, 'block')} to ${unit} ${newUnit}?`,
-    message: `Otherwise reads and writes there keep going to ${unit} ${device.defaultUnit}.`,
+    message: `Otherwise reads and writes there keep going to ${unit} ${connection.defaultUnit}.`,
     yes: 'Move',
-    no: `Keep on ${unit} ${device.defaultUnit}`,
+    no: `Keep on ${unit} ${connection.defaultUnit}`,
   };
 }
 
-export function ConnectionForm({ type, device, known }: Props): ReactNode {
+export function ConnectionForm({ type, connection, known }: Props): ReactNode {
   const { catalog } = useJobs();
   const navigation = useRoutes();
-  const form = useForm(connectionDraft(type, device ?? known), checkConnection);
-  const [expanded, setExpanded] = useState(Boolean(device?.settleMs || device?.gapMs));
+  const form = useForm(connectionDraft(type, connection ?? known), checkConnection);
+  const [expanded, setExpanded] = useState(Boolean(connection?.settleMs || connection?.gapMs));
   const showAdvanced = expanded || Boolean(form.errors.settleMs ?? form.errors.gapMs);
 
   const save = async (settings: ConnectionSettings, ask: Ask): Promise<boolean> => {
-    const question = device && moveQuestion(device, settings.defaultUnit);
+    const question = connection && moveQuestion(connection, settings.defaultUnit);
     const answer = question ? await ask(question) : 'no';
     if (answer === 'cancel') return false;
-    await (device
-      ? catalog.edit(device.id, changeSettings(settings, answer === 'yes'))
+    await (connection
+      ? catalog.edit(connection.id, changeSettings(settings, answer === 'yes'))
       : catalog.add(settings));
     return true;
   };
 
   return (
-    <Editor form={form} save={save} leave={device ? undefined : () => navigation.popToTop()}>
+    <Editor form={form} save={save} leave={connection ? undefined : () => navigation.popToTop()}>
       <Fields>
         <TextField label="Name" hint="Optional" {...form.bind('name')} />
         {type === 'tcp' ? <TcpFields form={form} /> : <RtuFields form={form} />}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useAppState, useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
-import type { Device, Target } from '../../types/model';
+import type { Connection, Target } from '../../types/model';
 import { describeTarget } from '../../values/input/describeTarget';
 import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
 import { useQuestion } from '../dialogs/useQuestion';
@@ -34,11 +34,11 @@ export function ConnectionList(): ReactNode {
   const { catalog } = useJobs();
   const navigation = useRoutes();
   const attempt = useAttempt();
-  const devices = useAppState((state) => state.devices);
+  const connections = useAppState((state) => state.connections);
   const [question, ask] = useQuestion();
-  const [menuFor, setMenuFor] = useState<Device | null>(null);
+  const [menuFor, setMenuFor] = useState<Connection | null>(null);
 
-  const menuItems = ({ id, name, target }: Device): MenuItem[] => [
+  const menuItems = ({ id, name, target }: Connection): MenuItem[] => [
     {
       label: 'Edit',
       icon: 'pencil-outline',
@@ -60,7 +60,7 @@ export function ConnectionList(): ReactNode {
     },
   ];
 
-  if (devices.length === 0) {
+  if (connections.length === 0) {
     return (
       <ScrollView>
         <EmptyState
@@ -76,24 +76,24 @@ export function ConnectionList(): ReactNode {
   return (
     <View style={layout.fill}>
       <FlashList
-        data={devices}
+        data={connections}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<SectionBand title={`Saved connections: ${devices.length}`} />}
-        renderItem={({ item: device }) => (
+        ListHeaderComponent={<SectionBand title={`Saved connections: ${connections.length}`} />}
+        renderItem={({ item: connection }) => (
           <ListRow
-            icon={TARGET_ICONS[device.target.type]}
-            title={device.name}
-            detail={`${device.target.type.toUpperCase()} · ${describeTarget(device.target)}`}
-            status={<ConnectionStatus device={device} />}
+            icon={TARGET_ICONS[connection.target.type]}
+            title={connection.name}
+            detail={`${connection.target.type.toUpperCase()} · ${describeTarget(connection.target)}`}
+            status={<ConnectionStatus connection={connection} />}
             button={
               <RowButton
                 icon="dots-vertical"
-                label={`Options for ${device.name}`}
-                onPress={() => setMenuFor(device)}
+                label={`Options for ${connection.name}`}
+                onPress={() => setMenuFor(connection)}
               />
             }
-            onPress={() => navigation.navigate('PollTable', { connectionId: device.id })}
-            onLongPress={() => setMenuFor(device)}
+            onPress={() => navigation.navigate('PollTable', { connectionId: connection.id })}
+            onLongPress={() => setMenuFor(connection)}
           />
         )}
       />

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { usePoll } from '../../hooks/useJobs';
-import type { Device, LastStatus } from '../../types/model';
+import type { Connection, LastStatus } from '../../types/model';
 import { ActivityDots } from '../ui/ActivityDots';
 import { Icon, type IconName } from '../ui/Icon';
 import { text } from '../ui/textStyles';
@@ -15,9 +15,9 @@ const LAST_STATUS: Record<LastStatus, { label: string; icon: IconName; color: st
   never: { label: 'Not polled', icon: 'circle-outline', color: colors.secondaryText },
 };
 
-export function ConnectionStatus({ device }: { device: Device }): ReactNode {
-  const status = usePoll(device.id, (poll) => poll.status);
-  const { label, icon, color } = LAST_STATUS[device.lastStatus];
+export function ConnectionStatus({ connection }: { connection: Connection }): ReactNode {
+  const status = usePoll(connection.id, (poll) => poll.status);
+  const { label, icon, color } = LAST_STATUS[connection.lastStatus];
   return (
     <View>
       <View style={styles.line}>
@@ -25,7 +25,7 @@ export function ConnectionStatus({ device }: { device: Device }): ReactNode {
         <Text style={[text.detail, { color }]}>{label}</Text>
       </View>
       {status !== 'stopped' && <Text style={text.detail}>{status === 'paused' ? 'Paused' : 'Polling'}</Text>}
-      {status === 'polling' && <ActivityDots connectionId={device.id} />}
+      {status === 'polling' && <ActivityDots connectionId={connection.id} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useJobs, usePoll } from '../../hooks/useJobs';
 import type { CapturedFrame } from '../../modbus/client/traffic';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { Action } from '../ui/Action';
 import { SectionBand } from '../ui/Bands';
 import { BottomBar } from '../ui/BottomBar';
@@ -17,11 +17,11 @@ import { Statistics } from './Statistics';
 /** New frames come in at the top, and the list must show them, not follow the old ones down. */
 const STAY_AT_TOP = { disabled: true };
 
-export function Diagnostics({ device }: { device: Device }): ReactNode {
-  const session = useJobs().catalog.session(device.id);
+export function Diagnostics({ connection }: { connection: Connection }): ReactNode {
+  const session = useJobs().catalog.session(connection.id);
   const [frozen, setFrozen] = useState<CapturedFrame[] | null>(null);
   // Frames stay out of the store. Its counters only say when to fetch them again.
-  usePoll(device.id, (poll) => (frozen ? null : poll.counters));
+  usePoll(connection.id, (poll) => (frozen ? null : poll.counters));
   const frames = frozen ?? session.traffic.frames().reverse();
 
   const reset = (): void => {
@@ -30,7 +30,7 @@ export function Diagnostics({ device }: { device: Device }): ReactNode {
   };
   const head = (
     <View style={styles.head}>
-      <Statistics device={device} />
+      <Statistics connection={connection} />
       <SectionBand
         title={`Frames: ${frames.length}`}
         detail={frozen ? 'Frozen, newest first' : 'Newest first'}
@@ -44,7 +44,7 @@ export function Diagnostics({ device }: { device: Device }): ReactNode {
         <FlashList
           data={frames}
           keyExtractor={({ serial }) => String(serial)}
-          renderItem={({ item }) => <FrameLine frame={item} tcp={device.target.type === 'tcp'} />}
+          renderItem={({ item }) => <FrameLine frame={item} tcp={connection.target.type === 'tcp'} />}
           maintainVisibleContentPosition={STAY_AT_TOP}
           ListHeaderComponent={head}
           ListEmptyComponent={

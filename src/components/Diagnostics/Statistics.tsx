@@ -6,7 +6,7 @@ import type { CycleTiming } from '../../modbus/client/pollLoop';
 import type { Counters } from '../../modbus/client/traffic';
 import { adviseOn } from '../../modbus/messages/advice';
 import { describeFailure } from '../../modbus/messages/failure';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { timeText } from '../../values/numbers/durations';
 import { NO_VALUE } from '../../values/registers/shownValue';
 import type { Fact } from '../../values/writes/describeWrite';
@@ -30,9 +30,9 @@ function timingFacts(counters: Counters, cycle: CycleTiming | null, intervalMs: 
   ];
 }
 
-export function Statistics({ device }: { device: Device }): ReactNode {
-  const counters = usePoll(device.id, (poll) => poll.counters);
-  const cycle = usePoll(device.id, (poll) => poll.cycle);
+export function Statistics({ connection }: { connection: Connection }): ReactNode {
+  const counters = usePoll(connection.id, (poll) => poll.counters);
+  const cycle = usePoll(connection.id, (poll) => poll.cycle);
   const { tx, rx, err, errByCause, lastError, lateFrames, skippedBytes, reconnects } = counters;
   return (
     <View>
@@ -51,7 +51,7 @@ export function Statistics({ device }: { device: Device }): ReactNode {
             figure('Late frames', lateFrames),
             figure('Skipped bytes', skippedBytes),
             figure('Reconnects', reconnects),
-            ...timingFacts(counters, cycle, device.pollMs),
+            ...timingFacts(counters, cycle, connection.pollMs),
           ]}
         />
       </Fields>

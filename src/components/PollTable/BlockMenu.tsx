@@ -1,35 +1,35 @@
 import type { ReactNode } from 'react';
 
 import { useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
-import { type DeviceEdit, moveBlock, removeBlock } from '../../jobs/connections/deviceEdits';
-import type { Block, Device } from '../../types/model';
+import { type ConnectionEdit, moveBlock, removeBlock } from '../../jobs/connections/connectionEdits';
+import type { Block, Connection } from '../../types/model';
 import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
 import type { Ask } from '../dialogs/useQuestion';
 import { blockTitle } from './BlockHeader';
 
 interface Props {
-  device: Device;
+  connection: Connection;
   block: Block;
   ask: Ask;
   onClose(): void;
 }
 
-export function BlockMenu({ device, block, ask, onClose }: Props): ReactNode {
+export function BlockMenu({ connection, block, ask, onClose }: Props): ReactNode {
   const { catalog } = useJobs();
   const navigation = useRoutes();
   const attempt = useAttempt();
   const title = blockTitle(block);
-  const position = device.blocks.indexOf(block);
-  const save = (edit: DeviceEdit): void => void attempt('save', () => catalog.edit(device.id, edit));
+  const position = connection.blocks.indexOf(block);
+  const save = (edit: ConnectionEdit): void => void attempt('save', () => catalog.edit(connection.id, edit));
 
   const items: (MenuItem | false)[] = [
     {
       label: 'Edit',
       icon: 'pencil-outline',
-      run: () => navigation.navigate('BlockEditor', { connectionId: device.id, blockId: block.id }),
+      run: () => navigation.navigate('BlockEditor', { connectionId: connection.id, blockId: block.id }),
     },
     position > 0 && { label: 'Move up', icon: 'arrow-up', run: () => save(moveBlock(block.id, -1)) },
-    position < device.blocks.length - 1 && {
+    position < connection.blocks.length - 1 && {
       label: 'Move down',
       icon: 'arrow-down',
       run: () => save(moveBlock(block.id, 1)),

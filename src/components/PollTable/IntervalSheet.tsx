@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { POLL_MS } from '../../constants/limits';
 import { useForm } from '../../hooks/useForm';
 import { useAttempt, useJobs } from '../../hooks/useJobs';
-import { changeInterval } from '../../jobs/connections/deviceEdits';
-import type { Device } from '../../types/model';
+import { changeInterval } from '../../jobs/connections/connectionEdits';
+import type { Connection } from '../../types/model';
 import { checkFields } from '../../values/input/parsed';
 import { parseInteger } from '../../values/input/typedNumber';
 import { Sheet } from '../dialogs/Sheet';
@@ -12,17 +12,23 @@ import { useDismissGuard } from '../dialogs/useQuestion';
 import { TextField } from '../forms/TextField';
 import { Action } from '../ui/Action';
 
-export function IntervalSheet({ device, onClose }: { device: Device; onClose(): void }): ReactNode {
+export function IntervalSheet({
+  connection,
+  onClose,
+}: {
+  connection: Connection;
+  onClose(): void;
+}): ReactNode {
   const { catalog } = useJobs();
   const attempt = useAttempt();
-  const form = useForm({ pollMs: String(device.pollMs) }, (draft) =>
+  const form = useForm({ pollMs: String(connection.pollMs) }, (draft) =>
     checkFields({ pollMs: parseInteger(draft.pollMs, POLL_MS) }),
   );
   const [question, dismiss] = useDismissGuard(form.isDirty, onClose);
 
   const save = async (): Promise<void> => {
     const value = form.submit();
-    if (value && (await attempt('save', () => catalog.edit(device.id, changeInterval(value.pollMs)))))
+    if (value && (await attempt('save', () => catalog.edit(connection.id, changeInterval(value.pollMs)))))
       onClose();
   };
   const actions = (

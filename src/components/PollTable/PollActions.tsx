@@ -6,8 +6,8 @@ import { MAX_BLOCKS } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
-import { TOO_MANY_BLOCKS } from '../../jobs/connections/deviceEdits';
-import type { Device } from '../../types/model';
+import { TOO_MANY_BLOCKS } from '../../jobs/connections/connectionEdits';
+import type { Connection } from '../../types/model';
 import { countText } from '../../values/numbers/counts';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
@@ -18,15 +18,15 @@ function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
   return <Text style={[text.detail, styles.logged]}>{`Logging: ${countText(rowCount, 'row')}`}</Text>;
 }
 
-export function PollActions({ device }: { device: Device }): ReactNode {
+export function PollActions({ connection }: { connection: Connection }): ReactNode {
   const { catalog, services } = useJobs();
   const navigation = useRoutes();
-  const connectionId = device.id;
+  const connectionId = connection.id;
   const isPolling = usePoll(connectionId, (poll) => poll.status === 'polling');
   const isLogging = usePoll(connectionId, (poll) => poll.log !== null);
 
   const addBlock = (): void => {
-    if (device.blocks.length < MAX_BLOCKS) navigation.navigate('BlockEditor', { connectionId });
+    if (connection.blocks.length < MAX_BLOCKS) navigation.navigate('BlockEditor', { connectionId });
     else services.notify('error', TOO_MANY_BLOCKS);
   };
   const toggleLog = (): void => {

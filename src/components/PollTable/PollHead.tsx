@@ -4,7 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import { useAttempt, useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
 import type { PollStatus } from '../../reducers/polls';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { describeTarget } from '../../values/input/describeTarget';
 import { timeText } from '../../values/numbers/durations';
 import { Action } from '../ui/Action';
@@ -23,11 +23,11 @@ const STATUS_WORDS: Record<Exclude<PollStatus, 'polling'>, string> = {
   paused: 'Paused',
 };
 
-export function PollHead({ device }: { device: Device }): ReactNode {
+export function PollHead({ connection }: { connection: Connection }): ReactNode {
   const { catalog } = useJobs();
   const navigation = useRoutes();
   const attempt = useAttempt();
-  const { id: connectionId, target } = device;
+  const { id: connectionId, target } = connection;
   const status = usePoll(connectionId, (poll) => poll.status);
   const stoppedBy = usePoll(connectionId, (poll) => poll.stoppedBy);
   const logEnd = usePoll(connectionId, (poll) => poll.logEnd);
@@ -38,7 +38,7 @@ export function PollHead({ device }: { device: Device }): ReactNode {
     <View>
       <HeadBand
         icon={TARGET_ICONS[target.type]}
-        title={device.name}
+        title={connection.name}
         detail={describeTarget(target)}
         status={
           status === 'polling' ? (
@@ -60,8 +60,8 @@ export function PollHead({ device }: { device: Device }): ReactNode {
         onChange={(on) => (on ? start() : catalog.session(connectionId).stop())}
       >
         <Action
-          label={`every ${device.pollMs} ms`}
-          accessibilityLabel={`Poll interval, ${device.pollMs} ms`}
+          label={`every ${connection.pollMs} ms`}
+          accessibilityLabel={`Poll interval, ${connection.pollMs} ms`}
           onPress={() => setEditingInterval(true)}
         />
       </SwitchPill>
@@ -71,7 +71,7 @@ export function PollHead({ device }: { device: Device }): ReactNode {
       {logEnd && <Banner tone="notice" message={`${logEnd.cause}, at ${timeText(logEnd.at)}`} />}
       {editingInterval && (
         <Portal>
-          <IntervalSheet device={device} onClose={() => setEditingInterval(false)} />
+          <IntervalSheet connection={connection} onClose={() => setEditingInterval(false)} />
         </Portal>
       )}
     </View>

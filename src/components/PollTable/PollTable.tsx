@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useRoutes } from '../../hooks/useJobs';
-import type { Block, Device } from '../../types/model';
+import type { Block, Connection } from '../../types/model';
 import { type Row, rowsOf } from '../../values/registers/rows';
 import { useQuestion } from '../dialogs/useQuestion';
 import { EmptyState } from '../ui/EmptyState';
@@ -33,11 +33,11 @@ const NO_BLOCKS = (
   />
 );
 
-export function PollTable({ device }: { device: Device }): ReactNode {
+export function PollTable({ connection }: { connection: Connection }): ReactNode {
   const navigation = useRoutes();
   const { height, fontScale } = useWindowDimensions();
-  const { id: connectionId, blocks } = device;
-  const { type } = device.target;
+  const { id: connectionId, blocks } = connection;
+  const { type } = connection.target;
   const items = useMemo(() => blocks.flatMap((block): Item[] => [block, ...rowsOf(block)]), [blocks]);
   const [menuFor, setMenuFor] = useState<Block | null>(null);
   const [question, ask] = useQuestion();
@@ -58,7 +58,7 @@ export function PollTable({ device }: { device: Device }): ReactNode {
     [connectionId, type, openDetail, openWriteSheet],
   );
 
-  const head = <PollHead device={device} />;
+  const head = <PollHead connection={connection} />;
   const isHeadFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEAD;
   return (
     <View style={layout.fill}>
@@ -74,8 +74,10 @@ export function PollTable({ device }: { device: Device }): ReactNode {
         ListHeaderComponent={isHeadFixed ? null : head}
         ListEmptyComponent={NO_BLOCKS}
       />
-      <PollActions device={device} />
-      {menuFor && <BlockMenu device={device} block={menuFor} ask={ask} onClose={() => setMenuFor(null)} />}
+      <PollActions connection={connection} />
+      {menuFor && (
+        <BlockMenu connection={connection} block={menuFor} ask={ask} onClose={() => setMenuFor(null)} />
+      )}
       {writeSheet}
       {question}
     </View>

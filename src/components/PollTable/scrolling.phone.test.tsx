@@ -20,7 +20,7 @@ async function table() {
           testID="list"
           onScroll={(event) => offsets.push(event.nativeEvent.contentOffset.y)}
         >
-          <RegisterRow connectionId={meter.id} row={rowAt(meter.device().blocks[0], 0)} />
+          <RegisterRow connectionId={meter.id} row={rowAt(meter.connection().blocks[0], 0)} />
         </SteppedScrollView>
       </Provider>
     </JobsContext>,

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useForm } from '../../hooks/useForm';
 import { useJobs } from '../../hooks/useJobs';
-import { changeRegister } from '../../jobs/connections/deviceEdits';
+import { changeRegister } from '../../jobs/connections/connectionEdits';
 import { isBitCode } from '../../modbus/pdu/pdu';
-import type { Device, RegisterSettings } from '../../types/model';
+import type { Connection, RegisterSettings } from '../../types/model';
 import { parseFormula } from '../../values/formula/formulaParser';
 import { unitWord } from '../../values/input/describeTarget';
 import { checkRegister } from '../../values/input/forms';
@@ -26,12 +26,12 @@ import { History } from './History';
 const LACKS_PARTNERS =
   'This mode needs the next registers too. Enlarge the block, or choose a narrower mode.';
 
-export function RegisterForm({ device, row }: { device: Device; row: Row }): ReactNode {
+export function RegisterForm({ connection, row }: { connection: Connection; row: Row }): ReactNode {
   const { catalog, services } = useJobs();
   const { block, address } = row;
   const form = useForm(block.registers[address] ?? BLANK_REGISTER, checkRegister);
   const { draft } = form;
-  const [writeSheet, openWriteSheet] = useWriteSheet(device.id);
+  const [writeSheet, openWriteSheet] = useWriteSheet(connection.id);
   const hasModes = !isBitCode(block.functionCode);
   const formula = parseFormula(draft.formula);
 
@@ -46,7 +46,7 @@ export function RegisterForm({ device, row }: { device: Device; row: Row }): Rea
   );
 
   const save = async (settings: RegisterSettings): Promise<boolean> => {
-    await catalog.edit(device.id, changeRegister(block.id, address, settings));
+    await catalog.edit(connection.id, changeRegister(block.id, address, settings));
     return true;
   };
   // A write uses the saved mode and formula, which must be the ones on screen.
@@ -55,7 +55,7 @@ export function RegisterForm({ device, row }: { device: Device; row: Row }): Rea
 
   const place = placeText(block.functionCode, address, drafted.width);
   const manual = manualSpanText(block.functionCode, address, drafted.width);
-  const unit = `${unitWord(device.target.type)} ${block.unitId}`;
+  const unit = `${unitWord(connection.target.type)} ${block.unitId}`;
   return (
     <Editor form={form} save={save}>
       <HeadBand
@@ -65,7 +65,7 @@ export function RegisterForm({ device, row }: { device: Device; row: Row }): Rea
       >
         {isWritable(row) && <Action label="Write" onPress={write} />}
       </HeadBand>
-      <History connectionId={device.id} row={drafted} />
+      <History connectionId={connection.id} row={drafted} />
       <Fields>
         <FieldPair>
           <TextField label="Alias" {...form.bind('alias')} />
@@ -86,7 +86,7 @@ export function RegisterForm({ device, row }: { device: Device; row: Row }): Rea
                 {...form.bind('formula')}
                 error={formula.ok ? undefined : formula.error}
               />
-              {formula.ok && <FormulaPreview connectionId={device.id} row={drafted} />}
+              {formula.ok && <FormulaPreview connectionId={connection.id} row={drafted} />}
             </View>
           </>
         )}

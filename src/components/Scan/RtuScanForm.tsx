@@ -13,7 +13,7 @@ import { ScanView } from './ScanView';
 const DEFAULTS: RtuScanDraft = {
   adapterId: '',
   bauds: '9600, 19200, 38400, 57600, 115200',
-  units: '1-247',
+  unitIds: '1-247',
   parity: 'N',
   timeoutMs: '200',
 };
@@ -37,7 +37,7 @@ export function RtuScanForm(): ReactNode {
       />
       <TextField label="Baud rates" keys="symbols" disabled={disabled} {...form.bind('bauds')} />
       <FieldPair>
-        <TextField label="ID range" keys="symbols" disabled={disabled} {...form.bind('units')} />
+        <TextField label="ID range" keys="symbols" disabled={disabled} {...form.bind('unitIds')} />
         <TextField
           label="Timeout"
           keys="digits"

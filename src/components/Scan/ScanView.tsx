@@ -46,8 +46,8 @@ export function ScanView({ type, onStart, children }: Props): ReactNode {
     Keyboard.dismiss();
     onStart();
   };
-  const createConnection = ({ target, units }: ScanHit): void =>
-    navigation.navigate('ConnectionEditor', { type, known: { target, defaultUnit: units[0] } });
+  const createConnection = ({ target, unitIds }: ScanHit): void =>
+    navigation.navigate('ConnectionEditor', { type, known: { target, defaultUnit: unitIds[0] } });
 
   const head = (
     <View>

@@ -8,7 +8,7 @@ import { TextField } from '../forms/TextField';
 import { ScanView } from './ScanView';
 
 /** The subnet is null until typed, and follows the phone's address until then. */
-const DEFAULTS = { subnet: null as string | null, ports: '502', units: '1', timeoutMs: '500' };
+const DEFAULTS = { subnet: null as string | null, ports: '502', unitIds: '1', timeoutMs: '500' };
 
 export function TcpScanForm(): ReactNode {
   const { scanner } = useJobs();
@@ -41,7 +41,7 @@ export function TcpScanForm(): ReactNode {
         {...form.bind('ports')}
       />
       <FieldPair>
-        <TextField label="Unit IDs" keys="symbols" disabled={disabled} {...form.bind('units')} />
+        <TextField label="Unit IDs" keys="symbols" disabled={disabled} {...form.bind('unitIds')} />
         <TextField
           label="Timeout"
           keys="digits"

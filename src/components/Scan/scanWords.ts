@@ -4,12 +4,12 @@ import type { Scan, ScanHit } from '../../reducers/scans';
 import { describeTarget } from '../../values/input/describeTarget';
 import { PARITY_NAMES } from '../forms/choices';
 
-export function describeHit({ target, units, gateway }: ScanHit): { title: string; detail: string } {
+export function describeHit({ target, unitIds, gateway }: ScanHit): { title: string; detail: string } {
   if (target.type === 'rtu')
-    return { title: `ID ${units[0]}, ${target.baud} baud`, detail: describeTarget(target) };
+    return { title: `ID ${unitIds[0]}, ${target.baud} baud`, detail: describeTarget(target) };
   const silent = gateway ? 'Gateway, no device at this unit' : 'Port open, no Modbus answer';
-  const answered = `Answered Modbus as unit${units.length > 1 ? 's' : ''} ${units.join(', ')}`;
-  return { title: describeTarget(target), detail: units.length > 0 ? answered : silent };
+  const answered = `Answered Modbus as unit${unitIds.length > 1 ? 's' : ''} ${unitIds.join(', ')}`;
+  return { title: describeTarget(target), detail: unitIds.length > 0 ? answered : silent };
 }
 
 export function emptyScanAdvice({ parity, garbled }: Scan): string {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ReadOutcome } from '../../modbus/client/client';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { planFacts, planWarnings } from '../../values/writes/describeWrite';
 import type { WritePlan } from '../../values/writes/writePlan';
 import { ConfirmAction } from '../dialogs/ConfirmAction';
@@ -11,21 +11,21 @@ import { Banner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
 
 interface Props {
-  device: Device;
+  connection: Connection;
   plan: WritePlan;
   present: ReadOutcome | null;
   onConfirm(): void;
   onCancel(): void;
 }
 
-export function WriteConfirmation({ device, plan, present, onConfirm, onCancel }: Props): ReactNode {
+export function WriteConfirmation({ connection, plan, present, onConfirm, onCancel }: Props): ReactNode {
   // The buttons scroll with the facts, so that no screen shows Confirm with the value out of sight.
   return (
     <Sheet title="Send this write?" onDismiss={onCancel}>
       {planWarnings(plan).map((warning) => (
         <Banner key={warning} tone="notice" message={warning} />
       ))}
-      <Facts facts={planFacts(device, plan, present)} />
+      <Facts facts={planFacts(connection, plan, present)} />
       <ConfirmAction label="Confirm write" onPress={onConfirm} />
       <Action label="Cancel" onPress={onCancel} />
     </Sheet>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Form } from '../../hooks/useForm';
 import type { ReadOutcome } from '../../modbus/client/client';
 import { isBitCode } from '../../modbus/pdu/pdu';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { spanText } from '../../values/registers/addressing';
 import type { Row } from '../../values/registers/rows';
 import { readText } from '../../values/writes/describeWrite';
@@ -18,7 +18,7 @@ import { Facts } from '../ui/Facts';
 import { SwitchPill } from '../ui/SwitchPill';
 
 interface Props {
-  device: Device;
+  connection: Connection;
   row: Row;
   form: Form<WriteDraft, WritePlan>;
   present: ReadOutcome | null;
@@ -36,7 +36,15 @@ function hintFor(row: Row): string {
     : kind;
 }
 
-export function WriteEntry({ device, row, form, present, onReview, onCancel, onDismiss }: Props): ReactNode {
+export function WriteEntry({
+  connection,
+  row,
+  form,
+  present,
+  onReview,
+  onCancel,
+  onDismiss,
+}: Props): ReactNode {
   const run = useMemo(() => writableRun(row), [row]);
   const { texts, preferMultiple } = form.draft;
   const coils = isBitCode(row.block.functionCode);
@@ -54,7 +62,7 @@ export function WriteEntry({ device, row, form, present, onReview, onCancel, onD
       onDismiss={onDismiss}
       actions={actions}
     >
-      {device.target.type === 'tcp' && <OfflineBanner />}
+      {connection.target.type === 'tcp' && <OfflineBanner />}
       <Facts facts={[{ label: 'Present value', text: readText([row], present), mono: present?.ok }]} />
       {texts.map((value, index) => (
         <TextField

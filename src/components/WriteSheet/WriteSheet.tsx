@@ -5,7 +5,7 @@ import { useForm } from '../../hooks/useForm';
 import { useAttempt, useJobs } from '../../hooks/useJobs';
 import { usePresentValue } from '../../hooks/usePresentValue';
 import { holdsWhatWasWritten, type WriteReport } from '../../jobs/writing/writer';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import type { Row } from '../../values/registers/rows';
 import { planWrite, rangeOfRows, type WriteDraft, type WritePlan } from '../../values/writes/writePlan';
 import { Sheet } from '../dialogs/Sheet';
@@ -16,7 +16,7 @@ import { WriteEntry } from './WriteEntry';
 import { WriteResult } from './WriteResult';
 
 interface Props {
-  device: Device;
+  connection: Connection;
   row: Row;
   onClose(): void;
 }
@@ -30,13 +30,13 @@ const ENTRY: Stage = { name: 'entry' };
 const BLANK_DRAFT: WriteDraft = { texts: [''], preferMultiple: false };
 
 /** Type, confirm, send, read back. Only a write that the device now holds closes the sheet by itself. */
-export function WriteSheet({ device, row, onClose }: Props): ReactNode {
+export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
   const { writer } = useJobs();
   const attempt = useAttempt();
   const form = useForm(BLANK_DRAFT, (draft) => planWrite(row, draft));
   const [stage, setStage] = useState(ENTRY);
   const [readRows, setReadRows] = useState([row]);
-  const present = usePresentValue(device, rangeOfRows(readRows));
+  const present = usePresentValue(connection, rangeOfRows(readRows));
   const [question, dismiss] = useDismissGuard(form.draft.texts.some(Boolean), onClose);
 
   const review = (): void => {
@@ -50,7 +50,7 @@ export function WriteSheet({ device, row, onClose }: Props): ReactNode {
   const send = async (plan: WritePlan): Promise<void> => {
     setStage({ name: 'sending', plan });
     const finished = await attempt('finish the write', async () => {
-      const report = await writer.send(device, plan);
+      const report = await writer.send(connection, plan);
       const { outcome, readBack } = report;
       if (outcome.status === 'done' && readBack?.ok && holdsWhatWasWritten(plan, readBack.cells)) onClose();
       else setStage({ name: 'result', plan, report });
@@ -63,7 +63,7 @@ export function WriteSheet({ device, row, onClose }: Props): ReactNode {
       return (
         <>
           <WriteEntry
-            device={device}
+            connection={connection}
             row={row}
             form={form}
             present={present}
@@ -77,7 +77,7 @@ export function WriteSheet({ device, row, onClose }: Props): ReactNode {
     case 'confirm':
       return (
         <WriteConfirmation
-          device={device}
+          connection={connection}
           plan={stage.plan}
           present={present}
           onConfirm={() => send(stage.plan)}

@@ -2,9 +2,9 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { useJobs } from '../../hooks/useJobs';
-import { selectDevice } from '../../reducers/store';
+import { selectConnection } from '../../reducers/store';
 import { hideToast } from '../../services/toast';
-import type { Device } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { TABLES } from '../../values/registers/addressing';
 import { isWritable, type Row } from '../../values/registers/rows';
 import { WriteSheet } from './WriteSheet';
@@ -14,17 +14,17 @@ const LACKS_PARTNERS = 'This register lacks the partners that its display mode n
 /** The sheet works on the connection and row as they were when it opened. */
 export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (row: Row) => void] {
   const { store, services } = useJobs();
-  const [subject, setSubject] = useState<{ device: Device; row: Row } | null>(null);
+  const [subject, setSubject] = useState<{ connection: Connection; row: Row } | null>(null);
 
   const open = useCallback(
     (row: Row) => {
-      const device = selectDevice(store.getState(), connectionId);
+      const connection = selectConnection(store.getState(), connectionId);
       const { name, writable } = TABLES[row.block.functionCode];
-      if (!device || !isWritable(row))
+      if (!connection || !isWritable(row))
         return services.notify('info', writable ? LACKS_PARTNERS : `${name} are read-only`);
       // The last write's result must not pass for this one's.
       hideToast();
-      setSubject({ device, row });
+      setSubject({ connection, row });
     },
     [store, services, connectionId],
   );

@@ -1,12 +1,12 @@
-import { deviceRemoved, deviceSaved } from '../../reducers/devices';
-import { selectDevice } from '../../reducers/store';
+import { connectionRemoved, connectionSaved } from '../../reducers/connections';
+import { selectConnection } from '../../reducers/store';
 import { errorText } from '../../services/errorText';
 import { serialQueue } from '../../services/serialQueue';
-import type { ConnectionSettings, Device, LastStatus } from '../../types/model';
+import type { ConnectionSettings, Connection, LastStatus } from '../../types/model';
 import { sameTarget } from '../../values/input/describeTarget';
 import type { JobContext } from '../context';
 import { Session } from '../polling/session';
-import { copyOf, type DeviceEdit, newDevice } from './deviceEdits';
+import { copyOf, type ConnectionEdit, newConnection } from './connectionEdits';
 
 /** The saved connections. An edit goes to the database, then to the running session, then to the store. */
 export class Catalog {
@@ -18,20 +18,20 @@ export class Catalog {
   session(id: string): Session {
     const session: Session =
       this.sessions.get(id) ??
-      new Session(this.context, this.get(id), (status) => this.saveStatus(session.device, status));
+      new Session(this.context, this.get(id), (status) => this.saveStatus(session.connection, status));
     this.sessions.set(id, session);
     return session;
   }
 
-  add(settings: ConnectionSettings): Promise<Device> {
-    return this.enqueue(() => this.save(newDevice(settings, this.context.services.clock.wall())));
+  add(settings: ConnectionSettings): Promise<Connection> {
+    return this.enqueue(() => this.save(newConnection(settings, this.context.services.clock.wall())));
   }
 
-  duplicate(id: string): Promise<Device> {
+  duplicate(id: string): Promise<Connection> {
     return this.enqueue(() => this.save(copyOf(this.get(id), this.context.services.clock.wall())));
   }
 
-  edit(id: string, edit: DeviceEdit): Promise<Device> {
+  edit(id: string, edit: ConnectionEdit): Promise<Connection> {
     return this.enqueue(() => this.save(edit(this.get(id))));
   }
 
@@ -39,10 +39,10 @@ export class Catalog {
     const { services, store } = this.context;
     return this.enqueue(async () => {
       this.sessions.get(id)?.stop();
-      await services.devices.remove(id);
+      await services.connections.remove(id);
       this.sessions.get(id)?.dispose();
       this.sessions.delete(id);
-      store.dispatch(deviceRemoved(id));
+      store.dispatch(connectionRemoved(id));
       services.files.remove(id);
     });
   }
@@ -52,28 +52,29 @@ export class Catalog {
     this.sessions.clear();
   }
 
-  private find(id: string): Device | undefined {
-    return selectDevice(this.context.store.getState(), id);
+  private find(id: string): Connection | undefined {
+    return selectConnection(this.context.store.getState(), id);
   }
 
-  private get(id: string): Device {
-    const device = this.find(id);
-    if (!device) throw new Error('This connection has been deleted');
-    return device;
+  private get(id: string): Connection {
+    const connection = this.find(id);
+    if (!connection) throw new Error('This connection has been deleted');
+    return connection;
   }
 
-  private async save(device: Device): Promise<Device> {
-    const previous = this.find(device.id);
-    await this.context.services.devices.save(device, previous);
-    this.sessions.get(device.id)?.update(device);
-    this.context.store.dispatch(deviceSaved({ device, previous }));
-    return device;
+  private async save(connection: Connection): Promise<Connection> {
+    const previous = this.find(connection.id);
+    await this.context.services.connections.save(connection, previous);
+    this.sessions.get(connection.id)?.update(connection);
+    this.context.store.dispatch(connectionSaved({ connection, previous }));
+    return connection;
   }
 
-  private saveStatus(polled: Device, lastStatus: LastStatus): void {
+  private saveStatus(polled: Connection, lastStatus: LastStatus): void {
     this.enqueue(async () => {
-      const device = this.find(polled.id);
-      if (device && sameTarget(device.target, polled.target)) await this.save({ ...device, lastStatus });
+      const connection = this.find(polled.id);
+      if (connection && sameTarget(connection.target, polled.target))
+        await this.save({ ...connection, lastStatus });
     }).catch((error: unknown) =>
       this.context.services.notify('error', `Could not save: ${errorText(error)}`),
     );

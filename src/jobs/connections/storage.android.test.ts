@@ -17,7 +17,14 @@ import { phone } from '../../../tools/testing/phone';
 import { RTU_TARGET } from '../../../tools/testing/rigs';
 import { selectPoll } from '../../reducers/store';
 import { openServices } from '../../services';
-import { addBlock, changeBlock, changeInterval, changeRegister, moveBlock, removeBlock } from './deviceEdits';
+import {
+  addBlock,
+  changeBlock,
+  changeInterval,
+  changeRegister,
+  moveBlock,
+  removeBlock,
+} from './connectionEdits';
 
 const AWKWARD = `Robert'); DROP TABLE blocks;-- "°C" 温度 🙂`;
 const REGISTER = { alias: AWKWARD, unit: '°C', displayMode: 'int16', formula: 'x/10' };
@@ -32,7 +39,7 @@ async function launch() {
   toasts = [];
   jobs = await startJobs({ ...(await openServices()), notify: (_, text) => toasts.push(text) });
 }
-const devices = () => jobs.store.getState().devices;
+const connections = () => jobs.store.getState().connections;
 const sqlite = () => [...expoSqlite.connections].at(-1);
 const countRows = (table) => sqlite().prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 const exportedFolders = () =>
@@ -51,14 +58,14 @@ async function until(isMet) {
 async function logging(blocks, rows) {
   const { id } = await jobs.catalog.add(tcpSettings(simulator.port));
   for (const block of blocks) await jobs.catalog.edit(id, addBlock(block));
-  const device = await jobs.catalog.edit(id, changeInterval(100));
-  await jobs.catalog.edit(id, changeRegister(device.blocks[0].id, 0, REGISTER));
+  const connection = await jobs.catalog.edit(id, changeInterval(100));
+  await jobs.catalog.edit(id, changeRegister(connection.blocks[0].id, 0, REGISTER));
   const session = jobs.catalog.session(id);
   const poll = () => selectPoll(jobs.store.getState(), id);
   await session.start();
   session.startLog();
   await until(() => poll().log.rowCount >= rows);
-  return { id, session, poll, blockId: device.blocks[0].id };
+  return { id, session, poll, blockId: connection.blocks[0].id };
 }
 
 beforeEach(async () => (simulator = await startSimulator()));
@@ -92,13 +99,13 @@ test('connections, blocks, their order, registers and the interval survive a res
     await jobs.catalog.edit(id, edit);
   }
   await jobs.catalog.duplicate(id);
-  const before = devices();
+  const before = connections();
   await launch();
 
-  expect(devices()).toEqual(before);
-  for (const device of devices().slice(1)) {
-    expect(device.pollMs).toBe(250);
-    expect(device.blocks.map(({ startAddress, registers }) => [startAddress, registers])).toEqual([
+  expect(connections()).toEqual(before);
+  for (const connection of connections().slice(1)) {
+    expect(connection.pollMs).toBe(250);
+    expect(connection.blocks.map(({ startAddress, registers }) => [startAddress, registers])).toEqual([
       [30, {}],
       [1, { 1: REGISTER }],
     ]);
@@ -122,7 +129,7 @@ test('a failed save changes nothing', async () => {
   const { id } = await jobs.catalog.add(tcpSettings(502));
   sqlite().pragma('query_only = ON');
   await expect(jobs.catalog.edit(id, changeInterval(250))).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
-  expect(devices()[0].pollMs).toBe(1000);
+  expect(connections()[0].pollMs).toBe(1000);
   sqlite().pragma('query_only = OFF');
   expect((await jobs.catalog.edit(id, changeInterval(250))).pollMs).toBe(250);
 });
@@ -145,8 +152,8 @@ test('the database of release 1.0.0 opens whole', async () => {
   const fixtures = join(__dirname, '../../services/storage/fixtures');
   copyFileSync(join(fixtures, 'format-1.db'), phone.databaseFile());
   await launch();
-  expect(devices()).toEqual(JSON.parse(readFileSync(join(fixtures, 'format-1.json'), 'utf8')));
-  await jobs.archive.share((await jobs.archive.list(devices()[0].id))[0], NEVER_CANCELLED);
+  expect(connections()).toEqual(JSON.parse(readFileSync(join(fixtures, 'format-1.json'), 'utf8')));
+  await jobs.archive.share((await jobs.archive.list(connections()[0].id))[0], NEVER_CANCELLED);
   expect(sharedRecords()).toEqual(
     parse(readFileSync(join(fixtures, 'format-1.csv')), { bom: true, columns: true }),
   );
@@ -162,7 +169,7 @@ test('a process killed while logging leaves a log that is closed at the next sta
   await once(child, 'exit');
 
   await launch();
-  const [log] = await jobs.archive.list(devices()[0].id);
+  const [log] = await jobs.archive.list(connections()[0].id);
   await jobs.archive.share(log, NEVER_CANCELLED);
   expect(log.rowCount).toBeGreaterThanOrEqual(savedRows);
   expect(log.endedAt).toBeGreaterThan(log.startedAt);

@@ -5,11 +5,11 @@ import type { ScanRun } from './scanRun';
 /** The least time given to an id that has been heard late. */
 const PATIENT_TIMEOUT_MS = 1000;
 
-export function rtuScanSize({ bauds, units }: RtuScanPlan): number {
-  return bauds.length * units.length;
+export function rtuScanSize({ bauds, unitIds }: RtuScanPlan): number {
+  return bauds.length * unitIds.length;
 }
 
-function scanLine(run: ScanRun, target: RtuTarget, { units, timeoutMs }: RtuScanPlan): Promise<void> {
+function scanLine(run: ScanRun, target: RtuTarget, { unitIds, timeoutMs }: RtuScanPlan): Promise<void> {
   const patientMs = Math.max(PATIENT_TIMEOUT_MS, 2 * timeoutMs);
   const heardLate = new Set<number>();
   const found = new Set<number>();
@@ -17,27 +17,27 @@ function scanLine(run: ScanRun, target: RtuTarget, { units, timeoutMs }: RtuScan
   return run.visit(
     target,
     async (probe) => {
-      const ask = async (unit: number, waitMs: number): Promise<void> => {
-        const response = await probe(unit, waitMs);
+      const ask = async (unitId: number, waitMs: number): Promise<void> => {
+        const response = await probe(unitId, waitMs);
         if (!response) return;
         const kind = response.ok ? 'values' : response.failure.kind;
         if (kind === 'crc' || kind === 'garbled') run.count('garbled');
         // Each of these is a frame from this id with a good CRC.
         if (kind === 'values' || kind === 'exception' || kind === 'length' || kind === 'function') {
-          found.add(unit);
-          run.found({ target, units: [unit], gateway: false });
+          found.add(unitId);
+          run.found({ target, unitIds: [unitId], gateway: false });
         }
       };
-      for (const unit of units) {
+      for (const unitId of unitIds) {
         // No later probe would overhear the last id, so it gets the longer wait at once.
-        await ask(unit, unit === units[units.length - 1] ? patientMs : timeoutMs);
+        await ask(unitId, unitId === unitIds[unitIds.length - 1] ? patientMs : timeoutMs);
         if (run.isOver) return;
         run.count('probed');
       }
-      for (const unit of heardLate) if (!found.has(unit)) await ask(unit, patientMs);
+      for (const unitId of heardLate) if (!found.has(unitId)) await ask(unitId, patientMs);
     },
     (kind, frame) => {
-      if (kind === 'late' && units.includes(frame[0])) heardLate.add(frame[0]);
+      if (kind === 'late' && unitIds.includes(frame[0])) heardLate.add(frame[0]);
     },
   );
 }

@@ -12,7 +12,7 @@ const PROBE = encodeRead({ unitId: 0, functionCode: 3, startAddress: 0, quantity
 const PUBLISH_MS = 100;
 
 /** Sends the probe to one unit. Null once the scan is over. */
-export type Probe = (unit: number, timeoutMs: number) => Promise<Response | null>;
+export type Probe = (unitId: number, timeoutMs: number) => Promise<Response | null>;
 
 /** What both scans share: progress, pauses, and ending every link at once. */
 export class ScanRun {
@@ -61,7 +61,7 @@ export class ScanRun {
     });
     this.transports.add(transport);
     try {
-      await work((unit, timeoutMs) => this.probe(transport, unit, timeoutMs));
+      await work((unitId, timeoutMs) => this.probe(transport, unitId, timeoutMs));
     } finally {
       this.transports.delete(transport);
       transport.close('Done');
@@ -75,7 +75,7 @@ export class ScanRun {
 
   /** A later hit under the same key replaces the earlier one. */
   found(hit: ScanHit): void {
-    this.hits.set(describeTarget(hit.target) + (this.type === 'rtu' ? hit.units[0] : ''), hit);
+    this.hits.set(describeTarget(hit.target) + (this.type === 'rtu' ? hit.unitIds[0] : ''), hit);
     this.publishedHits = null;
     this.publishSoon();
   }
@@ -93,14 +93,18 @@ export class ScanRun {
     this.publish();
   }
 
-  private async probe(transport: ModbusTransport, unit: number, timeoutMs: number): Promise<Response | null> {
+  private async probe(
+    transport: ModbusTransport,
+    unitId: number,
+    timeoutMs: number,
+  ): Promise<Response | null> {
     const isClear = (): boolean => this.context.conditions.obstacle(this.type) === null;
     while (!this.isOver) {
       if (!isClear()) {
         await this.until(isClear);
         continue;
       }
-      const response = await transport.request(unit, PROBE, timeoutMs);
+      const response = await transport.request(unitId, PROBE, timeoutMs);
       const failure = response.ok ? null : response.failure;
       const interrupted = failure?.kind === 'cancelled' || (failure?.kind === 'closed' && failure.stale);
       if (failure?.kind === 'adapter') this.end('cancelled', failure);

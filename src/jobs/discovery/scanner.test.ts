@@ -14,9 +14,10 @@ beforeEach(async () => {
 describe('a TCP scan', () => {
   const start = (changes) =>
     app.jobs.scanner.scanTcp(
-      checkTcpScan({ subnet: '127.0.0.0/24', ports: '502', units: '1', timeoutMs: '500', ...changes }).value,
+      checkTcpScan({ subnet: '127.0.0.0/24', ports: '502', unitIds: '1', timeoutMs: '500', ...changes })
+        .value,
     );
-  const hits = () => scan('tcp').hits.map(({ target, units, gateway }) => [target.host, units, gateway]);
+  const hits = () => scan('tcp').hits.map(({ target, unitIds, gateway }) => [target.host, unitIds, gateway]);
 
   test('covers a silent /24 in eight timeouts, on at most 32 sockets', async () => {
     const scanning = start();
@@ -33,17 +34,17 @@ describe('a TCP scan', () => {
   test('tells devices, gateways and other servers apart, with one read a unit on one socket', async () => {
     const requests = [];
     for (const last of upTo(3)) host(last).state = 'up';
-    host(1).tcp.onRequest = ({ unit, pdu }) => requests.push([unit, ...pdu]);
+    host(1).tcp.onRequest = ({ unitId, pdu }) => requests.push([unitId, ...pdu]);
     host(1).tcp.script.push('drop', 'exception', null);
     Object.assign(host(2).tcp, { exceptionCode: 0x0b, chooseFault: () => 'exception' });
     host(3).tcp.chooseFault = () => 'close';
-    await app.clock.until(start({ subnet: '127.0.0.0/29', units: '1-3' }));
+    await app.clock.until(start({ subnet: '127.0.0.0/29', unitIds: '1-3' }));
     expect(hits().sort()).toEqual([
       ['127.0.0.1', [2, 3], false],
       ['127.0.0.2', [], true],
       ['127.0.0.3', [], false],
     ]);
-    expect(requests).toEqual(upTo(3).map((unit) => [unit, 3, 0, 0, 0, 1]));
+    expect(requests).toEqual(upTo(3).map((unitId) => [unitId, 3, 0, 0, 0, 1]));
     expect(host(1).tcp.connectionCount).toBe(1);
   });
 
@@ -90,7 +91,7 @@ describe('an RTU scan', () => {
   const draft = {
     adapterId: RTU_TARGET.adapterId,
     bauds: '9600 19200 38400',
-    units: '1-10',
+    unitIds: '1-10',
     parity: 'N',
     timeoutMs: '200',
   };
@@ -107,7 +108,7 @@ describe('an RTU scan', () => {
     expect(scan('rtu')).toMatchObject({
       status: 'done',
       probed: 30,
-      hits: [{ target: RTU_TARGET, units: [7] }],
+      hits: [{ target: RTU_TARGET, unitIds: [7] }],
     });
     expect(app.usb.line).toBeNull();
   });

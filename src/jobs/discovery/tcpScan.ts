@@ -13,16 +13,16 @@ export function tcpScanSize({ subnet, ports }: TcpScanPlan): number {
   return subnet.count * ports.length;
 }
 
-function scanPort(run: ScanRun, target: TcpTarget, { units, timeoutMs }: TcpScanPlan): Promise<void> {
+function scanPort(run: ScanRun, target: TcpTarget, { unitIds, timeoutMs }: TcpScanPlan): Promise<void> {
   return run.visit(target, async (probe) => {
     let hit: ScanHit | null = null;
-    for (const unit of units) {
-      const response = await probe(unit, timeoutMs);
+    for (const unitId of unitIds) {
+      const response = await probe(unitId, timeoutMs);
       if (!response || (!response.ok && !response.sent && !hit)) return;
-      hit ??= { target, units: [], gateway: false };
+      hit ??= { target, unitIds: [], gateway: false };
       const code = !response.ok && response.failure.kind === 'exception' ? response.failure.code : null;
       if (code !== null && GATEWAY_EXCEPTIONS.includes(code)) hit = { ...hit, gateway: true };
-      else if (response.ok || code !== null) hit = { ...hit, units: [...hit.units, unit] };
+      else if (response.ok || code !== null) hit = { ...hit, unitIds: [...hit.unitIds, unitId] };
       run.found(hit);
     }
   });

@@ -1,4 +1,4 @@
-import { selectDevice, selectPoll } from '../../reducers/store';
+import { selectConnection, selectPoll } from '../../reducers/store';
 import type { LogSession } from '../../types/model';
 import { CSV_HEAD, csvLines } from '../../values/logs/csv';
 import { exportName } from '../../values/logs/exportName';
@@ -38,7 +38,7 @@ export class LogArchive {
     const log = (await logs.list(connectionId)).find((listed) => listed.id === id);
     if (!log) throw new Error(LOG_DELETED);
     const { rowCount } = log;
-    const name = selectDevice(this.context.store.getState(), connectionId)?.name ?? '';
+    const name = selectConnection(this.context.store.getState(), connectionId)?.name ?? '';
     const file = files.create(log, exportName(name, log.startedAt));
     let complete = false;
     try {

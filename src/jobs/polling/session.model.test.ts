@@ -4,7 +4,7 @@ import { pausedApp } from '../../../tools/testing/pausedApp';
 import { Traffic } from '../../modbus/client/traffic';
 import { LinkTransport } from '../../modbus/link/linkTransport';
 import { wordAt } from '../../modbus/pdu/bytes';
-import { changeBlock, changeInterval, changeSettings, moveBlock } from '../connections/deviceEdits';
+import { changeBlock, changeInterval, changeSettings, moveBlock } from '../connections/connectionEdits';
 
 const STEPS = Number(process.env.MODEL_STEPS ?? 4000);
 const STEPS_PER_SEED = 1000;
@@ -60,7 +60,7 @@ async function playSeed(seed) {
   const wrongValues = [];
   const samplesSeen = new Set();
   app.jobs.store.subscribe(() => {
-    const { blocks, target } = meter.device();
+    const { blocks, target } = meter.connection();
     for (const { id, functionCode, startAddress, quantity } of blocks.filter(
       (block) => block.startAddress !== WRITE_AT,
     )) {
@@ -76,7 +76,7 @@ async function playSeed(seed) {
 
   const writes = [];
   const write = () => {
-    const device = meter.device();
+    const device = meter.connection();
     const value = writes.length + 1;
     const plan = meter.plan(
       WRITE_AT,
@@ -90,7 +90,7 @@ async function playSeed(seed) {
     }
   };
   const anyReadBlock = () =>
-    oneOf(meter.device().blocks.filter((block) => block.startAddress !== WRITE_AT)).id;
+    oneOf(meter.connection().blocks.filter((block) => block.startAddress !== WRITE_AT)).id;
   const actions = [
     [30, () => app.clock.advance(below(oneOf([5, 50, 400])))],
     [4, write],

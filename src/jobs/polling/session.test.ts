@@ -3,7 +3,7 @@ import { pausedApp } from '../../../tools/testing/pausedApp';
 import { RTU_TARGET } from '../../../tools/testing/rigs';
 import { describeWrite } from '../../modbus/client/writeOutcome';
 import { feedState } from '../../reducers/feedState';
-import { addBlock, changeBlock, changeRegister, changeSettings } from '../connections/deviceEdits';
+import { addBlock, changeBlock, changeRegister, changeSettings } from '../connections/connectionEdits';
 
 let app;
 let meter;
@@ -24,7 +24,7 @@ describe('polling', () => {
   test('keeps the screen awake and the socket open until Stop, then marks values as not live', async () => {
     await startPolling();
     expect([app.phone.awake, app.openSockets(), feedState(meter.feed()).isCurrent]).toEqual([true, 1, true]);
-    expect(meter.device().lastStatus).toBe('ok');
+    expect(meter.connection().lastStatus).toBe('ok');
     meter.session.stop();
     expect([app.phone.awake, app.openSockets(), feedState(meter.feed()).isCurrent]).toEqual([
       false,
@@ -52,7 +52,7 @@ describe('polling', () => {
       Array(2).fill('Timeout: connection refused · value 2 s old'),
     );
     expect(meter.feed().lastGood.cells[0]).toBe(1234);
-    expect(meter.device().lastStatus).toBe('error');
+    expect(meter.connection().lastStatus).toBe('error');
 
     app.at(1).state = 'up';
     await app.clock.advance(500);
@@ -77,7 +77,7 @@ describe('polling', () => {
     tcp.script.push('late');
     tcp.lateMs = 300;
     await startPolling(meter, 100);
-    await meter.edit(changeBlock(meter.device().blocks[0].id, range(100, 6)));
+    await meter.edit(changeBlock(meter.connection().blocks[0].id, range(100, 6)));
     await app.clock.advance(500);
     expect(new Set(meter.feed().samples.map(({ cells }) => cells[0]))).toEqual(new Set([0]));
   });
@@ -85,7 +85,7 @@ describe('polling', () => {
   test('keeps history when only an alias changes, and drops it with the target', async () => {
     await startPolling();
     await meter.edit(
-      changeRegister(meter.device().blocks[0].id, 0, {
+      changeRegister(meter.connection().blocks[0].id, 0, {
         alias: 'A',
         unit: '',
         displayMode: null,
@@ -126,7 +126,7 @@ describe.each([
 
   test('a write is not sent, and not kept for later', async () => {
     await app.change(away);
-    const { outcome } = await app.jobs.writer.send(meter.device(), meter.plan(5, '42'));
+    const { outcome } = await app.jobs.writer.send(meter.connection(), meter.plan(5, '42'));
     await app.change(back);
     await app.clock.advance(5000);
     expect([outcome.status, tcp.requestCount]).toEqual(['not-sent', 0]);
@@ -134,7 +134,7 @@ describe.each([
 
   test('a write on the wire is aborted and reported as not confirmed', async () => {
     tcp.script.push('drop');
-    const report = app.jobs.writer.send(meter.device(), meter.plan(5, '42'));
+    const report = app.jobs.writer.send(meter.connection(), meter.plan(5, '42'));
     await app.clock.advance(50);
     await app.change(away);
     expect([(await report).outcome.status, app.at(1).aborts]).toEqual(['unconfirmed', 1]);
@@ -159,7 +159,7 @@ test('a system prompt over the app on iOS pauses nothing', async () => {
 });
 
 describe('a write', () => {
-  const send = (plan) => app.jobs.writer.send(meter.device(), plan);
+  const send = (plan) => app.jobs.writer.send(meter.connection(), plan);
 
   test('works with polling stopped, once for a double tap, and is read back on the same socket', async () => {
     const plan = meter.plan(5, '42');
@@ -199,7 +199,7 @@ describe('a write', () => {
 
   test('that was planned before its block changed is not sent', async () => {
     const plan = meter.plan(5, '42');
-    await meter.edit(changeBlock(meter.device().blocks[0].id, range(0, 6, { unitId: 2 })));
+    await meter.edit(changeBlock(meter.connection().blocks[0].id, range(0, 6, { unitId: 2 })));
     expect([(await send(plan)).outcome.status, tcp.requestCount]).toEqual(['not-sent', 0]);
   });
 

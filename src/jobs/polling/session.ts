@@ -5,7 +5,7 @@ import { Traffic } from '../../modbus/client/traffic';
 import type { AdapterFailure } from '../../modbus/messages/failure';
 import type { PollStatus } from '../../reducers/polls';
 import { errorText } from '../../services/errorText';
-import type { Block, Device, LastStatus } from '../../types/model';
+import type { Block, Connection, LastStatus } from '../../types/model';
 import { sameTarget } from '../../values/input/describeTarget';
 import { durationText } from '../../values/numbers/durations';
 import { sameRange } from '../../values/registers/addressing';
@@ -33,19 +33,19 @@ export class Session {
 
   constructor(
     private readonly context: JobContext,
-    public device: Device,
+    public connection: Connection,
     private readonly saveStatus: (status: LastStatus) => void,
   ) {
     this.traffic = new Traffic(context.services.clock);
-    this.sink = new ReadingSink(context, device.id, this.traffic);
+    this.sink = new ReadingSink(context, connection.id, this.traffic);
     this.client = this.newClient();
-    this.blocksById = byId(device.blocks);
-    this.reportedStatus = device.lastStatus;
+    this.blocksById = byId(connection.blocks);
+    this.reportedStatus = connection.lastStatus;
     this.unsubscribe = context.conditions.onChange(() => this.followConditions());
   }
 
   prepare(): Promise<AdapterFailure | null> {
-    const { target } = this.device;
+    const { target } = this.connection;
     return prepareLink(this.context, target.type === 'rtu' ? target.adapterId : null);
   }
 
@@ -57,7 +57,7 @@ export class Session {
     const failure = await this.prepare();
     if (start !== this.starts) return;
     if (failure) return this.stop(failure);
-    if (this.context.conditions.obstacle(this.device.target.type)) this.pause();
+    if (this.context.conditions.obstacle(this.connection.target.type)) this.pause();
     else this.runLoop();
   }
 
@@ -82,16 +82,16 @@ export class Session {
   }
 
   /** Call before the store takes the edit, so that no older reading lands after it. */
-  update(device: Device): void {
-    const previous = this.device;
+  update(connection: Connection): void {
+    const previous = this.connection;
     this.sink.flush();
-    this.device = device;
-    if (!sameTarget(device.target, previous.target)) {
+    this.connection = connection;
+    if (!sameTarget(connection.target, previous.target)) {
       this.changeTarget();
-    } else if (device.blocks !== previous.blocks || device.target !== previous.target) {
+    } else if (connection.blocks !== previous.blocks || connection.target !== previous.target) {
       this.client.cancelWaitingWrites(EDITED);
     }
-    if (device.blocks !== previous.blocks) this.blocksById = byId(device.blocks);
+    if (connection.blocks !== previous.blocks) this.blocksById = byId(connection.blocks);
     this.loop?.reschedule();
   }
 
@@ -114,19 +114,19 @@ export class Session {
   }
 
   private newClient(): ModbusClient {
-    const { target } = this.device;
+    const { target } = this.connection;
     return createClient({
       dial: this.context.conditions.dial(target),
       line: target.type === 'rtu' ? target : undefined,
       clock: this.context.services.clock,
       traffic: this.traffic,
-      timing: () => this.device,
+      timing: () => this.connection,
       onAdapterLost: (failure) => this.stop(failure),
     });
   }
 
   private followConditions(): void {
-    const obstacle = this.context.conditions.obstacle(this.device.target.type);
+    const obstacle = this.context.conditions.obstacle(this.connection.target.type);
     if (obstacle) {
       if (this.status === 'polling') this.pause();
       this.client.abort(obstacle);
@@ -149,8 +149,8 @@ export class Session {
     this.loop = new PollLoop<Block>({
       client: this.client,
       clock: this.context.services.clock,
-      blocks: () => this.device.blocks,
-      intervalMs: () => this.device.pollMs,
+      blocks: () => this.connection.blocks,
+      intervalMs: () => this.connection.pollMs,
       onReading: (block, outcome) => this.onReading(block, outcome),
       onCycle: (timing) => this.onCycle(timing),
     });

@@ -2,7 +2,7 @@ import type { ReadOutcome } from '../../modbus/client/client';
 import { describeWrite, type WriteOutcome } from '../../modbus/client/writeOutcome';
 import type { Failure } from '../../modbus/messages/failure';
 import type { Cells } from '../../modbus/pdu/pdu';
-import type { Device, ReadRange } from '../../types/model';
+import type { Connection, ReadRange } from '../../types/model';
 import { sameTarget } from '../../values/input/describeTarget';
 import { rangeOfRows, type WritePlan } from '../../values/writes/writePlan';
 import type { Catalog } from '../connections/catalog';
@@ -32,24 +32,24 @@ export class Writer {
     private readonly catalog: Catalog,
   ) {}
 
-  async readPresent(device: Device, range: ReadRange): Promise<ReadOutcome> {
-    const session = this.catalog.session(device.id);
+  async readPresent(connection: Connection, range: ReadRange): Promise<ReadOutcome> {
+    const session = this.catalog.session(connection.id);
     const failure = await session.prepare();
-    return failure ? { ok: false, failure, sent: false } : this.read(session, device, range);
+    return failure ? { ok: false, failure, sent: false } : this.read(session, connection, range);
   }
 
-  /** `device` and `plan` are what the user saw when confirming. A plan is sent once, however often asked. */
-  send(device: Device, plan: WritePlan): Promise<WriteReport> {
-    const report = this.reports.get(plan) ?? this.sendOnce(device, plan);
+  /** `connection` and `plan` are what the user saw when confirming. A plan is sent once, however often asked. */
+  send(connection: Connection, plan: WritePlan): Promise<WriteReport> {
+    const report = this.reports.get(plan) ?? this.sendOnce(connection, plan);
     this.reports.set(plan, report);
     return report;
   }
 
-  private async sendOnce(device: Device, plan: WritePlan): Promise<WriteReport> {
-    const session = this.catalog.session(device.id);
+  private async sendOnce(connection: Connection, plan: WritePlan): Promise<WriteReport> {
+    const session = this.catalog.session(connection.id);
     const { client } = session;
-    const obstacle = session.device.blocks.includes(plan.rows[0].block)
-      ? this.obstacle(session, device)
+    const obstacle = session.connection.blocks.includes(plan.rows[0].block)
+      ? this.obstacle(session, connection)
       : 'The block was edited';
     const release = client.hold();
     try {
@@ -61,23 +61,23 @@ export class Writer {
       const mayBeApplied = outcome.status === 'done' || outcome.status === 'unconfirmed';
       return {
         outcome,
-        readBack: mayBeApplied ? await this.read(session, device, rangeOfRows(plan.rows)) : null,
+        readBack: mayBeApplied ? await this.read(session, connection, rangeOfRows(plan.rows)) : null,
       };
     } finally {
       release();
     }
   }
 
-  private async read(session: Session, device: Device, range: ReadRange): Promise<ReadOutcome> {
-    const obstacle = this.obstacle(session, device);
+  private async read(session: Session, connection: Connection, range: ReadRange): Promise<ReadOutcome> {
+    const obstacle = this.obstacle(session, connection);
     if (obstacle) return { ok: false, failure: cancelled(obstacle), sent: false };
     const outcome = await session.client.read(range);
     session.sink.flush();
     return outcome;
   }
 
-  private obstacle(session: Session, { target }: Device): string | null {
-    if (!sameTarget(session.device.target, target)) return 'The connection was edited';
+  private obstacle(session: Session, { target }: Connection): string | null {
+    if (!sameTarget(session.connection.target, target)) return 'The connection was edited';
     return this.context.conditions.obstacle(target.type);
   }
 }

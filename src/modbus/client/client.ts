@@ -8,7 +8,7 @@ import { type WriteOutcome, writeOutcomeOf } from './writeOutcome';
 export type ReadOutcome = { ok: true; cells: Cells } | Failed;
 
 interface Job {
-  unit: number;
+  unitId: number;
   pdu: Uint8Array;
   /** Taken back from the transport to let a write pass. */
   yielded: boolean;
@@ -45,7 +45,7 @@ export class ModbusClient {
       const finish = (response: Response): void =>
         resolve(response.ok ? { ok: true, cells: decodeRead(response.pdu, range.quantity) } : response);
       this.reads.push({
-        unit: range.unitId,
+        unitId: range.unitId,
         pdu: encodeRead(range),
         yielded: false,
         cancelled: false,
@@ -60,7 +60,7 @@ export class ModbusClient {
     return new Promise((resolve) => {
       const finish = (response: Response): void => resolve(writeOutcomeOf(response));
       this.writes.push({
-        unit: write.unitId,
+        unitId: write.unitId,
         pdu: encodeWrite(write),
         yielded: false,
         cancelled: false,
@@ -103,7 +103,7 @@ export class ModbusClient {
     const job = this.writes.length > 0 ? this.writes.shift() : this.reads.shift();
     if (job) {
       this.current = job;
-      void this.transport.request(job.unit, job.pdu, this.timeoutMs()).then(this.onResponse);
+      void this.transport.request(job.unitId, job.pdu, this.timeoutMs()).then(this.onResponse);
     } else if (this.holders === 0) {
       this.transport.close('Idle');
     }

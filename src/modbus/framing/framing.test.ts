@@ -7,7 +7,7 @@ import { joinBytes, wordAt } from '../pdu/bytes';
 import { MbapFraming } from './mbap';
 import { rtuFrame, RtuFraming } from './rtu';
 
-const REQUEST = { unit: 4, pdu: bytes('03 00 00 00 02') };
+const REQUEST = { unitId: 4, pdu: bytes('03 00 00 00 02') };
 const REPLY_PDU = bytes('03 04 12 34 56 78');
 
 function parser(create) {
@@ -43,7 +43,7 @@ test.each([
   [
     'an exception whose MBAP length is 2',
     mbap,
-    { unit: 1, pdu: bytes('04 00 00 00 01') },
+    { unitId: 1, pdu: bytes('04 00 00 00 01') },
     '00 01 00 00 00 02 01 84 02',
   ],
   ['an RTU exception between stray bytes', rtu, REQUEST, '00 04 83 02 D0 F0 00'],
@@ -65,7 +65,7 @@ test('a wrong MBAP length is judged without waiting for the bytes that it claims
 });
 
 describe.each([
-  ['MBAP', mbap, mbapFrame({ id: 1, unit: 4, pdu: REPLY_PDU }), 260],
+  ['MBAP', mbap, mbapFrame({ id: 1, unitId: 4, pdu: REPLY_PDU }), 260],
   ['RTU', rtu, rtuFrame(4, REPLY_PDU), 512],
 ])('the %s parser', (name, create, goodFrame, bound) => {
   const likelyByte = fc.oneof(fc.constantFrom(0, 0, 1, 3, 4, 0x83, 250), fc.nat(255));
@@ -92,7 +92,7 @@ describe.each([
 
         framing.reset();
         framing.encode(REQUEST);
-        feed(name === 'RTU' ? goodFrame : mbapFrame({ id: 2, unit: 4, pdu: REPLY_PDU }), size);
+        feed(name === 'RTU' ? goodFrame : mbapFrame({ id: 2, unitId: 4, pdu: REPLY_PDU }), size);
         expect(ends).toEqual([REPLY_PDU]);
       }),
       SEEDED,

@@ -2,7 +2,7 @@ import type { Failure } from '../messages/failure';
 import { EXCEPTION_FLAG, expectedPduSize, isRead } from '../pdu/pdu';
 
 export interface Request {
-  unit: number;
+  unitId: number;
   pdu: Uint8Array;
 }
 
@@ -40,15 +40,15 @@ export interface Framing {
 }
 
 /** Units that mean "the device itself" on TCP, which many devices put in every reply. */
-function isAnyUnit(unit: number): boolean {
-  return unit === 0 || unit === 255;
+function isAnyUnit(unitId: number): boolean {
+  return unitId === 0 || unitId === 255;
 }
 
 /** Judges the unit, function code and byte count that start at `at`. Null means that they fit. */
 export function judgeHead(request: Request, bytes: Uint8Array, at: number, tcp: boolean): Failure | null {
-  const unit = bytes[at];
-  if (unit !== request.unit && !(tcp && (isAnyUnit(unit) || isAnyUnit(request.unit)))) {
-    return { kind: 'unit', expected: request.unit, got: unit };
+  const unitId = bytes[at];
+  if (unitId !== request.unitId && !(tcp && (isAnyUnit(unitId) || isAnyUnit(request.unitId)))) {
+    return { kind: 'unit', expected: request.unitId, got: unitId };
   }
   const code = request.pdu[0];
   if (bytes[at + 1] !== code) {

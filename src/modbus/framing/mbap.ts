@@ -68,7 +68,7 @@ export class MbapFraming implements Framing {
     frame[0] = this.id >> 8;
     frame[1] = this.id;
     frame[5] = request.pdu.length + 1;
-    frame[MBAP_UNIT_AT] = request.unit;
+    frame[MBAP_UNIT_AT] = request.unitId;
     frame.set(request.pdu, HEADER_SIZE);
     return frame;
   }

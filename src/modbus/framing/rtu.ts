@@ -15,9 +15,9 @@ const HEAD_SIZE = 3;
 const MAX_BUFFERED = 512;
 const FIXED_SILENCE = { aboveBaud: 19200, ms: 1.75 };
 
-export function rtuFrame(unit: number, pdu: Uint8Array): Uint8Array {
+export function rtuFrame(unitId: number, pdu: Uint8Array): Uint8Array {
   const frame = new Uint8Array(pdu.length + OVERHEAD);
-  frame[0] = unit;
+  frame[0] = unitId;
   frame.set(pdu, 1);
   const crc = crc16(frame, 0, frame.length - 2);
   frame[frame.length - 2] = crc;
@@ -74,7 +74,7 @@ export class RtuFraming implements Framing {
 
   encode(request: Request): Uint8Array {
     this.skip(this.input.length);
-    const frame = rtuFrame(request.unit, request.pdu);
+    const frame = rtuFrame(request.unitId, request.pdu);
     this.exchange = { request, frame, echoed: false, strayBytes: 0, wrongUnit: null };
     this.sawDamagedReply = false;
     return frame;

@@ -77,12 +77,12 @@ export class LinkTransport implements ModbusTransport {
     });
   }
 
-  request(unit: number, pdu: Uint8Array, timeoutMs: number): Promise<Response> {
+  request(unitId: number, pdu: Uint8Array, timeoutMs: number): Promise<Response> {
     if (this.pending) throw new Error('A transport carries one request at a time');
     return new Promise((resolve) => {
       const askedAt = this.clock.now();
       this.pending = {
-        unit,
+        unitId,
         pdu,
         timeoutMs,
         askedAt,

@@ -19,8 +19,8 @@ export class OverdueReplies {
     return this.entries.length === 0;
   }
 
-  add({ unit, pdu }: Request, until: number): void {
-    this.entries.push({ unit, pdu, until });
+  add({ unitId, pdu }: Request, until: number): void {
+    this.entries.push({ unitId, pdu, until });
   }
 
   /** The time from which `request` cannot get another request's values. */
@@ -28,7 +28,7 @@ export class OverdueReplies {
     this.entries = this.entries.filter((entry) => entry.until > now);
     const lookalikes = this.entries.filter(
       (entry) =>
-        entry.unit === request.unit &&
+        entry.unitId === request.unitId &&
         entry.pdu[0] === request.pdu[0] &&
         expectedPduSize(entry.pdu) === expectedPduSize(request.pdu) &&
         !sameBytes(entry.pdu, request.pdu),
@@ -49,7 +49,7 @@ export class OverdueReplies {
   passOn(request: Request, frame: Uint8Array, at: number, until: number): void {
     if (!this.expects(frame, at)) return;
     const twin = this.entries.find(
-      (entry) => entry.unit === request.unit && sameBytes(entry.pdu, request.pdu),
+      (entry) => entry.unitId === request.unitId && sameBytes(entry.pdu, request.pdu),
     );
     if (twin) twin.until = Math.max(twin.until, until);
     else this.add(request, until);

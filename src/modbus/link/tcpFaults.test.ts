@@ -116,12 +116,12 @@ describe.each([
     expect(rig.counts()).toEqual([4, 2, 2]);
   });
 
-  test.each([0, 255])('a request to unit %i goes out as such and takes any unit’s reply', async (unit) => {
+  test.each([0, 255])('a request to unit %i goes out as such and takes any unit’s reply', async (unitId) => {
     const seen = [];
-    rig.peer.onRequest = (request) => seen.push(request.unit);
+    rig.peer.onRequest = (request) => seen.push(request.unitId);
     rig.peer.script.push('wrong-unit');
-    expect(await rig.read(100, 2, 3, unit)).toEqual(VALUES);
-    expect(seen).toEqual([unit]);
+    expect(await rig.read(100, 2, 3, unitId)).toEqual(VALUES);
+    expect(seen).toEqual([unitId]);
   });
 
   test.each([1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 0x99])('exception %i keeps the socket', async (code) => {

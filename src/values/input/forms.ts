@@ -158,7 +158,7 @@ export function checkRegister(draft: RegisterSettings): Checked<RegisterSettings
 export interface TcpScanPlan {
   subnet: Subnet;
   ports: number[];
-  units: number[];
+  unitIds: number[];
   timeoutMs: number;
 }
 
@@ -172,7 +172,7 @@ export function checkTcpScan(draft: Record<keyof TcpScanPlan, string>): Checked<
       pairs > MAX_SCAN_PAIRS
         ? reject(`That is ${pairs} host-port pairs; a scan covers at most ${MAX_SCAN_PAIRS}`)
         : ports,
-    units: parseIntegerList(draft.units, TCP_UNIT, true),
+    unitIds: parseIntegerList(draft.unitIds, TCP_UNIT, true),
     timeoutMs: parseInteger(draft.timeoutMs, TIMEOUT_MS),
   });
 }
@@ -180,7 +180,7 @@ export function checkTcpScan(draft: Record<keyof TcpScanPlan, string>): Checked<
 export interface RtuScanPlan {
   adapterId: string;
   bauds: number[];
-  units: number[];
+  unitIds: number[];
   parity: Parity;
   timeoutMs: number;
 }
@@ -191,7 +191,7 @@ export function checkRtuScan(draft: RtuScanDraft): Checked<RtuScanPlan> {
   return checkFields({
     adapterId: parseAdapter(draft.adapterId),
     bauds: parseIntegerList(draft.bauds, BAUD, false),
-    units: parseIntegerList(draft.units, RTU_UNIT, true),
+    unitIds: parseIntegerList(draft.unitIds, RTU_UNIT, true),
     parity: accept(draft.parity),
     timeoutMs: parseInteger(draft.timeoutMs, TIMEOUT_MS),
   });

@@ -121,7 +121,7 @@ describe('hosts', () => {
   });
 
   test('a scan past its limits is refused with the limit named', () => {
-    const scan = (subnet, ports) => checkTcpScan({ subnet, ports, units: '1', timeoutMs: '500' });
+    const scan = (subnet, ports) => checkTcpScan({ subnet, ports, unitIds: '1', timeoutMs: '500' });
     expect(scan('127.0.0.0/15', '502').errors.subnet).toMatch('/16');
     expect(scan('127.0.0.0', '502').errors.subnet).toMatch('/24');
     expect(scan('127.0.0.0/16', '1-4').ok).toBe(true);

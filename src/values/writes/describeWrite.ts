@@ -1,7 +1,7 @@
 import type { ReadOutcome } from '../../modbus/client/client';
 import { describeFailure } from '../../modbus/messages/failure';
 import { type Cells, codeLabel, isBitCode } from '../../modbus/pdu/pdu';
-import type { Device, WriteCode } from '../../types/model';
+import type { Connection, WriteCode } from '../../types/model';
 import { describeTarget, unitWord } from '../input/describeTarget';
 import { manualSpanText, spanText } from '../registers/addressing';
 import type { Row } from '../registers/rows';
@@ -45,16 +45,16 @@ export function newValuesText({ rows, request }: WritePlan): string {
 }
 
 /** Everything that the user confirms. The new value comes from the words that will be sent. */
-export function planFacts(device: Device, plan: WritePlan, present: ReadOutcome | null): Fact[] {
+export function planFacts(connection: Connection, plan: WritePlan, present: ReadOutcome | null): Fact[] {
   const { unitId, functionCode, startAddress, values } = plan.request;
   const manual = manualSpanText(plan.rows[0].block.functionCode, startAddress, values.length);
   const aliases = plan.rows.map((row) => row.alias).filter(Boolean);
   // FC05 sends "on" as 0xFF00.
   const words = functionCode === 5 ? [values[0] * 0xff00] : values;
   return [
-    { label: 'Connection', text: device.name },
-    { label: 'Target', text: describeTarget(device.target) },
-    { label: unitWord(device.target.type), text: String(unitId) },
+    { label: 'Connection', text: connection.name },
+    { label: 'Target', text: describeTarget(connection.target) },
+    { label: unitWord(connection.target.type), text: String(unitId) },
     { label: 'Function', text: `${codeLabel(functionCode)} ${WRITE_NAMES[functionCode]}` },
     { label: 'Address', text: `${spanText(startAddress, values.length)} (${manual})`, mono: true },
     ...(aliases.length > 0 ? [{ label: 'Alias', text: aliases.join(', ') }] : []),

@@ -60,11 +60,11 @@ function parseBlock(
 
 function parseWrite(text: string, type: Target['type']): WriteRequest {
   const name = `--write ${text}`;
-  const [unit, code, address, values] = fourParts(name, text);
+  const [unitId, code, address, values] = fourParts(name, text);
   const functionCode = integerArgument(name, code, BYTE);
   if (!isWrite(functionCode)) throw new Error(`${name}: the function code is 5, 6, 15 or 16`);
   const write = {
-    unitId: integerArgument(name, unit, unitBounds(type)),
+    unitId: integerArgument(name, unitId, unitBounds(type)),
     functionCode,
     startAddress: integerArgument(name, address, ADDRESS),
     values: values.split(',').map((value) => integerArgument(name, value, { min: 0, max: 0xffff })),

@@ -54,7 +54,7 @@ async function endure(user: User, device: TroubledDevice, minutes: number): Prom
 
 function stopAndCount(jobs: JSHandle<Jobs>): Promise<Omit<Tally, 'hashes'> & { failedConnects: number }> {
   return jobs.evaluate(({ catalog, store }) => {
-    const session = catalog.session(store.getState().devices[0].id);
+    const session = catalog.session(store.getState().connections[0].id);
     session.stop();
     const { tx, rx, err, errByCause } = session.traffic.counters();
     const failedConnects = errByCause['Timeout: connection refused'] ?? 0;

@@ -15,9 +15,9 @@ export function hashSamples(jobs: JSHandle<Jobs>): Promise<JSHandle<Tally['hashe
     const hashes: Tally['hashes'] = {};
     const hashed = new WeakSet<Sample>();
     store.subscribe(() => {
-      const { devices, polls } = store.getState();
-      for (const { id, startAddress } of devices[0].blocks) {
-        for (const sample of polls[devices[0].id]?.feeds[id]?.samples.slice(-5) ?? []) {
+      const { connections, polls } = store.getState();
+      for (const { id, startAddress } of connections[0].blocks) {
+        for (const sample of polls[connections[0].id]?.feeds[id]?.samples.slice(-5) ?? []) {
           if (hashed.has(sample)) continue;
           hashed.add(sample);
           for (const word of sample.cells ?? [])

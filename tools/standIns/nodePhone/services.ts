@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { systemClock } from '../../../src/modbus/link/clock';
 import type { Services } from '../../../src/services';
 import type { ExportFiles } from '../../../src/services/exportFiles';
+import { connectionStorage } from '../../../src/services/storage/connectionStorage';
 import { openDatabase } from '../../../src/services/storage/database';
-import { deviceStorage } from '../../../src/services/storage/deviceStorage';
 import { logStorage } from '../../../src/services/storage/logStorage';
 import { dialTcp } from '../../../src/services/tcpSocket';
 import { usbService } from '../../../src/services/usb';
@@ -38,7 +38,7 @@ export async function nodeServices(folder: string): Promise<Services> {
       onChange: neverChanges,
     },
     lifecycle: { visibility: () => 'active', onChange: neverChanges, keepAwake: () => undefined },
-    devices: deviceStorage(database),
+    connections: connectionStorage(database),
     logs: logStorage(database),
     files: exportFilesIn(join(folder, 'exports')),
     notify: () => undefined,

@@ -1,37 +1,29 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type {
-  Block,
-  Connection,
-  Device,
-  RegisterSettings,
-  RtuTarget,
-  Target,
-  TcpTarget,
-} from '../../types/model';
+import type { Block, Connection, RegisterSettings, RtuTarget, Target, TcpTarget } from '../../types/model';
 import type { Database } from './database';
 
-export interface DeviceStorage {
-  load(): Promise<Device[]>;
+export interface ConnectionStorage {
+  load(): Promise<Connection[]>;
   /** Writes what differs from `previous`, all of it or none. */
-  save(device: Device, previous: Device | undefined): Promise<void>;
+  save(connection: Connection, previous: Connection | undefined): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
 type TargetColumns = Pick<Target, 'type'> & Omit<TcpTarget, 'type'> & Omit<RtuTarget, 'type'>;
-type ConnectionRecord = Omit<Connection, 'target'> & TargetColumns;
+type ConnectionRecord = Omit<Connection, 'target' | 'blocks'> & TargetColumns;
 type BlockRecord = Omit<Block, 'registers'> & { connectionId: string };
 type RegisterRecord = RegisterSettings & { blockId: string; address: number };
 
-function toDevice(record: ConnectionRecord): Device {
+function toConnection(record: ConnectionRecord): Connection {
   const { type, host, port, adapterId, baud, dataBits, parity, stopBits, ...connection } = record;
   const target: Target =
     type === 'tcp' ? { type, host, port } : { type, adapterId, baud, dataBits, parity, stopBits };
   return { ...connection, target, blocks: [] };
 }
 
-async function load(db: SQLiteDatabase): Promise<Device[]> {
-  const connections = await db.getAllAsync<ConnectionRecord>(
+async function load(db: SQLiteDatabase): Promise<Connection[]> {
+  const records = await db.getAllAsync<ConnectionRecord>(
     `SELECT id, name, type, host, port, adapter_id AS adapterId, baud, data_bits AS dataBits, parity,
        stop_bits AS stopBits, timeout_ms AS timeoutMs, settle_ms AS settleMs, gap_ms AS gapMs,
        default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt, last_status AS lastStatus
@@ -45,18 +37,18 @@ async function load(db: SQLiteDatabase): Promise<Device[]> {
   const registers = await db.getAllAsync<RegisterRecord>(
     'SELECT block_id AS blockId, address, alias, unit, display_mode AS displayMode, formula FROM registers',
   );
-  const devices = new Map(connections.map((record) => [record.id, toDevice(record)]));
+  const connections = new Map(records.map((record) => [record.id, toConnection(record)]));
   const blocks = new Map<string, Block>();
   for (const { connectionId, ...record } of blockRecords) {
     const block = { ...record, registers: {} };
     blocks.set(block.id, block);
-    devices.get(connectionId)?.blocks.push(block);
+    connections.get(connectionId)?.blocks.push(block);
   }
   for (const { blockId, address, ...settings } of registers) {
     const block = blocks.get(blockId);
     if (block) block.registers[address] = settings;
   }
-  return [...devices.values()];
+  return [...connections.values()];
 }
 
 /** An upsert, since REPLACE deletes first, and that would cascade. */
@@ -76,13 +68,13 @@ async function upsert(
   );
 }
 
-function saveConnection(db: SQLiteDatabase, device: Device): Promise<void> {
-  const tcp = device.target.type === 'tcp' ? device.target : null;
-  const rtu = device.target.type === 'rtu' ? device.target : null;
+function saveConnection(db: SQLiteDatabase, connection: Connection): Promise<void> {
+  const tcp = connection.target.type === 'tcp' ? connection.target : null;
+  const rtu = connection.target.type === 'rtu' ? connection.target : null;
   return upsert(db, 'connections', {
-    id: device.id,
-    name: device.name,
-    type: device.target.type,
+    id: connection.id,
+    name: connection.name,
+    type: connection.target.type,
     host: tcp?.host ?? null,
     port: tcp?.port ?? null,
     adapter_id: rtu?.adapterId ?? null,
@@ -90,13 +82,13 @@ function saveConnection(db: SQLiteDatabase, device: Device): Promise<void> {
     data_bits: rtu?.dataBits ?? null,
     parity: rtu?.parity ?? null,
     stop_bits: rtu?.stopBits ?? null,
-    timeout_ms: device.timeoutMs,
-    settle_ms: device.settleMs,
-    gap_ms: device.gapMs,
-    default_unit: device.defaultUnit,
-    poll_ms: device.pollMs,
-    created_at: device.createdAt,
-    last_status: device.lastStatus,
+    timeout_ms: connection.timeoutMs,
+    settle_ms: connection.settleMs,
+    gap_ms: connection.gapMs,
+    default_unit: connection.defaultUnit,
+    poll_ms: connection.pollMs,
+    created_at: connection.createdAt,
+    last_status: connection.lastStatus,
   });
 }
 
@@ -111,15 +103,15 @@ async function saveRegisters(db: SQLiteDatabase, block: Block): Promise<void> {
   );
 }
 
-async function saveBlocks(db: SQLiteDatabase, device: Device, previous: Block[]): Promise<void> {
+async function saveBlocks(db: SQLiteDatabase, connection: Connection, previous: Block[]): Promise<void> {
   const dropped = new Map(previous.map((block) => [block.id, block]));
-  for (const [position, block] of device.blocks.entries()) {
+  for (const [position, block] of connection.blocks.entries()) {
     const before = dropped.get(block.id);
     dropped.delete(block.id);
     if (previous[position] === block) continue;
     await upsert(db, 'blocks', {
       id: block.id,
-      connection_id: device.id,
+      connection_id: connection.id,
       position,
       unit_id: block.unitId,
       function_code: block.functionCode,
@@ -132,13 +124,13 @@ async function saveBlocks(db: SQLiteDatabase, device: Device, previous: Block[])
   for (const id of dropped.keys()) await db.runAsync('DELETE FROM blocks WHERE id = ?', id);
 }
 
-export function deviceStorage(database: Database): DeviceStorage {
+export function connectionStorage(database: Database): ConnectionStorage {
   return {
     load: () => database.run(load),
-    save: (device, previous) =>
+    save: (connection, previous) =>
       database.transaction(async (db) => {
-        await saveConnection(db, device);
-        await saveBlocks(db, device, previous?.blocks ?? []);
+        await saveConnection(db, connection);
+        await saveBlocks(db, connection, previous?.blocks ?? []);
       }),
     remove: (id) =>
       database.run(async (db) => {

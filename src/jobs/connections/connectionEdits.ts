@@ -1,0 +1,106 @@
+import { MAX_BLOCKS } from '../../constants/limits';
+import type {
+  Block,
+  BlockSettings,
+  ConnectionSettings,
+  Connection,
+  RegisterSettings,
+} from '../../types/model';
+import { sameTarget } from '../../values/input/describeTarget';
+import { parseLabel } from '../../values/input/typedText';
+import { newId } from '../newId';
+
+export type ConnectionEdit = (connection: Connection) => Connection;
+
+export const TOO_MANY_BLOCKS = `A connection holds at most ${MAX_BLOCKS} blocks`;
+const DEFAULT_POLL_MS = 1000;
+
+export function newConnection(settings: ConnectionSettings, createdAt: number): Connection {
+  return { ...settings, id: newId(), pollMs: DEFAULT_POLL_MS, createdAt, lastStatus: 'never', blocks: [] };
+}
+
+export function copyOf(connection: Connection, createdAt: number): Connection {
+  const name = parseLabel(`${connection.name} copy`);
+  const blocks = connection.blocks.map((block) => ({ ...block, id: newId() }));
+  return {
+    ...connection,
+    id: newId(),
+    name: name.ok ? name.value : connection.name,
+    createdAt,
+    lastStatus: 'never',
+    blocks,
+  };
+}
+
+export function blocksOnDefaultUnit(connection: Connection): Block[] {
+  return connection.blocks.filter((block) => block.unitId === connection.defaultUnit);
+}
+
+export function changeSettings(settings: ConnectionSettings, moveBlocks: boolean): ConnectionEdit {
+  return (connection) => {
+    const moved = moveBlocks ? blocksOnDefaultUnit(connection) : [];
+    return {
+      ...connection,
+      ...settings,
+      lastStatus: sameTarget(settings.target, connection.target) ? connection.lastStatus : 'never',
+      blocks: connection.blocks.map((block) =>
+        moved.includes(block) ? { ...block, unitId: settings.defaultUnit } : block,
+      ),
+    };
+  };
+}
+
+export function changeInterval(pollMs: number): ConnectionEdit {
+  return (connection) => ({ ...connection, pollMs });
+}
+
+export function addBlock(settings: BlockSettings): ConnectionEdit {
+  return (connection) => {
+    if (connection.blocks.length >= MAX_BLOCKS) throw new Error(TOO_MANY_BLOCKS);
+    return { ...connection, blocks: [...connection.blocks, { ...settings, id: newId(), registers: {} }] };
+  };
+}
+
+function editBlock(blockId: string, edit: (block: Block) => Block): ConnectionEdit {
+  return (connection) => ({
+    ...connection,
+    blocks: connection.blocks.map((block) => (block.id === blockId ? edit(block) : block)),
+  });
+}
+
+/** The addresses whose alias, unit, mode or formula a new range would lose. */
+export function droppedAddresses(block: Block, { startAddress, quantity }: BlockSettings): number[] {
+  return Object.keys(block.registers)
+    .map(Number)
+    .filter((address) => address < startAddress || address >= startAddress + quantity);
+}
+
+export function changeBlock(blockId: string, settings: BlockSettings): ConnectionEdit {
+  return editBlock(blockId, (block) => {
+    const registers = { ...block.registers };
+    for (const address of droppedAddresses(block, settings)) delete registers[address];
+    return { ...block, ...settings, registers };
+  });
+}
+
+export function moveBlock(blockId: string, step: 1 | -1): ConnectionEdit {
+  return (connection) => {
+    const from = connection.blocks.findIndex(({ id }) => id === blockId);
+    const blocks = [...connection.blocks];
+    if (from >= 0 && blocks[from + step])
+      [blocks[from], blocks[from + step]] = [blocks[from + step], blocks[from]];
+    return { ...connection, blocks };
+  };
+}
+
+export function removeBlock(blockId: string): ConnectionEdit {
+  return (connection) => ({ ...connection, blocks: connection.blocks.filter(({ id }) => id !== blockId) });
+}
+
+export function changeRegister(blockId: string, address: number, settings: RegisterSettings): ConnectionEdit {
+  return editBlock(blockId, (block) => {
+    const registers = { ...block.registers, [address]: settings };
+    if (!Object.values(settings).some(Boolean)) delete registers[address];
+    return { ...block, registers };
+  });
+}
