@@ -9,6 +9,7 @@ const LAYERS = [
   'jobs',
   'reducers',
   'services',
+  'maps',
   'values',
   'modbus',
   'constants',
@@ -21,6 +22,8 @@ const zones = LAYERS.map((layer, index) => ({
   target: `./src/${layer}`,
   from: ['./tools', ...LAYERS.slice(0, index).map((above) => `./src/${above}`)],
 }));
+// Components reach the jobs through hooks alone.
+zones.push({ target: ['./src/screens', './src/components'], from: ['./src/jobs', './src/hooks/useJobs.ts'] });
 
 module.exports = [
   { ignores: ['.build', '.expo', 'android', 'ios', 'dist'] },
@@ -45,7 +48,7 @@ module.exports = [
     },
   },
   {
-    files: ['src/modbus/**', 'src/values/**'],
+    files: ['src/modbus/**', 'src/values/**', 'src/maps/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo/*', 'node:*'] }],

@@ -21,3 +21,7 @@ export function useAdapters(): UsbAdapter[] | null {
   }, [usb]);
   return adapters;
 }
+
+export function useSupportsUsb(): boolean {
+  return useJobs().services.usb !== null;
+}

@@ -1,7 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { LogSession } from '../types/model';
-import { useAttempt, useJobs, usePoll } from './useJobs';
+import { usePoll } from './useAppState';
+import { useAttempt } from './useAttempt';
+import { useJobs } from './useJobs';
 
 const REFRESH_MS = 1000;
 

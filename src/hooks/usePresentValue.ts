@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { ReadOutcome } from '../modbus/client/client';
 import type { Connection, ReadRange } from '../types/model';
-import { useAttempt, useJobs } from './useJobs';
+import { useAttempt } from './useAttempt';
+import { useJobs } from './useJobs';
 
 /** Reads a range once, and again if it changes. Null while the read is under way. */
 export function usePresentValue(connection: Connection, range: ReadRange): ReadOutcome | null {

@@ -5,7 +5,7 @@ import type { CycleTiming } from '../modbus/client/pollLoop';
 import { type Counters, NO_COUNTS } from '../modbus/client/traffic';
 import type { AdapterFailure } from '../modbus/messages/failure';
 import type { Connection } from '../types/model';
-import { sameTarget } from '../values/input/describeTarget';
+import { sameTarget } from '../values/connections/describeTarget';
 import { sameRange } from '../values/registers/addressing';
 import type { Sample } from '../values/registers/sample';
 import { connectionRemoved, connectionSaved } from './connections';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BlockForm } from '../components/BlockEditor/BlockForm';
-import { useConnection } from '../hooks/useJobs';
+import { useConnection } from '../hooks/useAppState';
 import type { ScreenProps } from '../types/routes';
 
 export function BlockEditorScreen({ route }: ScreenProps<'BlockEditor'>): ReactNode {

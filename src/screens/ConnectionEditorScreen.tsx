@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ConnectionForm } from '../components/ConnectionEditor/ConnectionForm';
-import { useConnection } from '../hooks/useJobs';
+import { useConnection } from '../hooks/useAppState';
 import type { ScreenProps } from '../types/routes';
 
 export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Diagnostics } from '../components/Diagnostics/Diagnostics';
-import { useConnection } from '../hooks/useJobs';
+import { useConnection } from '../hooks/useAppState';
 import type { ScreenProps } from '../types/routes';
 
 export function DiagnosticsScreen({ route }: ScreenProps<'Diagnostics'>): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RegisterForm } from '../components/RegisterDetail/RegisterForm';
-import { useConnection } from '../hooks/useJobs';
+import { useConnection } from '../hooks/useAppState';
 import type { ScreenProps } from '../types/routes';
 import { rowAt } from '../values/registers/rows';
 

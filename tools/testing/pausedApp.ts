@@ -1,7 +1,7 @@
 import { startJobs } from '../../src/jobs';
-import { addBlock, changeInterval } from '../../src/jobs/connections/connectionEdits';
 import { selectConnection, selectPoll } from '../../src/reducers/store';
 import { usbService } from '../../src/services/usb';
+import { addBlock, changeInterval } from '../../src/values/connections/connectionEdits';
 import { rowAt } from '../../src/values/registers/rows';
 import { planWrite } from '../../src/values/writes/writePlan';
 import { TcpDevice } from '../simulator/tcpDevice';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { codeLabel } from '../../modbus/pdu/pdu';
-import type { BlockDraft } from '../../values/input/forms';
+import type { BlockDraft } from '../../values/input/blockForm';
 import { readManualNotation } from '../../values/registers/addressing';
 import { Banner } from '../ui/Banner';
 

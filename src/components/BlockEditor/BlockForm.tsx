@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
-import { useJobs } from '../../hooks/useJobs';
-import { addBlock, changeBlock, droppedAddresses } from '../../jobs/connections/connectionEdits';
 import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu/pdu';
 import type { Block, BlockSettings, Connection } from '../../types/model';
-import { unitWord } from '../../values/input/describeTarget';
-import { type BlockDraft, checkBlock } from '../../values/input/forms';
+import { addBlock, changeBlock, droppedAddresses } from '../../values/connections/connectionEdits';
+import { unitWord } from '../../values/connections/describeTarget';
+import { type BlockDraft, checkBlock } from '../../values/input/blockForm';
 import { countText } from '../../values/numbers/counts';
 import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE, MODES } from '../../values/registers/displayModes';
@@ -52,7 +52,7 @@ export function BlockForm({
   connection: Connection;
   block: Block | undefined;
 }): ReactNode {
-  const { catalog } = useJobs();
+  const changes = useConnectionChanges();
   const { type } = connection.target;
   const form = useForm(draftOf(connection, block), (draft) => checkBlock(draft, type));
   const { draft } = form;
@@ -65,7 +65,7 @@ export function BlockForm({
       const message = `The new range leaves out ${dropped.join(', ')}. Alias, unit, mode and formula are deleted there.`;
       if ((await ask({ title, message, yes: 'Drop and save' })) !== 'yes') return false;
     }
-    await catalog.edit(connection.id, block ? changeBlock(block.id, settings) : addBlock(settings));
+    await changes.edit(connection.id, block ? changeBlock(block.id, settings) : addBlock(settings));
     return true;
   };
 

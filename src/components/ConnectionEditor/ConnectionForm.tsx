@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
+import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
-import { useJobs, useRoutes } from '../../hooks/useJobs';
-import { blocksOnDefaultUnit, changeSettings } from '../../jobs/connections/connectionEdits';
+import { useRoutes } from '../../hooks/useRoutes';
 import type { ConnectionSettings, Connection, Target } from '../../types/model';
-import { unitWord } from '../../values/input/describeTarget';
-import { checkConnection, connectionDraft } from '../../values/input/forms';
+import { blocksOnDefaultUnit, changeSettings } from '../../values/connections/connectionEdits';
+import { unitWord } from '../../values/connections/describeTarget';
+import { checkConnection, connectionDraft } from '../../values/input/connectionForm';
 import { countText } from '../../values/numbers/counts';
 import type { Ask, Question } from '../dialogs/useQuestion';
 import { Editor } from '../forms/Editor';
@@ -34,7 +35,7 @@ function moveQuestion(connection: Connection, newUnit: number): Question | null 
 }
 
 export function ConnectionForm({ type, connection, known }: Props): ReactNode {
-  const { catalog } = useJobs();
+  const changes = useConnectionChanges();
   const navigation = useRoutes();
   const form = useForm(connectionDraft(type, connection ?? known), checkConnection);
   const [expanded, setExpanded] = useState(Boolean(connection?.settleMs || connection?.gapMs));
@@ -45,8 +46,8 @@ export function ConnectionForm({ type, connection, known }: Props): ReactNode {
     const answer = question ? await ask(question) : 'no';
     if (answer === 'cancel') return false;
     await (connection
-      ? catalog.edit(connection.id, changeSettings(settings, answer === 'yes'))
-      : catalog.add(settings));
+      ? changes.edit(connection.id, changeSettings(settings, answer === 'yes'))
+      : changes.add(settings));
     return true;
   };
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Form } from '../../hooks/useForm';
 import type { ConnectionSettings } from '../../types/model';
-import type { ConnectionDraft } from '../../values/input/forms';
+import type { ConnectionDraft } from '../../values/input/connectionForm';
 import { parseEndpoint } from '../../values/input/typedHost';
 import { AdapterField } from '../forms/AdapterField';
 import { PARITY_CHOICES } from '../forms/choices';

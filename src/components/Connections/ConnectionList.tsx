@@ -2,9 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useAppState, useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
+import { useSupportsUsb } from '../../hooks/useAdapters';
+import { useAppState } from '../../hooks/useAppState';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConnectionChanges } from '../../hooks/useConnectionChanges';
+import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection, Target } from '../../types/model';
-import { describeTarget } from '../../values/input/describeTarget';
+import { describeTarget } from '../../values/connections/describeTarget';
 import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
 import { useQuestion } from '../dialogs/useQuestion';
 import { Action, type ActionProps } from '../ui/Action';
@@ -18,7 +22,7 @@ import { ConnectionStatus } from './ConnectionStatus';
 
 function AddActions(look: Pick<ActionProps, 'look' | 'stacked'>): ReactNode {
   const navigation = useRoutes();
-  const types: Target['type'][] = useJobs().services.usb ? ['tcp', 'rtu'] : ['tcp'];
+  const types: Target['type'][] = useSupportsUsb() ? ['tcp', 'rtu'] : ['tcp'];
   return types.map((type) => (
     <Action
       {...look}
@@ -31,7 +35,7 @@ function AddActions(look: Pick<ActionProps, 'look' | 'stacked'>): ReactNode {
 }
 
 export function ConnectionList(): ReactNode {
-  const { catalog } = useJobs();
+  const changes = useConnectionChanges();
   const navigation = useRoutes();
   const attempt = useAttempt();
   const connections = useAppState((state) => state.connections);
@@ -47,7 +51,7 @@ export function ConnectionList(): ReactNode {
     {
       label: 'Duplicate',
       icon: 'content-copy',
-      run: () => attempt('duplicate', () => catalog.duplicate(id)),
+      run: () => attempt('duplicate', () => changes.duplicate(id)),
     },
     {
       label: 'Delete',
@@ -55,7 +59,7 @@ export function ConnectionList(): ReactNode {
       async run() {
         const message = 'Its blocks, aliases and logs are deleted with it.';
         const answer = await ask({ title: `Delete “${name}”?`, message, yes: 'Delete' });
-        if (answer === 'yes') await attempt('delete', () => catalog.remove(id));
+        if (answer === 'yes') await attempt('delete', () => changes.remove(id));
       },
     },
   ];

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useAppState';
 import type { Connection, LastStatus } from '../../types/model';
 import { ActivityDots } from '../ui/ActivityDots';
 import { Icon, type IconName } from '../ui/Icon';

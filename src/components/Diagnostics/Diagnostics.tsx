@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
-import { useJobs, usePoll } from '../../hooks/useJobs';
-import type { CapturedFrame } from '../../modbus/client/traffic';
+import { useFrames } from '../../hooks/useFrames';
+import { usePollControls } from '../../hooks/usePollControls';
 import type { Connection } from '../../types/model';
 import { Action } from '../ui/Action';
 import { SectionBand } from '../ui/Bands';
@@ -18,22 +18,19 @@ import { Statistics } from './Statistics';
 const STAY_AT_TOP = { disabled: true };
 
 export function Diagnostics({ connection }: { connection: Connection }): ReactNode {
-  const session = useJobs().catalog.session(connection.id);
-  const [frozen, setFrozen] = useState<CapturedFrame[] | null>(null);
-  // Frames stay out of the store. Its counters only say when to fetch them again.
-  usePoll(connection.id, (poll) => (frozen ? null : poll.counters));
-  const frames = frozen ?? session.traffic.frames().reverse();
+  const { frames, isFrozen, freeze } = useFrames(connection.id);
+  const { resetCounters } = usePollControls(connection.id);
 
   const reset = (): void => {
-    setFrozen(null);
-    session.resetCounters();
+    freeze(false);
+    resetCounters();
   };
   const head = (
     <View style={styles.head}>
       <Statistics connection={connection} />
       <SectionBand
         title={`Frames: ${frames.length}`}
-        detail={frozen ? 'Frozen, newest first' : 'Newest first'}
+        detail={isFrozen ? 'Frozen, newest first' : 'Newest first'}
       />
     </View>
   );
@@ -55,9 +52,9 @@ export function Diagnostics({ connection }: { connection: Connection }): ReactNo
       <BottomBar>
         <Action
           stacked
-          icon={frozen ? 'play' : 'pause'}
-          label={frozen ? 'Resume frames' : 'Freeze frames'}
-          onPress={() => setFrozen(frozen ? null : frames)}
+          icon={isFrozen ? 'play' : 'pause'}
+          label={isFrozen ? 'Resume frames' : 'Freeze frames'}
+          onPress={() => freeze(!isFrozen)}
         />
         <Action stacked icon="restore" label="Reset" onPress={reset} />
       </BottomBar>

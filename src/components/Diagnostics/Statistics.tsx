@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { usePoll } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useAppState';
 import type { CycleTiming } from '../../modbus/client/pollLoop';
 import type { Counters } from '../../modbus/client/traffic';
 import { adviseOn } from '../../modbus/messages/advice';

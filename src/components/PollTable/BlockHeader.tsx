@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 
-import { usePoll } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useAppState';
 import { codeLabel } from '../../modbus/pdu/pdu';
 import type { Block, Target } from '../../types/model';
-import { unitWord } from '../../values/input/describeTarget';
+import { unitWord } from '../../values/connections/describeTarget';
 import { timeText } from '../../values/numbers/durations';
 import { placeText } from '../../values/registers/addressing';
 import { SectionBand } from '../ui/Bands';

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useAttempt, useJobs, useRoutes } from '../../hooks/useJobs';
-import { type ConnectionEdit, moveBlock, removeBlock } from '../../jobs/connections/connectionEdits';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConnectionChanges } from '../../hooks/useConnectionChanges';
+import { useRoutes } from '../../hooks/useRoutes';
 import type { Block, Connection } from '../../types/model';
+import { type ConnectionEdit, moveBlock, removeBlock } from '../../values/connections/connectionEdits';
 import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
 import type { Ask } from '../dialogs/useQuestion';
 import { blockTitle } from './BlockHeader';
@@ -15,12 +17,12 @@ interface Props {
 }
 
 export function BlockMenu({ connection, block, ask, onClose }: Props): ReactNode {
-  const { catalog } = useJobs();
+  const changes = useConnectionChanges();
   const navigation = useRoutes();
   const attempt = useAttempt();
   const title = blockTitle(block);
   const position = connection.blocks.indexOf(block);
-  const save = (edit: ConnectionEdit): void => void attempt('save', () => catalog.edit(connection.id, edit));
+  const save = (edit: ConnectionEdit): void => void attempt('save', () => changes.edit(connection.id, edit));
 
   const items: (MenuItem | false)[] = [
     {

@@ -3,8 +3,10 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
-import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useAppState';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
+import { usePollControls } from '../../hooks/usePollControls';
+import { useRoutes } from '../../hooks/useRoutes';
 import { Action } from '../ui/Action';
 import { Icon } from '../ui/Icon';
 import { layout, text } from '../ui/textStyles';
@@ -30,7 +32,7 @@ function Counter({ connectionId, name }: CounterProps): ReactNode {
 }
 
 export const CounterLine = memo(function CounterLine({ connectionId }: Props): ReactNode {
-  const { catalog } = useJobs();
+  const { resetCounters } = usePollControls(connectionId);
   const navigation = useRoutes();
   return (
     <View style={styles.line}>
@@ -48,7 +50,7 @@ export const CounterLine = memo(function CounterLine({ connectionId }: Props): R
         </View>
         <Icon name="chevron-right" />
       </Pressable>
-      <Action label="Reset" onPress={() => catalog.session(connectionId).resetCounters()} />
+      <Action label="Reset" onPress={resetCounters} />
     </View>
   );
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { POLL_MS } from '../../constants/limits';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
-import { useAttempt, useJobs } from '../../hooks/useJobs';
-import { changeInterval } from '../../jobs/connections/connectionEdits';
 import type { Connection } from '../../types/model';
+import { changeInterval } from '../../values/connections/connectionEdits';
 import { checkFields } from '../../values/input/parsed';
 import { parseInteger } from '../../values/input/typedNumber';
 import { Sheet } from '../dialogs/Sheet';
@@ -19,7 +20,7 @@ export function IntervalSheet({
   connection: Connection;
   onClose(): void;
 }): ReactNode {
-  const { catalog } = useJobs();
+  const changes = useConnectionChanges();
   const attempt = useAttempt();
   const form = useForm({ pollMs: String(connection.pollMs) }, (draft) =>
     checkFields({ pollMs: parseInteger(draft.pollMs, POLL_MS) }),
@@ -28,7 +29,7 @@ export function IntervalSheet({
 
   const save = async (): Promise<void> => {
     const value = form.submit();
-    if (value && (await attempt('save', () => catalog.edit(connection.id, changeInterval(value.pollMs)))))
+    if (value && (await attempt('save', () => changes.edit(connection.id, changeInterval(value.pollMs)))))
       onClose();
   };
   const actions = (

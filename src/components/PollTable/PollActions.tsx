@@ -4,10 +4,12 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { MAX_BLOCKS } from '../../constants/limits';
 import { space } from '../../constants/metrics';
-import { useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { useLogging } from '../../hooks/useLogging';
+import { useNotify } from '../../hooks/useNotify';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
-import { TOO_MANY_BLOCKS } from '../../jobs/connections/connectionEdits';
+import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection } from '../../types/model';
+import { TOO_MANY_BLOCKS } from '../../values/connections/connectionEdits';
 import { countText } from '../../values/numbers/counts';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
@@ -19,20 +21,14 @@ function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
 }
 
 export function PollActions({ connection }: { connection: Connection }): ReactNode {
-  const { catalog, services } = useJobs();
+  const notify = useNotify();
   const navigation = useRoutes();
   const connectionId = connection.id;
-  const isPolling = usePoll(connectionId, (poll) => poll.status === 'polling');
-  const isLogging = usePoll(connectionId, (poll) => poll.log !== null);
+  const { isLogging, toggle: toggleLog } = useLogging(connectionId);
 
   const addBlock = (): void => {
     if (connection.blocks.length < MAX_BLOCKS) navigation.navigate('BlockEditor', { connectionId });
-    else services.notify('error', TOO_MANY_BLOCKS);
-  };
-  const toggleLog = (): void => {
-    if (isLogging) catalog.session(connectionId).sink.endLog();
-    else if (isPolling) catalog.session(connectionId).startLog();
-    else services.notify('info', 'Start polling first: a log records what is polled');
+    else notify('error', TOO_MANY_BLOCKS);
   };
 
   return (

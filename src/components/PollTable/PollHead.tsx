@@ -2,16 +2,20 @@ import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { useAttempt, useJobs, usePoll, useRoutes } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useAppState';
+import { usePollControls } from '../../hooks/usePollControls';
+import { useRoutes } from '../../hooks/useRoutes';
 import type { PollStatus } from '../../reducers/polls';
 import type { Connection } from '../../types/model';
-import { describeTarget } from '../../values/input/describeTarget';
+import { describeTarget } from '../../values/connections/describeTarget';
 import { timeText } from '../../values/numbers/durations';
 import { Action } from '../ui/Action';
 import { ActivityDots } from '../ui/ActivityDots';
+import { AdapterBanner } from '../ui/AdapterBanner';
 import { HeadBand } from '../ui/Bands';
-import { AdapterBanner, Banner, OfflineBanner } from '../ui/Banner';
+import { Banner } from '../ui/Banner';
 import { TARGET_ICONS } from '../ui/Icon';
+import { OfflineBanner } from '../ui/OfflineBanner';
 import { SwitchPill } from '../ui/SwitchPill';
 import { text } from '../ui/textStyles';
 import { CounterLine } from './CounterLine';
@@ -24,15 +28,13 @@ const STATUS_WORDS: Record<Exclude<PollStatus, 'polling'>, string> = {
 };
 
 export function PollHead({ connection }: { connection: Connection }): ReactNode {
-  const { catalog } = useJobs();
   const navigation = useRoutes();
-  const attempt = useAttempt();
   const { id: connectionId, target } = connection;
   const status = usePoll(connectionId, (poll) => poll.status);
   const stoppedBy = usePoll(connectionId, (poll) => poll.stoppedBy);
   const logEnd = usePoll(connectionId, (poll) => poll.logEnd);
   const [editingInterval, setEditingInterval] = useState(false);
-  const start = (): void => void attempt('start polling', () => catalog.session(connectionId).start());
+  const { start, stop } = usePollControls(connectionId);
 
   return (
     <View>
@@ -54,11 +56,7 @@ export function PollHead({ connection }: { connection: Connection }): ReactNode 
           onPress={() => navigation.navigate('ConnectionEditor', { type: target.type, connectionId })}
         />
       </HeadBand>
-      <SwitchPill
-        label="Polling"
-        value={status !== 'stopped'}
-        onChange={(on) => (on ? start() : catalog.session(connectionId).stop())}
-      >
+      <SwitchPill label="Polling" value={status !== 'stopped'} onChange={(on) => (on ? start() : stop())}>
         <Action
           label={`every ${connection.pollMs} ms`}
           accessibilityLabel={`Poll interval, ${connection.pollMs} ms`}

@@ -2,7 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useRoutes } from '../../hooks/useJobs';
+import { useRoutes } from '../../hooks/useRoutes';
 import type { Block, Connection } from '../../types/model';
 import { type Row, rowsOf } from '../../values/registers/rows';
 import { useQuestion } from '../dialogs/useQuestion';

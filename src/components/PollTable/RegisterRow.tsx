@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useJobs';
+import { usePoll } from '../../hooks/useAppState';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { feedState } from '../../reducers/feedState';
 import { registerKey, spanText } from '../../values/registers/addressing';

@@ -7,8 +7,8 @@ import {
 } from 'react-native';
 
 import { SCROLL_EVENT_MS, SCROLL_REST_MS } from '../../constants/metrics';
-import { useJobs } from '../../hooks/useJobs';
 import { useRedrawPace } from '../../hooks/usePacedPoll';
+import { systemClock } from '../../modbus/link/clock';
 
 const STEP_POINTS = 70;
 /** FlashList keeps as little as 0.6 of this drawn beyond an edge, which must cover a step. */
@@ -19,7 +19,6 @@ export const DRAW_DISTANCE = 170;
  * or three rows costs little more than one, so this tells it in steps, and again where the scroll rests.
  */
 export function SteppedScrollView({ onScroll, ...props }: ScrollViewProps): ReactNode {
-  const { clock } = useJobs().services;
   const { noteScroll } = useRedrawPace();
   const reportedY = useRef(0);
   const cancelReport = useRef<() => void>(null);
@@ -35,7 +34,7 @@ export function SteppedScrollView({ onScroll, ...props }: ScrollViewProps): Reac
     noteScroll();
     cancelReport.current?.();
     if (Math.abs(y - reportedY.current) >= STEP_POINTS) report();
-    else cancelReport.current = clock.after(SCROLL_REST_MS, report);
+    else cancelReport.current = systemClock.after(SCROLL_REST_MS, report);
   };
 
   // Android's throttle can drop the last event, which would leave rows blank, so each end counts as one.

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useFeed } from '../../hooks/useJobs';
+import { useFeed } from '../../hooks/useAppState';
 import { feedState } from '../../reducers/feedState';
 import type { Row } from '../../values/registers/rows';
 import { shownText, withUnit } from '../../values/registers/shownValue';

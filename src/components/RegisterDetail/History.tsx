@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { MAX_SAMPLES } from '../../constants/limits';
 import { space } from '../../constants/metrics';
-import { useFeed } from '../../hooks/useJobs';
+import { useFeed } from '../../hooks/useAppState';
 import { feedState } from '../../reducers/feedState';
 import { timeText } from '../../values/numbers/durations';
 import type { Row } from '../../values/registers/rows';

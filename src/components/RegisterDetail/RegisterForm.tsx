@@ -1,14 +1,15 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
-import { useJobs } from '../../hooks/useJobs';
-import { changeRegister } from '../../jobs/connections/connectionEdits';
+import { useNotify } from '../../hooks/useNotify';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection, RegisterSettings } from '../../types/model';
+import { changeRegister } from '../../values/connections/connectionEdits';
+import { unitWord } from '../../values/connections/describeTarget';
 import { parseFormula } from '../../values/formula/formulaParser';
-import { unitWord } from '../../values/input/describeTarget';
-import { checkRegister } from '../../values/input/forms';
+import { checkRegister } from '../../values/input/registerForm';
 import { manualSpanText, placeText } from '../../values/registers/addressing';
 import { MODES } from '../../values/registers/displayModes';
 import { BLANK_REGISTER, isWritable, type Row, rowAt } from '../../values/registers/rows';
@@ -27,7 +28,8 @@ const LACKS_PARTNERS =
   'This mode needs the next registers too. Enlarge the block, or choose a narrower mode.';
 
 export function RegisterForm({ connection, row }: { connection: Connection; row: Row }): ReactNode {
-  const { catalog, services } = useJobs();
+  const changes = useConnectionChanges();
+  const notify = useNotify();
   const { block, address } = row;
   const form = useForm(block.registers[address] ?? BLANK_REGISTER, checkRegister);
   const { draft } = form;
@@ -46,12 +48,12 @@ export function RegisterForm({ connection, row }: { connection: Connection; row:
   );
 
   const save = async (settings: RegisterSettings): Promise<boolean> => {
-    await catalog.edit(connection.id, changeRegister(block.id, address, settings));
+    await changes.edit(connection.id, changeRegister(block.id, address, settings));
     return true;
   };
   // A write uses the saved mode and formula, which must be the ones on screen.
   const write = (): void =>
-    form.isDirty ? services.notify('info', 'Save your changes before writing') : openWriteSheet(row);
+    form.isDirty ? notify('info', 'Save your changes before writing') : openWriteSheet(row);
 
   const place = placeText(block.functionCode, address, drafted.width);
   const manual = manualSpanText(block.functionCode, address, drafted.width);

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useAppState } from '../../hooks/useAppState';
 import { useForm } from '../../hooks/useForm';
-import { useAppState, useAttempt, useJobs } from '../../hooks/useJobs';
-import { checkRtuScan, type RtuScanDraft } from '../../values/input/forms';
+import { useScanControls } from '../../hooks/useScanControls';
+import { checkRtuScan, type RtuScanDraft } from '../../values/input/scanForms';
 import { AdapterField } from '../forms/AdapterField';
 import { PARITY_CHOICES } from '../forms/choices';
 import { FieldPair } from '../forms/Fields';
@@ -19,14 +20,13 @@ const DEFAULTS: RtuScanDraft = {
 };
 
 export function RtuScanForm(): ReactNode {
-  const { scanner } = useJobs();
-  const attempt = useAttempt();
+  const { scanRtu } = useScanControls();
   const disabled = useAppState(({ scans }) => scans.rtu.status === 'running');
   const form = useForm(DEFAULTS, checkRtuScan);
 
   const start = (): void => {
     const plan = form.submit();
-    if (plan) void attempt('scan', () => scanner.scanRtu(plan));
+    if (plan) scanRtu(plan);
   };
   return (
     <ScanView type="rtu" onStart={start}>

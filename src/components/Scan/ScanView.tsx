@@ -2,17 +2,20 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { useAppState, useJobs, useRoutes } from '../../hooks/useJobs';
+import { useAppState } from '../../hooks/useAppState';
+import { useRoutes } from '../../hooks/useRoutes';
+import { useScanControls } from '../../hooks/useScanControls';
 import type { Scan, ScanHit } from '../../reducers/scans';
 import type { Target } from '../../types/model';
 import { AboveKeyboard, Fields, FORM_SCROLLING } from '../forms/Fields';
 import { Action } from '../ui/Action';
+import { AdapterBanner } from '../ui/AdapterBanner';
 import { SectionBand } from '../ui/Bands';
-import { AdapterBanner, OfflineBanner } from '../ui/Banner';
 import { BottomSpace } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
 import { TARGET_ICONS } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { OfflineBanner } from '../ui/OfflineBanner';
 import { Progress } from '../ui/Progress';
 import { SwitchPill } from '../ui/SwitchPill';
 import { describeHit, emptyScanAdvice } from './scanWords';
@@ -33,14 +36,14 @@ const STATUS_WORDS: Record<Scan['status'], string> = {
 
 /** The switch, the form, the progress and the hits of either scan. */
 export function ScanView({ type, onStart, children }: Props): ReactNode {
-  const { scanner } = useJobs();
+  const controls = useScanControls();
   const navigation = useRoutes();
   const scan = useAppState((state) => state.scans[type]);
   const { status, hits, probed, total, stoppedBy } = scan;
   const isRunning = status === 'running';
-  const cancel = (): void => scanner.cancel(type);
+  const cancel = (): void => controls.cancel(type);
   // Nothing probes a plant's network from a screen that is gone.
-  useEffect(() => () => scanner.cancel(type), [scanner, type]);
+  useEffect(() => () => controls.cancel(type), [controls, type]);
 
   const start = (): void => {
     Keyboard.dismiss();

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useAppState } from '../../hooks/useAppState';
 import { useForm } from '../../hooks/useForm';
-import { useAppState, useAttempt, useJobs } from '../../hooks/useJobs';
-import { checkTcpScan } from '../../values/input/forms';
+import { useScanControls } from '../../hooks/useScanControls';
+import { checkTcpScan } from '../../values/input/scanForms';
 import { FieldPair } from '../forms/Fields';
 import { TextField } from '../forms/TextField';
 import { ScanView } from './ScanView';
@@ -11,8 +12,7 @@ import { ScanView } from './ScanView';
 const DEFAULTS = { subnet: null as string | null, ports: '502', unitIds: '1', timeoutMs: '500' };
 
 export function TcpScanForm(): ReactNode {
-  const { scanner } = useJobs();
-  const attempt = useAttempt();
+  const { scanTcp } = useScanControls();
   const ownSubnet = useAppState(({ network }) => network.address?.replace(/\d+$/, '0/24') ?? '');
   const disabled = useAppState(({ scans }) => scans.tcp.status === 'running');
   const form = useForm(DEFAULTS, (draft) => checkTcpScan({ ...draft, subnet: draft.subnet ?? ownSubnet }));
@@ -22,7 +22,7 @@ export function TcpScanForm(): ReactNode {
     if (!plan) return;
     // Pinned, so that the field keeps naming what is being scanned if the phone changes networks.
     form.change({ subnet: form.draft.subnet ?? ownSubnet });
-    void attempt('scan', () => scanner.scanTcp(plan));
+    scanTcp(plan);
   };
   return (
     <ScanView type="tcp" onStart={start}>

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Scan, ScanHit } from '../../reducers/scans';
-import { describeTarget } from '../../values/input/describeTarget';
+import { describeTarget } from '../../values/connections/describeTarget';
 import { PARITY_NAMES } from '../forms/choices';
 
 export function describeHit({ target, unitIds, gateway }: ScanHit): { title: string; detail: string } {

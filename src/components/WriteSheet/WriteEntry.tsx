@@ -13,8 +13,8 @@ import { writableRun, type WriteDraft, type WritePlan } from '../../values/write
 import { Sheet } from '../dialogs/Sheet';
 import { TextField } from '../forms/TextField';
 import { Action } from '../ui/Action';
-import { OfflineBanner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
+import { OfflineBanner } from '../ui/OfflineBanner';
 import { SwitchPill } from '../ui/SwitchPill';
 
 interface Props {

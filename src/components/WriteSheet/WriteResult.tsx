@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { WriteReport } from '../../jobs/writing/writer';
 import { describeWrite, type WriteOutcome } from '../../modbus/client/writeOutcome';
 import { adviseOn } from '../../modbus/messages/advice';
 import { describeFailure } from '../../modbus/messages/failure';
 import { newValuesText, readText } from '../../values/writes/describeWrite';
 import type { WritePlan } from '../../values/writes/writePlan';
+import type { WriteReport } from '../../values/writes/writeReport';
 import { Sheet } from '../dialogs/Sheet';
 import { Action } from '../ui/Action';
 import { Banner } from '../ui/Banner';

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Text } from 'react-native';
 
+import { useAttempt } from '../../hooks/useAttempt';
 import { useForm } from '../../hooks/useForm';
-import { useAttempt, useJobs } from '../../hooks/useJobs';
 import { usePresentValue } from '../../hooks/usePresentValue';
-import { holdsWhatWasWritten, type WriteReport } from '../../jobs/writing/writer';
+import { useSendWrite } from '../../hooks/useSendWrite';
 import type { Connection } from '../../types/model';
 import type { Row } from '../../values/registers/rows';
 import { planWrite, rangeOfRows, type WriteDraft, type WritePlan } from '../../values/writes/writePlan';
+import { holdsWhatWasWritten, type WriteReport } from '../../values/writes/writeReport';
 import { Sheet } from '../dialogs/Sheet';
 import { useDismissGuard } from '../dialogs/useQuestion';
 import { text } from '../ui/textStyles';
@@ -31,7 +32,7 @@ const BLANK_DRAFT: WriteDraft = { texts: [''], preferMultiple: false };
 
 /** Type, confirm, send, read back. Only a write that the device now holds closes the sheet by itself. */
 export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
-  const { writer } = useJobs();
+  const sendWrite = useSendWrite(connection);
   const attempt = useAttempt();
   const form = useForm(BLANK_DRAFT, (draft) => planWrite(row, draft));
   const [stage, setStage] = useState(ENTRY);
@@ -50,7 +51,7 @@ export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
   const send = async (plan: WritePlan): Promise<void> => {
     setStage({ name: 'sending', plan });
     const finished = await attempt('finish the write', async () => {
-      const report = await writer.send(connection, plan);
+      const report = await sendWrite(plan);
       const { outcome, readBack } = report;
       if (outcome.status === 'done' && readBack?.ok && holdsWhatWasWritten(plan, readBack.cells)) onClose();
       else setStage({ name: 'result', plan, report });

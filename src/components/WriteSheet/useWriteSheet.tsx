@@ -1,8 +1,9 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { Portal } from 'react-native-paper';
+import { useStore } from 'react-redux';
 
-import { useJobs } from '../../hooks/useJobs';
-import { selectConnection } from '../../reducers/store';
+import { useNotify } from '../../hooks/useNotify';
+import { type AppState, selectConnection } from '../../reducers/store';
 import { hideToast } from '../../services/toast';
 import type { Connection } from '../../types/model';
 import { TABLES } from '../../values/registers/addressing';
@@ -13,7 +14,8 @@ const LACKS_PARTNERS = 'This register lacks the partners that its display mode n
 
 /** The sheet works on the connection and row as they were when it opened. */
 export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (row: Row) => void] {
-  const { store, services } = useJobs();
+  const store = useStore<AppState>();
+  const notify = useNotify();
   const [subject, setSubject] = useState<{ connection: Connection; row: Row } | null>(null);
 
   const open = useCallback(
@@ -21,12 +23,12 @@ export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (r
       const connection = selectConnection(store.getState(), connectionId);
       const { name, writable } = TABLES[row.block.functionCode];
       if (!connection || !isWritable(row))
-        return services.notify('info', writable ? LACKS_PARTNERS : `${name} are read-only`);
+        return notify('info', writable ? LACKS_PARTNERS : `${name} are read-only`);
       // The last write's result must not pass for this one's.
       hideToast();
       setSubject({ connection, row });
     },
-    [store, services, connectionId],
+    [store, notify, connectionId],
   );
   const sheet = subject && (
     <Portal>

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { FieldBinding } from '../../hooks/useForm';
 import { describeFailure } from '../../modbus/messages/failure';
-import { describeAdapter } from '../../values/input/describeTarget';
+import { describeAdapter } from '../../values/connections/describeTarget';
 import { SelectField } from './SelectField';
 
 const NONE_FOUND = describeFailure({ kind: 'adapter', problem: 'missing' });

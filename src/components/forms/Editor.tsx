@@ -2,8 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, Text } from 'react-native';
 
+import { useAttempt } from '../../hooks/useAttempt';
 import type { Form } from '../../hooks/useForm';
-import { useAttempt, useRoutes } from '../../hooks/useJobs';
+import { useRoutes } from '../../hooks/useRoutes';
 import { type Ask, DISCARD_QUESTION, useQuestion } from '../dialogs/useQuestion';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';

@@ -1,12 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
-import { useAppState, useJobs } from '../../hooks/useJobs';
-import { OFFLINE } from '../../jobs/conditions';
-import { adviseOn } from '../../modbus/messages/advice';
-import { type AdapterFailure, describeFailure } from '../../modbus/messages/failure';
 import { Action, type ActionProps } from './Action';
 import { Icon } from './Icon';
 import { text } from './textStyles';
@@ -36,32 +32,6 @@ export function Banner({ tone, message, advice, action }: Props): ReactNode {
         {action && <Action {...action} />}
       </View>
     </View>
-  );
-}
-
-export function OfflineBanner(): ReactNode {
-  const { conditions } = useJobs();
-  const offline = useAppState((state) => state.network.offline);
-  useEffect(() => conditions.watchNetwork(), [conditions]);
-  if (!offline) return null;
-  return (
-    <Banner
-      tone="notice"
-      message={OFFLINE}
-      action={{ label: 'Try anyway', onPress: () => conditions.tryAnyway() }}
-    />
-  );
-}
-
-export function AdapterBanner({ failure, onRetry }: { failure: AdapterFailure; onRetry(): void }): ReactNode {
-  const action = { label: 'Retry', onPress: onRetry };
-  return (
-    <Banner
-      tone="failure"
-      message={describeFailure(failure)}
-      advice={adviseOn(failure, false)}
-      action={action}
-    />
   );
 }
 

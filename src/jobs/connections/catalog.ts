@@ -3,10 +3,10 @@ import { selectConnection } from '../../reducers/store';
 import { errorText } from '../../services/errorText';
 import { serialQueue } from '../../services/serialQueue';
 import type { ConnectionSettings, Connection, LastStatus } from '../../types/model';
-import { sameTarget } from '../../values/input/describeTarget';
+import { copyOf, type ConnectionEdit, newConnection } from '../../values/connections/connectionEdits';
+import { sameTarget } from '../../values/connections/describeTarget';
 import type { JobContext } from '../context';
 import { Session } from '../polling/session';
-import { copyOf, type ConnectionEdit, newConnection } from './connectionEdits';
 
 /** The saved connections. An edit goes to the database, then to the running session, then to the store. */
 export class Catalog {

@@ -24,7 +24,7 @@ import {
   changeRegister,
   moveBlock,
   removeBlock,
-} from './connectionEdits';
+} from '../../values/connections/connectionEdits';
 
 const AWKWARD = `Robert'); DROP TABLE blocks;-- "°C" 温度 🙂`;
 const REGISTER = { alias: AWKWARD, unit: '°C', displayMode: 'int16', formula: 'x/10' };

@@ -1,5 +1,5 @@
 import type { RtuTarget } from '../../types/model';
-import type { RtuScanPlan } from '../../values/input/forms';
+import type { RtuScanPlan } from '../../values/input/scanForms';
 import type { ScanRun } from './scanRun';
 
 /** The least time given to an id that has been heard late. */

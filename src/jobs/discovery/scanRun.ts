@@ -5,7 +5,7 @@ import type { AdapterFailure } from '../../modbus/messages/failure';
 import { encodeRead } from '../../modbus/pdu/pdu';
 import { IDLE_SCAN, type Scan, type ScanHit, scanUpdated } from '../../reducers/scans';
 import type { Target } from '../../types/model';
-import { describeTarget } from '../../values/input/describeTarget';
+import { describeTarget } from '../../values/connections/describeTarget';
 import type { JobContext } from '../context';
 
 const PROBE = encodeRead({ unitId: 0, functionCode: 3, startAddress: 0, quantity: 1 });

@@ -1,6 +1,6 @@
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { RTU_TARGET, upTo } from '../../../tools/testing/rigs';
-import { checkRtuScan, checkTcpScan } from '../../values/input/forms';
+import { checkRtuScan, checkTcpScan } from '../../values/input/scanForms';
 
 let app;
 const scan = (type) => app.jobs.store.getState().scans[type];

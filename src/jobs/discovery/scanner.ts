@@ -1,6 +1,6 @@
 import type { Scan } from '../../reducers/scans';
 import type { Target } from '../../types/model';
-import type { RtuScanPlan, TcpScanPlan } from '../../values/input/forms';
+import type { RtuScanPlan, TcpScanPlan } from '../../values/input/scanForms';
 import { type JobContext, prepareLink } from '../context';
 import { rtuScanSize, scanRtu } from './rtuScan';
 import { ScanRun } from './scanRun';

@@ -1,7 +1,7 @@
 import { MAX_SCAN_SOCKETS } from '../../constants/limits';
 import type { ScanHit } from '../../reducers/scans';
 import type { TcpTarget } from '../../types/model';
-import type { TcpScanPlan } from '../../values/input/forms';
+import type { TcpScanPlan } from '../../values/input/scanForms';
 import { hostAt } from '../../values/input/typedHost';
 import type { JobContext } from '../context';
 import type { ScanRun } from './scanRun';

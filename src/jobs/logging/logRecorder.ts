@@ -2,10 +2,10 @@ import { MAX_LOG_ROWS } from '../../constants/limits';
 import type { Services } from '../../services';
 import { errorText } from '../../services/errorText';
 import type { Block, LogRow } from '../../types/model';
+import { newId } from '../../values/connections/newId';
 import { CSV_HEAD, utf8Length } from '../../values/logs/csv';
 import { appendLogRows } from '../../values/logs/logRows';
 import type { Sample } from '../../values/registers/sample';
-import { newId } from '../newId';
 
 const LOG_FULL = 'Logging stopped: the log is full at 500,000 rows';
 

@@ -4,7 +4,12 @@ import { pausedApp } from '../../../tools/testing/pausedApp';
 import { Traffic } from '../../modbus/client/traffic';
 import { LinkTransport } from '../../modbus/link/linkTransport';
 import { wordAt } from '../../modbus/pdu/bytes';
-import { changeBlock, changeInterval, changeSettings, moveBlock } from '../connections/connectionEdits';
+import {
+  changeBlock,
+  changeInterval,
+  changeSettings,
+  moveBlock,
+} from '../../values/connections/connectionEdits';
 
 const STEPS = Number(process.env.MODEL_STEPS ?? 4000);
 const STEPS_PER_SEED = 1000;

@@ -1,9 +1,12 @@
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
-import { RTU_TARGET } from '../../../tools/testing/rigs';
-import { describeWrite } from '../../modbus/client/writeOutcome';
 import { feedState } from '../../reducers/feedState';
-import { addBlock, changeBlock, changeRegister, changeSettings } from '../connections/connectionEdits';
+import {
+  addBlock,
+  changeBlock,
+  changeRegister,
+  changeSettings,
+} from '../../values/connections/connectionEdits';
 
 let app;
 let meter;
@@ -156,109 +159,4 @@ test('a system prompt over the app on iOS pauses nothing', async () => {
   await startPolling();
   await app.change({ visibility: 'covered' });
   expect(meter.poll().status).toBe('polling');
-});
-
-describe('a write', () => {
-  const send = (plan) => app.jobs.writer.send(meter.connection(), plan);
-
-  test('works with polling stopped, once for a double tap, and is read back on the same socket', async () => {
-    const plan = meter.plan(5, '42');
-    const [{ outcome, readBack }] = await app.clock.until(Promise.all([send(plan), send(plan)]));
-    expect([outcome.status, readBack.cells[0], tcp.requestCount, tcp.connectionCount]).toEqual([
-      'done',
-      42,
-      2,
-      1,
-    ]);
-    expect([app.toasts, app.openSockets(), meter.counts()]).toEqual([['Write done'], 0, [2, 2, 0]]);
-  });
-
-  test.each([
-    ['Polling was stopped', () => meter.session.stop()],
-    ['The connection was edited', () => meter.edit(changeSettings(tcpSettings(1, { defaultUnit: 2 }), true))],
-    ['The connection was edited', () => meter.edit(changeSettings(tcpSettings(2), false))],
-  ])('that is still waiting is not sent: %s', async (reason, interrupt) => {
-    tcp.script.push('drop');
-    await startPolling();
-    const report = send(meter.plan(5, '42'));
-    await interrupt();
-    await app.clock.advance(5000);
-    expect(describeWrite((await report).outcome)).toBe(`Write not sent (${reason})`);
-    expect([tcp.device.holding[5], app.at(2).tcp.device.holding[5]]).toEqual([0, 0]);
-  });
-
-  test('on the wire gets its answer although polling is stopped', async () => {
-    await startPolling();
-    tcp.script.push('late');
-    tcp.lateMs = 300;
-    const report = send(meter.plan(5, '42'));
-    await app.clock.advance(10);
-    meter.session.stop();
-    expect((await app.clock.until(report)).outcome.status).toBe('done');
-  });
-
-  test('that was planned before its block changed is not sent', async () => {
-    const plan = meter.plan(5, '42');
-    await meter.edit(changeBlock(meter.connection().blocks[0].id, range(0, 6, { unitId: 2 })));
-    expect([(await send(plan)).outcome.status, tcp.requestCount]).toEqual(['not-sent', 0]);
-  });
-
-  test('leaves the reads around it out of the log', async () => {
-    await meter.session.start();
-    meter.session.startLog();
-    await app.clock.advance(50);
-    await app.clock.until(send(meter.plan(5, '42')));
-    expect(app.logged).toHaveLength(7);
-  });
-});
-
-describe('over USB', () => {
-  const connectDrive = () =>
-    app.connect(tcpSettings(0, { target: RTU_TARGET }), [range(0, 1, { unitId: 7 })]);
-  const stateOf = (drive) => [drive.poll().status, drive.poll().stoppedBy?.problem];
-
-  test('denied permission stops the poll, and Retry starts it, with or without a network', async () => {
-    const drive = await connectDrive();
-    await app.change({ online: false });
-    app.usb.answers.push(false);
-    await startPolling(drive);
-    expect(stateOf(drive)).toEqual(['stopped', 'denied']);
-    await startPolling(drive);
-    expect([...stateOf(drive), drive.feed().lastGood.cells[0]]).toEqual(['polling', undefined, 1234]);
-  });
-
-  test.each([
-    ['between requests', 250],
-    ['during a request', 201],
-  ])('unplugging %s stops the poll, and the adapter is found again after replugging', async (_, ms) => {
-    const drive = await connectDrive();
-    await startPolling(drive, ms);
-    app.usb.unplug();
-    await app.clock.advance(0);
-    expect([...stateOf(drive), app.phone.awake]).toEqual(['stopped', 'removed', false]);
-    await startPolling(drive);
-    expect(stateOf(drive)).toEqual(['stopped', 'missing']);
-    app.usb.attached = true;
-    await startPolling(drive);
-    expect(stateOf(drive)).toEqual(['polling', undefined]);
-  });
-
-  test('a normal Stop closes the port and blames nothing', async () => {
-    const drive = await connectDrive();
-    await startPolling(drive);
-    drive.session.stop();
-    await app.clock.advance(100);
-    expect([...stateOf(drive), app.usb.line]).toEqual(['stopped', undefined, null]);
-  });
-
-  test('a second poll on the adapter is refused and leaves the first alone', async () => {
-    const [first, second] = [await connectDrive(), await connectDrive()];
-    await startPolling(first);
-    await startPolling(second);
-    expect([stateOf(second), stateOf(first), first.counts()[2]]).toEqual([
-      ['stopped', 'in-use'],
-      ['polling', undefined],
-      0,
-    ]);
-  });
 });

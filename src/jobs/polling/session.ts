@@ -6,7 +6,7 @@ import type { AdapterFailure } from '../../modbus/messages/failure';
 import type { PollStatus } from '../../reducers/polls';
 import { errorText } from '../../services/errorText';
 import type { Block, Connection, LastStatus } from '../../types/model';
-import { sameTarget } from '../../values/input/describeTarget';
+import { sameTarget } from '../../values/connections/describeTarget';
 import { durationText } from '../../values/numbers/durations';
 import { sameRange } from '../../values/registers/addressing';
 import { type JobContext, prepareLink } from '../context';

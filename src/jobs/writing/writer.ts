@@ -1,23 +1,13 @@
 import type { ReadOutcome } from '../../modbus/client/client';
 import { describeWrite, type WriteOutcome } from '../../modbus/client/writeOutcome';
 import type { Failure } from '../../modbus/messages/failure';
-import type { Cells } from '../../modbus/pdu/pdu';
 import type { Connection, ReadRange } from '../../types/model';
-import { sameTarget } from '../../values/input/describeTarget';
+import { sameTarget } from '../../values/connections/describeTarget';
 import { rangeOfRows, type WritePlan } from '../../values/writes/writePlan';
+import type { WriteReport } from '../../values/writes/writeReport';
 import type { Catalog } from '../connections/catalog';
 import type { JobContext } from '../context';
 import type { Session } from '../polling/session';
-
-export interface WriteReport {
-  outcome: WriteOutcome;
-  /** Null if the write cannot have been applied, so that nothing was read. */
-  readBack: ReadOutcome | null;
-}
-
-export function holdsWhatWasWritten({ request }: WritePlan, cells: Cells): boolean {
-  return request.values.every((value, index) => cells[index] === value);
-}
 
 function cancelled(reason: string): Failure {
   return { kind: 'cancelled', reason };

@@ -2,7 +2,7 @@ import type { ReadOutcome } from '../../modbus/client/client';
 import { describeFailure } from '../../modbus/messages/failure';
 import { type Cells, codeLabel, isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection, WriteCode } from '../../types/model';
-import { describeTarget, unitWord } from '../input/describeTarget';
+import { describeTarget, unitWord } from '../connections/describeTarget';
 import { manualSpanText, spanText } from '../registers/addressing';
 import type { Row } from '../registers/rows';
 import { rawText, shownText, withUnit } from '../registers/shownValue';

@@ -1,5 +1,5 @@
 import type { Target } from '../../types/model';
-import { endpointText } from './typedHost';
+import { endpointText } from '../input/typedHost';
 
 /** By USB vendor id, the first part of an adapter's id. */
 const CHIP_MAKERS: Partial<Record<string, string>> = {

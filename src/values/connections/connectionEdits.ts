@@ -6,9 +6,9 @@ import type {
   Connection,
   RegisterSettings,
 } from '../../types/model';
-import { sameTarget } from '../../values/input/describeTarget';
-import { parseLabel } from '../../values/input/typedText';
-import { newId } from '../newId';
+import { parseLabel } from '../input/typedText';
+import { sameTarget } from './describeTarget';
+import { newId } from './newId';
 
 export type ConnectionEdit = (connection: Connection) => Connection;
 

@@ -1,0 +1,98 @@
+import { BAUD, type Bounds, PORT, RTU_UNIT, TCP_UNIT, TIMEOUT_MS, WAIT_MS } from '../../constants/limits';
+import type { ConnectionSettings, RtuTarget, Target } from '../../types/model';
+import { describeTarget } from '../connections/describeTarget';
+import { accept, type Checked, checkFields, type Parsed, reject } from './parsed';
+import { parseEndpoint } from './typedHost';
+import { parseInteger } from './typedNumber';
+import { parseLabel } from './typedText';
+
+export function unitBounds(type: Target['type']): Bounds {
+  return type === 'tcp' ? TCP_UNIT : RTU_UNIT;
+}
+
+export function parseAdapter(adapterId: string): Parsed<string> {
+  return adapterId ? accept(adapterId) : reject('Plug in an adapter and choose it');
+}
+
+export interface ConnectionDraft extends Pick<RtuTarget, 'adapterId' | 'dataBits' | 'parity' | 'stopBits'> {
+  type: Target['type'];
+  name: string;
+  host: string;
+  port: string;
+  baud: string;
+  timeoutMs: string;
+  defaultUnit: string;
+  settleMs: string;
+  gapMs: string;
+}
+
+const NEW_CONNECTION: Omit<ConnectionDraft, 'type'> = {
+  name: '',
+  host: '',
+  port: '502',
+  adapterId: '',
+  baud: '9600',
+  dataBits: 8,
+  parity: 'N',
+  stopBits: 1,
+  timeoutMs: '1000',
+  defaultUnit: '1',
+  settleMs: '0',
+  gapMs: '0',
+};
+
+export function connectionDraft(type: Target['type'], known: Partial<ConnectionSettings>): ConnectionDraft {
+  const { target } = known;
+  const text = (key: 'name' | 'timeoutMs' | 'defaultUnit' | 'settleMs' | 'gapMs'): string =>
+    String(known[key] ?? NEW_CONNECTION[key]);
+  return {
+    ...NEW_CONNECTION,
+    ...(target?.type === 'tcp' && { host: target.host, port: String(target.port) }),
+    ...(target?.type === 'rtu' && { ...target, baud: String(target.baud) }),
+    type,
+    // A name that was taken from the target must follow it, or it would name another device.
+    name: target && known.name === describeTarget(target) ? '' : text('name'),
+    timeoutMs: text('timeoutMs'),
+    defaultUnit: text('defaultUnit'),
+    settleMs: text('settleMs'),
+    gapMs: text('gapMs'),
+  };
+}
+
+function checkTarget(draft: ConnectionDraft): Checked<Target> {
+  if (draft.type === 'rtu') {
+    const { dataBits, parity, stopBits } = draft;
+    const typed = checkFields({
+      adapterId: parseAdapter(draft.adapterId),
+      baud: parseInteger(draft.baud, BAUD),
+    });
+    return typed.ok
+      ? { ok: true, value: { type: 'rtu', ...typed.value, dataBits, parity, stopBits } }
+      : typed;
+  }
+  const endpoint = parseEndpoint(draft.host);
+  const pastedPort = endpoint.ok ? endpoint.value.port : null;
+  const typed = checkFields({
+    host: endpoint,
+    port: pastedPort ? accept(pastedPort) : parseInteger(draft.port, PORT),
+  });
+  return typed.ok
+    ? { ok: true, value: { type: 'tcp', host: typed.value.host.host, port: typed.value.port } }
+    : typed;
+}
+
+export function checkConnection(draft: ConnectionDraft): Checked<ConnectionSettings> {
+  const target = checkTarget(draft);
+  const rest = checkFields({
+    name: parseLabel(draft.name),
+    timeoutMs: parseInteger(draft.timeoutMs, TIMEOUT_MS),
+    defaultUnit: parseInteger(draft.defaultUnit, unitBounds(draft.type)),
+    settleMs: parseInteger(draft.settleMs.trim() || '0', WAIT_MS),
+    gapMs: parseInteger(draft.gapMs.trim() || '0', WAIT_MS),
+  });
+  if (!target.ok || !rest.ok) {
+    return { ok: false, errors: { ...(!target.ok && target.errors), ...(!rest.ok && rest.errors) } };
+  }
+  const name = rest.value.name || describeTarget(target.value);
+  return { ok: true, value: { ...rest.value, name, target: target.value } };
+}
