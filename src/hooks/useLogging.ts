@@ -8,7 +8,7 @@ export function useLogging(connectionId: string): { isLogging: boolean; toggle()
   return {
     isLogging,
     toggle() {
-      if (isLogging) catalog.session(connectionId).sink.endLog();
+      if (isLogging) catalog.session(connectionId).log.end();
       else if (isPolling) catalog.session(connectionId).startLog();
       else services.notify('info', 'Start polling first: a log records what is polled');
     },

@@ -1,6 +1,7 @@
 import type { AdapterFailure } from '../modbus/messages/failure';
 import type { AppStore } from '../reducers/store';
 import type { Services } from '../services';
+import type { Channels } from './channels/channels';
 import type { Conditions } from './conditions';
 
 /** What every job is handed at start-up. */
@@ -8,6 +9,7 @@ export interface JobContext {
   services: Services;
   store: AppStore;
   conditions: Conditions;
+  channels: Channels;
 }
 
 /** Asks for an adapter's permission, or without one, brings the network state up to date. */

@@ -1,7 +1,10 @@
 import { connectionsLoaded } from '../reducers/connections';
+import { pollUpdated } from '../reducers/polls';
+import { preferencesChanged } from '../reducers/preferences';
 import { createAppStore } from '../reducers/store';
 import type { Services } from '../services';
 import { errorText } from '../services/errorText';
+import { Channels } from './channels/channels';
 import { Conditions } from './conditions';
 import { Catalog } from './connections/catalog';
 import type { JobContext } from './context';
@@ -32,10 +35,18 @@ async function tidyLastRun({ logs, files, notify }: Services): Promise<void> {
 export async function startJobs(services: Services): Promise<Jobs> {
   const store = createAppStore();
   store.dispatch(connectionsLoaded(await services.connections.load()));
+  store.dispatch(preferencesChanged(await services.preferences.load()));
+  for (const status of await services.statuses.load()) store.dispatch(pollUpdated(status));
   await tidyLastRun(services);
 
-  const context = { services, store, conditions: new Conditions(services, store) };
-  await context.conditions.checkNetwork();
+  const conditions = new Conditions(services, store);
+  const context = {
+    services,
+    store,
+    conditions,
+    channels: new Channels(services.clock, (target) => conditions.dial(target)),
+  };
+  await conditions.checkNetwork();
   const catalog = new Catalog(context);
   const scanner = new Scanner(context);
   return {
@@ -48,7 +59,7 @@ export async function startJobs(services: Services): Promise<Jobs> {
       scanner.cancel('tcp');
       scanner.cancel('rtu');
       catalog.dispose();
-      context.conditions.dispose();
+      conditions.dispose();
     },
   };
 }

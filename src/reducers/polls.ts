@@ -4,7 +4,7 @@ import { MAX_SAMPLES } from '../constants/limits';
 import type { CycleTiming } from '../modbus/client/pollLoop';
 import { type Counters, NO_COUNTS } from '../modbus/client/traffic';
 import type { AdapterFailure } from '../modbus/messages/failure';
-import type { Connection } from '../types/model';
+import type { Connection, LastStatus } from '../types/model';
 import { sameTarget } from '../values/connections/describeTarget';
 import { sameRange } from '../values/registers/addressing';
 import type { Sample } from '../values/registers/sample';
@@ -24,6 +24,7 @@ export interface Poll {
   status: PollStatus;
   /** What stopped it, if the user did not. */
   stoppedBy: AdapterFailure | null;
+  lastStatus: LastStatus;
   counters: Counters;
   cycle: CycleTiming | null;
   feeds: Partial<Record<string, Feed>>;
@@ -37,6 +38,7 @@ export type Polls = Partial<Record<string, Poll>>;
 export const IDLE_POLL: Poll = {
   status: 'stopped',
   stoppedBy: null,
+  lastStatus: 'never',
   counters: NO_COUNTS,
   cycle: null,
   feeds: {},

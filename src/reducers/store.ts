@@ -4,6 +4,7 @@ import type { Connection } from '../types/model';
 import { connectionsReducer } from './connections';
 import { networkReducer, type NetworkState } from './network';
 import { IDLE_POLL, type Poll, type Polls, pollsReducer } from './polls';
+import { type Preferences, preferencesReducer } from './preferences';
 import { type Scans, scansReducer } from './scans';
 
 export interface AppState {
@@ -11,6 +12,7 @@ export interface AppState {
   polls: Polls;
   scans: Scans;
   network: NetworkState;
+  preferences: Preferences;
 }
 
 export type AppStore = Store<AppState>;
@@ -22,6 +24,7 @@ export function createAppStore(): AppStore {
       polls: pollsReducer,
       scans: scansReducer,
       network: networkReducer,
+      preferences: preferencesReducer,
     },
     // The default development checks walk every sample on every action.
     middleware: () => new Tuple(),

@@ -76,7 +76,6 @@ export interface Connection extends ConnectionSettings {
   id: string;
   pollMs: number;
   createdAt: number;
-  lastStatus: LastStatus;
   /** In polling order. */
   blocks: Block[];
 }

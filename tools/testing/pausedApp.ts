@@ -41,6 +41,8 @@ export async function pausedApp() {
       keepAwake: (on) => (phone.awake = on),
     },
     connections: { load: async () => [], save: nothing, remove: nothing },
+    statuses: { load: async () => [], save: nothing },
+    preferences: { load: async () => ({}), save: nothing },
     logs: {
       create: nothing,
       end: nothing,

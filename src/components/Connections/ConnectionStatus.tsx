@@ -17,7 +17,7 @@ const LAST_STATUS: Record<LastStatus, { label: string; icon: IconName; color: st
 
 export function ConnectionStatus({ connection }: { connection: Connection }): ReactNode {
   const status = usePoll(connection.id, (poll) => poll.status);
-  const { label, icon, color } = LAST_STATUS[connection.lastStatus];
+  const { label, icon, color } = LAST_STATUS[usePoll(connection.id, (poll) => poll.lastStatus)];
   return (
     <View>
       <View style={styles.line}>

@@ -10,6 +10,7 @@ import { describeFrame, frameHex } from '../../modbus/messages/frameText';
 
 const INK: Record<FrameKind, string> = {
   sent: colors.terminalSent,
+  check: colors.terminalSent,
   reply: colors.terminalReceived,
   rejected: colors.terminalFault,
   late: colors.terminalNote,

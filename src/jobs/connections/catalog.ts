@@ -1,10 +1,8 @@
 import { connectionRemoved, connectionSaved } from '../../reducers/connections';
 import { selectConnection } from '../../reducers/store';
-import { errorText } from '../../services/errorText';
 import { serialQueue } from '../../services/serialQueue';
-import type { ConnectionSettings, Connection, LastStatus } from '../../types/model';
+import type { ConnectionSettings, Connection } from '../../types/model';
 import { copyOf, type ConnectionEdit, newConnection } from '../../values/connections/connectionEdits';
-import { sameTarget } from '../../values/connections/describeTarget';
 import type { JobContext } from '../context';
 import { Session } from '../polling/session';
 
@@ -16,9 +14,7 @@ export class Catalog {
   constructor(private readonly context: JobContext) {}
 
   session(id: string): Session {
-    const session: Session =
-      this.sessions.get(id) ??
-      new Session(this.context, this.get(id), (status) => this.saveStatus(session.connection, status));
+    const session = this.sessions.get(id) ?? new Session(this.context, this.get(id));
     this.sessions.set(id, session);
     return session;
   }
@@ -65,18 +61,8 @@ export class Catalog {
   private async save(connection: Connection): Promise<Connection> {
     const previous = this.find(connection.id);
     await this.context.services.connections.save(connection, previous);
-    this.sessions.get(connection.id)?.update(connection);
+    if (previous) this.session(connection.id).update(connection);
     this.context.store.dispatch(connectionSaved({ connection, previous }));
     return connection;
-  }
-
-  private saveStatus(polled: Connection, lastStatus: LastStatus): void {
-    this.enqueue(async () => {
-      const connection = this.find(polled.id);
-      if (connection && sameTarget(connection.target, polled.target))
-        await this.save({ ...connection, lastStatus });
-    }).catch((error: unknown) =>
-      this.context.services.notify('error', `Could not save: ${errorText(error)}`),
-    );
   }
 }

@@ -152,7 +152,13 @@ test('the database of release 1.0.0 opens whole', async () => {
   const fixtures = join(__dirname, '../../services/storage/fixtures');
   copyFileSync(join(fixtures, 'format-1.db'), phone.databaseFile());
   await launch();
-  expect(connections()).toEqual(JSON.parse(readFileSync(join(fixtures, 'format-1.json'), 'utf8')));
+  const withStatus = (connection) => ({
+    ...connection,
+    lastStatus: jobs.store.getState().polls[connection.id].lastStatus,
+  });
+  expect(connections().map(withStatus)).toEqual(
+    JSON.parse(readFileSync(join(fixtures, 'format-1.json'), 'utf8')),
+  );
   await jobs.archive.share((await jobs.archive.list(connections()[0].id))[0], NEVER_CANCELLED);
   expect(sharedRecords()).toEqual(
     parse(readFileSync(join(fixtures, 'format-1.csv')), { bom: true, columns: true }),
@@ -243,7 +249,7 @@ describe('a log', () => {
 
   test('takes its export with it when deleted, and old exports go at the next start', async () => {
     const { id, session, poll } = await logging([range(0, 2)], 2);
-    session.sink.endLog();
+    session.log.end();
     session.startLog();
     const logs = await jobs.archive.list(id);
     for (const log of logs) await jobs.archive.share(log, NEVER_CANCELLED);

@@ -27,7 +27,7 @@ export class LogArchive {
   async remove({ id, connectionId }: LogSession): Promise<void> {
     const { services, store } = this.context;
     if (selectPoll(store.getState(), connectionId).log?.id === id)
-      this.catalog.session(connectionId).sink.endLog();
+      this.catalog.session(connectionId).log.end();
     await services.logs.remove(id);
     services.files.remove(connectionId, id);
   }

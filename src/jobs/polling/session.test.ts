@@ -27,7 +27,7 @@ describe('polling', () => {
   test('keeps the screen awake and the socket open until Stop, then marks values as not live', async () => {
     await startPolling();
     expect([app.phone.awake, app.openSockets(), feedState(meter.feed()).isCurrent]).toEqual([true, 1, true]);
-    expect(meter.connection().lastStatus).toBe('ok');
+    expect(meter.poll().lastStatus).toBe('ok');
     meter.session.stop();
     expect([app.phone.awake, app.openSockets(), feedState(meter.feed()).isCurrent]).toEqual([
       false,
@@ -55,7 +55,7 @@ describe('polling', () => {
       Array(2).fill('Timeout: connection refused · value 2 s old'),
     );
     expect(meter.feed().lastGood.cells[0]).toBe(1234);
-    expect(meter.connection().lastStatus).toBe('error');
+    expect(meter.poll().lastStatus).toBe('error');
 
     app.at(1).state = 'up';
     await app.clock.advance(500);

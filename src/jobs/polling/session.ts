@@ -1,5 +1,4 @@
 import type { ModbusClient, ReadOutcome } from '../../modbus/client/client';
-import { createClient } from '../../modbus/client/createClient';
 import { type CycleTiming, PollLoop } from '../../modbus/client/pollLoop';
 import { Traffic } from '../../modbus/client/traffic';
 import type { AdapterFailure } from '../../modbus/messages/failure';
@@ -7,9 +6,10 @@ import type { PollStatus } from '../../reducers/polls';
 import { errorText } from '../../services/errorText';
 import type { Block, Connection, LastStatus } from '../../types/model';
 import { sameTarget } from '../../values/connections/describeTarget';
-import { durationText } from '../../values/numbers/durations';
 import { sameRange } from '../../values/registers/addressing';
 import { type JobContext, prepareLink } from '../context';
+import { ConnectionLog } from '../logging/connectionLog';
+import { LastStatusKeeper } from './lastStatus';
 import { ReadingSink } from './readingSink';
 
 const STOPPED = 'Polling was stopped';
@@ -19,6 +19,7 @@ const EDITED = 'The connection was edited';
 export class Session {
   readonly traffic: Traffic;
   readonly sink: ReadingSink;
+  readonly log: ConnectionLog;
   client: ModbusClient;
 
   private status: PollStatus = 'stopped';
@@ -26,21 +27,20 @@ export class Session {
   private loop: PollLoop<Block> | null = null;
   private blocksById: Map<string, Block>;
   private endWork: (() => void) | null = null;
-  private pausedAt = 0;
   private cycleStatus: LastStatus = 'never';
-  private reportedStatus: LastStatus;
+  private readonly lastStatus: LastStatusKeeper;
   private readonly unsubscribe: () => void;
 
   constructor(
     private readonly context: JobContext,
     public connection: Connection,
-    private readonly saveStatus: (status: LastStatus) => void,
   ) {
     this.traffic = new Traffic(context.services.clock);
-    this.sink = new ReadingSink(context, connection.id, this.traffic);
+    this.log = new ConnectionLog(context, connection, (changes) => this.sink.flush(changes));
+    this.sink = new ReadingSink(context, connection.id, this.traffic, this.log);
     this.client = this.newClient();
     this.blocksById = byId(connection.blocks);
-    this.reportedStatus = connection.lastStatus;
+    this.lastStatus = new LastStatusKeeper(context, connection.id);
     this.unsubscribe = context.conditions.onChange(() => this.followConditions());
   }
 
@@ -66,14 +66,15 @@ export class Session {
     this.starts++;
     this.stopLoop();
     this.client.cancel(STOPPED);
-    this.sink.endLog();
+    this.log.pollStopped();
     this.endWork?.();
     this.setStatus('stopped', stoppedBy);
-    if (stoppedBy) this.reportStatus('error');
+    if (stoppedBy) this.lastStatus.show('error');
+    this.lastStatus.save();
   }
 
   startLog(): void {
-    if (this.status === 'polling') this.sink.startLog();
+    if (this.status === 'polling') this.log.start();
   }
 
   resetCounters(): void {
@@ -86,6 +87,7 @@ export class Session {
     const previous = this.connection;
     this.sink.flush();
     this.connection = connection;
+    this.log.connectionChanged(connection);
     if (!sameTarget(connection.target, previous.target)) {
       this.changeTarget();
     } else if (connection.blocks !== previous.blocks || connection.target !== previous.target) {
@@ -106,19 +108,14 @@ export class Session {
     this.stopLoop();
     this.client.abort(EDITED);
     this.client = this.newClient();
-    this.reportedStatus = 'never';
-    // A log names units and addresses only, so it cannot tell two devices apart.
-    this.sink.endLog('Logging stopped: the connection now points at another device');
+    this.lastStatus.show('never');
+    this.lastStatus.save();
     this.resetCounters();
     if (this.status === 'polling') this.runLoop();
   }
 
   private newClient(): ModbusClient {
-    const { target } = this.connection;
-    return createClient({
-      dial: this.context.conditions.dial(target),
-      line: target.type === 'rtu' ? target : undefined,
-      clock: this.context.services.clock,
+    return this.context.channels.client(this.connection.target, {
       traffic: this.traffic,
       timing: () => this.connection,
       onAdapterLost: (failure) => this.stop(failure),
@@ -131,17 +128,16 @@ export class Session {
       if (this.status === 'polling') this.pause();
       this.client.abort(obstacle);
     } else if (this.status === 'paused') {
-      const { clock, notify } = this.context.services;
-      const gap = durationText(clock.wall() - this.pausedAt);
-      if (this.sink.isLogging) notify('info', `Logging resumed after a gap of ${gap}`);
+      this.log.pollResumed();
       this.runLoop();
     }
   }
 
   private pause(): void {
     this.stopLoop();
-    this.pausedAt = this.context.services.clock.wall();
+    this.log.pollPaused();
     this.setStatus('paused');
+    this.lastStatus.save();
   }
 
   private runLoop(): void {
@@ -181,13 +177,8 @@ export class Session {
 
   private onCycle(cycle: CycleTiming): void {
     this.sink.flush({ cycle });
-    if (this.cycleStatus !== 'never') this.reportStatus(this.cycleStatus);
+    if (this.cycleStatus !== 'never') this.lastStatus.show(this.cycleStatus);
     this.cycleStatus = 'never';
-  }
-
-  private reportStatus(status: LastStatus): void {
-    if (status !== this.reportedStatus) this.saveStatus(status);
-    this.reportedStatus = status;
   }
 
   private setStatus(status: PollStatus, stoppedBy: AdapterFailure | null = null): void {

@@ -115,7 +115,7 @@ export class ModbusClient {
     const writing = isWrite(job.pdu[0]);
     const wrongEcho = writing && answer.ok && matchLength(job.pdu, 0, answer.pdu) < answer.pdu.length;
     const response = wrongEcho ? WRONG_ECHO : answer;
-    this.traffic.ended(response);
+    this.traffic.ended(job, response);
     if (!response.ok && !writing && !job.cancelled && deservesAnotherTurn(job, response)) {
       job.yielded = false;
       this.reads.unshift(job);

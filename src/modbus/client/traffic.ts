@@ -1,4 +1,5 @@
 import { MAX_FRAMES } from '../../constants/limits';
+import type { Request } from '../framing/framing';
 import type { Clock } from '../link/clock';
 import type { FrameKind, Response } from '../link/transport';
 import { causeOf, type Failure } from '../messages/failure';
@@ -72,7 +73,7 @@ export class Traffic {
   }
 
   frame(kind: FrameKind, bytes: Uint8Array): void {
-    if (kind === 'sent') {
+    if (kind === 'sent' || kind === 'check') {
       this.counts.tx++;
       this.sentAt = this.clock.now();
     } else if (kind === 'late') {
@@ -89,7 +90,7 @@ export class Traffic {
     if (again) this.counts.reconnects++;
   }
 
-  ended(response: Response): void {
+  ended(request: Request, response: Response): void {
     const { counts, sentAt } = this;
     const failure = response.ok ? null : response.failure;
     if (failure?.kind === 'cancelled' || (sentAt === null && (response.ok || response.sent))) return;
@@ -101,7 +102,8 @@ export class Traffic {
       if (roundTripMs < counts.minRoundTripMs) counts.minRoundTripMs = roundTripMs;
       if (roundTripMs > counts.maxRoundTripMs) counts.maxRoundTripMs = roundTripMs;
     }
-    if (failure) {
+    // Any answer to a check read serves its purpose.
+    if (failure && !(request.isCheck && failure.kind === 'exception')) {
       const cause = causeOf(failure);
       counts.err++;
       counts.errByCause = { ...counts.errByCause, [cause]: (counts.errByCause[cause] ?? 0) + 1 };

@@ -4,6 +4,8 @@ import { EXCEPTION_FLAG, expectedPduSize, isRead } from '../pdu/pdu';
 export interface Request {
   unitId: number;
   pdu: Uint8Array;
+  /** Sent only to settle earlier requests. */
+  isCheck?: boolean;
 }
 
 /** Where a parser reports. `at` is the position of a frame's unit byte. */

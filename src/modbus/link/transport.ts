@@ -9,7 +9,7 @@ export interface Failed {
 
 export type Response = { ok: true; pdu: Uint8Array } | Failed;
 
-export type FrameKind = 'sent' | 'reply' | 'rejected' | 'late' | 'skipped' | 'echo';
+export type FrameKind = 'sent' | 'check' | 'reply' | 'rejected' | 'late' | 'skipped' | 'echo';
 
 export interface TransportListener {
   /** The listener may keep `bytes`. */

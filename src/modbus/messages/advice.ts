@@ -54,6 +54,14 @@ export function adviseOn(failure: Failure, sawLateReplies: boolean): string {
     case 'crc':
     case 'garbled':
       return 'Check baud rate, parity, A/B wiring and termination, and that no two slaves share an ID.';
+    case 'swapped-crc':
+      return 'The device sends its CRC high byte first. Look for a CRC order setting in it.';
+    case 'cut-off':
+      return 'The reply began and never ended. Check the cable, or try a smaller quantity.';
+    case 'not-modbus':
+      return 'Something else answers on this port. Check the port and the device’s protocol setting.';
+    case 'other-master':
+      return 'A bus takes one master. Disconnect the other one while you poll.';
     case 'echo':
       return 'Read the value to see what the device holds.';
     case 'cancelled':

@@ -26,7 +26,7 @@ export type Failure =
   | { kind: 'closed'; stale: boolean }
   | { kind: 'transaction' | 'unit' | 'function'; expected: number; got: number }
   | { kind: 'length'; field: 'byte count' | 'MBAP length'; expected: number; got: number }
-  | { kind: 'crc' | 'garbled' | 'echo' }
+  | { kind: 'crc' | 'swapped-crc' | 'garbled' | 'cut-off' | 'not-modbus' | 'other-master' | 'echo' }
   | { kind: 'cancelled'; reason: string };
 
 export const TIMEOUT: Failure = { kind: 'timeout' };
@@ -88,6 +88,14 @@ export function describeFailure(failure: Failure): string {
       return `Length error: ${failure.field} ${failure.got}, expected ${failure.expected}`;
     case 'crc':
       return 'CRC error';
+    case 'swapped-crc':
+      return 'CRC error: its two bytes are swapped';
+    case 'cut-off':
+      return 'Timeout: the reply was cut off';
+    case 'not-modbus':
+      return 'Not Modbus';
+    case 'other-master':
+      return 'Another master is on the bus';
     case 'garbled':
       return 'Timeout: garbled reply';
     case 'echo':

@@ -26,7 +26,7 @@ async function load(db: SQLiteDatabase): Promise<Connection[]> {
   const records = await db.getAllAsync<ConnectionRecord>(
     `SELECT id, name, type, host, port, adapter_id AS adapterId, baud, data_bits AS dataBits, parity,
        stop_bits AS stopBits, timeout_ms AS timeoutMs, settle_ms AS settleMs, gap_ms AS gapMs,
-       default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt, last_status AS lastStatus
+       default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt
      FROM connections ORDER BY rowid`,
   );
   const blockRecords = await db.getAllAsync<BlockRecord>(
@@ -88,7 +88,6 @@ function saveConnection(db: SQLiteDatabase, connection: Connection): Promise<voi
     default_unit: connection.defaultUnit,
     poll_ms: connection.pollMs,
     created_at: connection.createdAt,
-    last_status: connection.lastStatus,
   });
 }
 

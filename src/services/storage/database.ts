@@ -12,6 +12,7 @@ const DATABASE_NAME = 'modbus.db';
  */
 export interface Database {
   run<T>(work: (db: SQLiteDatabase) => Promise<T>): Promise<T>;
+  execute(sql: string, ...values: (string | number)[]): Promise<void>;
   transaction(work: (db: SQLiteDatabase) => Promise<void>): Promise<void>;
 }
 
@@ -57,6 +58,7 @@ export async function openDatabase(): Promise<Database> {
   const enqueue = serialQueue();
   return {
     run: (work) => enqueue(() => work(db)),
+    execute: (sql, ...values) => enqueue(async () => void (await db.runAsync(sql, values))),
     transaction: (work) => enqueue(() => inTransaction(db, () => work(db))),
   };
 }

@@ -21,11 +21,7 @@ export interface LogStorage {
 
 /** Rows cross to and from SQLite as one JSON text, which costs far less than a value at a time. */
 export function logStorage(database: Database): LogStorage {
-  const execute = (sql: string, ...values: (string | number)[]): Promise<void> =>
-    database.run(async (db) => {
-      await db.runAsync(sql, values);
-    });
-
+  const { execute } = database;
   return {
     create: ({ id, connectionId, startedAt, byteCount }) =>
       execute(

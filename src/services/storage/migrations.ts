@@ -63,4 +63,11 @@ export const MIGRATIONS: readonly string[] = [
     error TEXT NOT NULL
   );
   CREATE INDEX log_rows_by_session ON log_rows (session_id);`,
+  `CREATE TABLE last_statuses (
+    connection_id TEXT PRIMARY KEY REFERENCES connections (id) ON DELETE CASCADE,
+    status TEXT NOT NULL
+  );
+  INSERT INTO last_statuses SELECT id, last_status FROM connections;
+  ALTER TABLE connections DROP COLUMN last_status;
+  CREATE TABLE preferences (name TEXT PRIMARY KEY, json TEXT NOT NULL);`,
 ];

@@ -7,7 +7,6 @@ import type {
   RegisterSettings,
 } from '../../types/model';
 import { parseLabel } from '../input/typedText';
-import { sameTarget } from './describeTarget';
 import { newId } from './newId';
 
 export type ConnectionEdit = (connection: Connection) => Connection;
@@ -16,7 +15,7 @@ export const TOO_MANY_BLOCKS = `A connection holds at most ${MAX_BLOCKS} blocks`
 const DEFAULT_POLL_MS = 1000;
 
 export function newConnection(settings: ConnectionSettings, createdAt: number): Connection {
-  return { ...settings, id: newId(), pollMs: DEFAULT_POLL_MS, createdAt, lastStatus: 'never', blocks: [] };
+  return { ...settings, id: newId(), pollMs: DEFAULT_POLL_MS, createdAt, blocks: [] };
 }
 
 export function copyOf(connection: Connection, createdAt: number): Connection {
@@ -27,7 +26,6 @@ export function copyOf(connection: Connection, createdAt: number): Connection {
     id: newId(),
     name: name.ok ? name.value : connection.name,
     createdAt,
-    lastStatus: 'never',
     blocks,
   };
 }
@@ -42,7 +40,6 @@ export function changeSettings(settings: ConnectionSettings, moveBlocks: boolean
     return {
       ...connection,
       ...settings,
-      lastStatus: sameTarget(settings.target, connection.target) ? connection.lastStatus : 'never',
       blocks: connection.blocks.map((block) =>
         moved.includes(block) ? { ...block, unitId: settings.defaultUnit } : block,
       ),

@@ -4,9 +4,7 @@ import { join } from 'node:path';
 import { systemClock } from '../../../src/modbus/link/clock';
 import type { Services } from '../../../src/services';
 import type { ExportFiles } from '../../../src/services/exportFiles';
-import { connectionStorage } from '../../../src/services/storage/connectionStorage';
-import { openDatabase } from '../../../src/services/storage/database';
-import { logStorage } from '../../../src/services/storage/logStorage';
+import { openStorage } from '../../../src/services/storage';
 import { dialTcp } from '../../../src/services/tcpSocket';
 import { usbService } from '../../../src/services/usb';
 import { expoSqlite } from '../expoSqlite';
@@ -27,7 +25,6 @@ function exportFilesIn(folder: string): ExportFiles {
 /** The app's own socket, USB and storage adapters, on a phone that is always awake and online. */
 export async function nodeServices(folder: string): Promise<Services> {
   expoSqlite.defaultDatabaseDirectory = folder;
-  const database = await openDatabase();
   const neverChanges = () => () => undefined;
   return {
     clock: systemClock,
@@ -38,8 +35,7 @@ export async function nodeServices(folder: string): Promise<Services> {
       onChange: neverChanges,
     },
     lifecycle: { visibility: () => 'active', onChange: neverChanges, keepAwake: () => undefined },
-    connections: connectionStorage(database),
-    logs: logStorage(database),
+    ...(await openStorage()),
     files: exportFilesIn(join(folder, 'exports')),
     notify: () => undefined,
   };
