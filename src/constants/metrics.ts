@@ -5,6 +5,5 @@ export const DIVIDER_WIDTH = 2;
 export const CORNER_RADIUS = 6;
 export const MONO_FONT = 'SpaceMono_400Regular';
 
-export const SCROLL_EVENT_MS = 64;
 /** A list that has sent no scroll event for this long is at rest. */
 export const SCROLL_REST_MS = 200;

@@ -14,7 +14,6 @@ import { BlockMenu } from './BlockMenu';
 import { PollActions } from './PollActions';
 import { PollHead } from './PollHead';
 import { RegisterRow } from './RegisterRow';
-import { DRAW_DISTANCE, SteppedScrollView } from './SteppedScrollView';
 
 type Item = Block | Row;
 
@@ -69,8 +68,6 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        drawDistance={DRAW_DISTANCE}
-        renderScrollComponent={SteppedScrollView}
         ListHeaderComponent={isHeadFixed ? null : head}
         ListEmptyComponent={NO_BLOCKS}
       />
