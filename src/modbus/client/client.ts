@@ -13,6 +13,7 @@ interface Job {
   /** Taken back from the transport to let a write pass. */
   yielded: boolean;
   cancelled: boolean;
+  onSent?(): void;
   finish(response: Response): void;
 }
 
@@ -55,13 +56,14 @@ export class ModbusClient {
     });
   }
 
-  /** Sends at most one frame, whatever happens. */
-  write(write: WriteRequest): Promise<WriteOutcome> {
+  /** Sends at most one frame, whatever happens. It can be cancelled until `onSent` is called. */
+  write(write: WriteRequest, onSent?: () => void): Promise<WriteOutcome> {
     return new Promise((resolve) => {
       const finish = (response: Response): void => resolve(writeOutcomeOf(response));
       this.writes.push({
         unitId: write.unitId,
         pdu: encodeWrite(write),
+        onSent,
         yielded: false,
         cancelled: false,
         finish,
@@ -103,7 +105,7 @@ export class ModbusClient {
     const job = this.writes.length > 0 ? this.writes.shift() : this.reads.shift();
     if (job) {
       this.current = job;
-      void this.transport.request(job.unitId, job.pdu, this.timeoutMs()).then(this.onResponse);
+      void this.transport.request(job.unitId, job.pdu, this.timeoutMs(), job.onSent).then(this.onResponse);
     } else if (this.holders === 0) {
       this.transport.close('Idle');
     }

@@ -16,7 +16,8 @@ export interface PollOptions<Block extends ReadRange> {
   /** Read at the start of each cycle. */
   blocks(): readonly Block[];
   intervalMs(): number;
-  onReading(block: Block, outcome: ReadOutcome): void;
+  /** `outOfTurn`: the read came from `readNext`, so no `onCycle` need follow soon. */
+  onReading(block: Block, outcome: ReadOutcome, outOfTurn: boolean): void;
   onCycle(timing: CycleTiming): void;
 }
 
@@ -26,6 +27,7 @@ export class PollLoop<Block extends ReadRange> {
   private slotAt = 0;
   private startedAt = 0;
   private resume: (() => void) | null = null;
+  private readonly urgent: Block[] = [];
   private readonly alarm: Alarm;
 
   constructor(private readonly options: PollOptions<Block>) {
@@ -41,11 +43,13 @@ export class PollLoop<Block extends ReadRange> {
       while (!this.stopped) {
         let noLink: Failed | null = null;
         for (const block of blocks()) {
+          if (this.urgent.length > 0) await this.readUrgent();
+          if (this.stopped) return;
           // One failed connect stands for the whole cycle.
           const outcome: ReadOutcome = noLink ?? (await client.read(block));
           if (this.stopped) return;
           if (!outcome.ok && !outcome.sent) noLink = outcome;
-          onReading(block, outcome);
+          onReading(block, outcome, false);
         }
         const { startedAt } = this;
         const endedAt = clock.now();
@@ -55,7 +59,7 @@ export class PollLoop<Block extends ReadRange> {
         });
         previousStart = startedAt;
 
-        if (endedAt < this.dueAt() && !this.stopped) await this.nextSlot();
+        if (endedAt < this.dueAt()) await this.rest();
         this.startedAt = clock.now();
         const slotAt = this.slotAt + intervalMs();
         // A slot that has passed whole is given up, and the grid moves, so that no burst follows.
@@ -64,6 +68,12 @@ export class PollLoop<Block extends ReadRange> {
     } finally {
       release();
     }
+  }
+
+  /** Reads `block` ahead of the others, or at once between cycles. That is no cycle, and moves none. */
+  readNext(block: Block): void {
+    if (!this.urgent.includes(block)) this.urgent.push(block);
+    this.resume?.();
   }
 
   /** Applies a changed interval to the wait under way. */
@@ -84,10 +94,24 @@ export class PollLoop<Block extends ReadRange> {
     return Math.max(this.slotAt + intervalMs, this.startedAt + intervalMs / 2);
   }
 
-  private nextSlot(): Promise<void> {
-    return new Promise((resolve) => {
-      this.resume = resolve;
-      this.alarm.set(this.dueAt());
-    });
+  private async readUrgent(): Promise<void> {
+    while (this.urgent.length > 0 && !this.stopped) {
+      const block = this.urgent.shift() as Block;
+      const outcome = await this.options.client.read(block);
+      if (!this.stopped) this.options.onReading(block, outcome, true);
+    }
+  }
+
+  private async rest(): Promise<void> {
+    while (!this.stopped && this.options.clock.now() < this.dueAt()) {
+      if (this.urgent.length > 0) {
+        await this.readUrgent();
+      } else {
+        await new Promise<void>((resolve) => {
+          this.resume = resolve;
+          this.alarm.set(this.dueAt());
+        });
+      }
+    }
   }
 }

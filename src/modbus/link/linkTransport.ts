@@ -37,6 +37,7 @@ interface Pending extends Request {
   expiresAt: number;
   heard: boolean;
   extended: boolean;
+  onSent?(): void;
   resolve(response: Response): void;
 }
 
@@ -77,7 +78,7 @@ export class LinkTransport implements ModbusTransport {
     });
   }
 
-  request(unitId: number, pdu: Uint8Array, timeoutMs: number): Promise<Response> {
+  request(unitId: number, pdu: Uint8Array, timeoutMs: number, onSent?: () => void): Promise<Response> {
     if (this.pending) throw new Error('A transport carries one request at a time');
     return new Promise((resolve) => {
       const askedAt = this.clock.now();
@@ -87,6 +88,7 @@ export class LinkTransport implements ModbusTransport {
         timeoutMs,
         askedAt,
         resolve,
+        onSent,
         sent: false,
         expiresAt: 0,
         heard: false,
@@ -141,6 +143,7 @@ export class LinkTransport implements ModbusTransport {
     this.history.sent();
     this.listener.frame('sent', frame);
     this.alarm.set(pending.expiresAt);
+    pending.onSent?.();
   }
 
   private onReady(): void {

@@ -22,7 +22,7 @@ export interface TransportListener {
 
 /** Carries one request at a time, and opens its link when a request needs it. */
 export interface ModbusTransport {
-  request(unitId: number, pdu: Uint8Array, timeoutMs: number): Promise<Response>;
+  request(unitId: number, pdu: Uint8Array, timeoutMs: number, onSent?: () => void): Promise<Response>;
   /** Ends the current request as cancelled, unless it has been sent. */
   withdraw(reason: string): void;
   /** Ends the current request as cancelled and closes the link. */
