@@ -50,6 +50,7 @@ export class Traffic {
   private counts = { ...NO_COUNTS };
   private ring: CapturedFrame[] = [];
   private captured = 0;
+  readonly lateUnits = new Set<number>();
   /** Null after a reset, so that a request from before it counts nowhere. */
   private sentAt: number | null = null;
 
@@ -68,6 +69,7 @@ export class Traffic {
   reset(): void {
     this.counts = { ...NO_COUNTS };
     this.ring = [];
+    this.lateUnits.clear();
     this.captured = 0;
     this.sentAt = null;
   }
@@ -84,6 +86,11 @@ export class Traffic {
     const serial = this.captured++;
     const kept = bytes.length > MAX_CAPTURED_BYTES ? bytes.slice(0, MAX_CAPTURED_BYTES) : bytes;
     this.ring[serial % MAX_FRAMES] = { serial, at: this.clock.wall(), kind, bytes: kept };
+  }
+
+  /** A late frame has settled `request`, which had ended without an answer. */
+  answeredLate(request: Request): void {
+    this.lateUnits.add(request.unitId);
   }
 
   opened(again: boolean): void {
