@@ -13,7 +13,8 @@ export interface UsbService {
 
 const PROBLEMS_BY_CODE: Partial<Record<string, AdapterProblem>> = {
   ERR_USB_NOT_FOUND: 'missing',
-  ERR_USB_PERMISSION: 'denied',
+  // Access is asked for before each use and lasts until unplugging, so nobody has denied it here.
+  ERR_USB_PERMISSION: 'removed',
   ERR_USB_IN_USE: 'in-use',
   ERR_USB_AMBIGUOUS: 'ambiguous',
   ERR_USB_DETACHED: 'removed',
