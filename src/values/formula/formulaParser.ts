@@ -83,8 +83,8 @@ class Parser {
   }
 }
 
-/** Blank text is no formula. */
-export function parseFormula(text: string): Parsed<Formula | null> {
+/** Reads every point as a decimal point, so that a stored formula never changes its meaning. Blank text is no formula. */
+export function parseSavedFormula(text: string): Parsed<Formula | null> {
   const withinLimit = parseLabel(text);
   if (!withinLimit.ok) return withinLimit;
   const tokens = tokenize(text);
@@ -95,4 +95,8 @@ export function parseFormula(text: string): Parsed<Formula | null> {
     if (error instanceof FormulaError) return reject(error.message);
     throw error;
   }
+}
+
+export function parseFormula(text: string): Parsed<Formula | null> {
+  return parseSavedFormula(text);
 }

@@ -30,6 +30,14 @@ function parseIpv4(text: string): ipaddr.IPv4 | null {
   return valid ? new ipaddr.IPv4(parts.map(Number)) : null;
 }
 
+/** An address with a slip in it, such as `o` for 0 or a hyphen for a dot, is valid as a name but never meant as one. */
+function isMistypedIpv4(text: string): boolean {
+  if (/^([\dilo]{1,3}\.){3}[^.]+\.?$/.test(text)) return true;
+  const lettersUnlikeDigits = text.replace(/[^a-z]|[ilo]/g, '');
+  const startsAsAddress = /^(\d|[ilo]\d+\.)/.test(text) && text.split(/[^\da-z]+/).length >= 3;
+  return startsAsAddress && lettersUnlikeDigits.length <= 1;
+}
+
 function parseBareHost(text: string): Parsed<string> {
   if (text === '') return reject('Enter a host name or an IP address');
   if (text.length > MAX_HOST_LENGTH) return reject(`At most ${MAX_HOST_LENGTH} characters`);
@@ -37,7 +45,7 @@ function parseBareHost(text: string): Parsed<string> {
   if (ipv4) return accept(ipv4.toString());
   if (text.includes(':'))
     return ipaddr.IPv6.isValid(text) ? accept(text) : reject('Not a valid IPv6 address');
-  if (ENDS_IN_NUMBER.test(text)) return reject(IPV4_ADVICE);
+  if (ENDS_IN_NUMBER.test(text) || isMistypedIpv4(text)) return reject(IPV4_ADVICE);
   return NAME.test(text) ? accept(text) : reject('A host name has only letters, digits, hyphens and dots');
 }
 

@@ -102,6 +102,43 @@ describe('hosts', () => {
     expect(parseEndpoint(typed).error).toMatch(cause);
   });
 
+  test.each([
+    '127.0.0.1o',
+    '127.0.0.l',
+    '127.0.0-1',
+    '127-0-0-1',
+    'l27.O.O.I',
+    'l27.0.0-1',
+    '127.0.0.xxx',
+    '127.0.0.1-502',
+    '127.0.0.1o:502',
+  ])('%j is a mistyped address, not a name', (typed) => {
+    expect(parseEndpoint(typed).error).toMatch('four numbers');
+  });
+
+  test.each([
+    's7-1200-1',
+    'io-1-2',
+    'l1-2-3',
+    '750-352',
+    '3rd-floor.lan',
+    '127-0-0-1.local',
+    '127.0.0.1.plant.io',
+  ])('%j is a name', (host) => {
+    expect(parseEndpoint(host).value.host).toBe(host);
+  });
+
+  test('no IPv4 address with one wrong or extra key passes as a name', () => {
+    const key = fc.constantFrom(...'abcdefghijklmnopqrstuvwxyz-_');
+    fc.assert(
+      fc.property(fc.ipV4(), fc.nat(), key, fc.nat(1), (ip, place, slip, replaced) => {
+        const at = place % (ip.length + 1);
+        expect(parseEndpoint(ip.slice(0, at) + slip + ip.slice(at + replaced)).ok).toBe(false);
+      }),
+      { ...SEEDED, numRuns: 3000 },
+    );
+  });
+
   test('any IPv4 address padded with zeros is decimal', () => {
     fc.assert(
       fc.property(fc.ipV4(), (ip) => {
@@ -138,8 +175,17 @@ test('lists take commas, semicolons, spaces and ranges', () => {
   expect(parseIntegerList('10-1', PORT, true).error).toMatch('lower number first');
   expect(parseIntegerList('1-99999999999', PORT, true).error).toMatch('65535');
   expect(parseIntegerList('9600-19200', PORT, false).error).toMatch('not a number');
-  expect(parseBitList('1, 0;ON off').value).toEqual([1, 0, 1, 0]);
+  expect(parseBitList('1 , 0;ON off,').value).toEqual([1, 0, 1, 0]);
   expect(parseBitList('101').error).toMatch('1,0,1');
+});
+
+test.each([
+  ['1,,1', 2],
+  [',1', 1],
+  ['1 0; ,1', 3],
+  ['1，，1', 2],
+])('the coil list %j lacks value %i', (typed, place) => {
+  expect(parseBitList(typed).error).toMatch(`Value ${place} is missing`);
 });
 
 test('a label holds 256 characters and is never cut', () => {

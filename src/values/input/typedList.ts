@@ -29,6 +29,12 @@ export function parseIntegerList(text: string, bounds: Bounds, ranges: boolean):
 const BIT_WORDS = new Map(Object.entries({ 0: 0, 1: 1, off: 0, on: 1, false: 0, true: 1 }));
 
 export function parseBitList(text: string): Parsed<number[]> {
+  // Closing a gap would move every later value to another coil.
+  const gap = /(^|[,;]) *[,;]/.exec(toPlain(text));
+  if (gap)
+    return reject(
+      `Value ${splitList(text.slice(0, gap.index)).length + 1} is missing: give each coil a 0 or 1`,
+    );
   const bits: number[] = [];
   for (const item of splitList(text)) {
     const bit = BIT_WORDS.get(item.toLowerCase());

@@ -9,11 +9,25 @@ const GROUPED = /^\d{1,3}([ .,'’_]\d{3})+([.,]\d+)?$/;
 /** Beyond every 64-bit float, and small enough to work out exactly. */
 const MAX_EXPONENT = 400;
 
-function ambiguity(text: string, separator: '.' | ','): string | null {
-  const [, integer, found, fraction] = /^[+-]? *([1-9]\d{0,2})([.,])(\d{3})$/.exec(text) ?? [];
-  if (found !== separator) return null;
-  const asDecimal = `${integer}.${fraction}`.replace(/\.?0+$/, '');
-  return `“${text}” is ambiguous: type ${integer}${fraction} or ${asDecimal}`;
+/** A number such as `1,234` or `1.500`, whose separator may group thousands or start a fraction. */
+export interface Ambiguity {
+  separator: string;
+  asThousands: Ratio;
+  /** A fraction has no use for a last zero, so thousands are likely meant. */
+  endsInZero: boolean;
+  error: string;
+}
+
+export function ambiguityOf(text: string): Ambiguity | null {
+  const found = /^([+-]?) *([1-9]\d{0,2})([.,])(\d{3})$/.exec(toPlain(text).trim());
+  if (!found) return null;
+  const [typed, sign, integer, separator, fraction] = found;
+  const thousands = Number(sign + integer + fraction);
+  const endsInZero = fraction.endsWith('0');
+  // The advice must differ from what was typed, and a fourth decimal ends all doubt.
+  const asDecimal = `${thousands / 1000}${separator === '.' && !endsInZero ? '0' : ''}`;
+  const error = `“${typed}” is ambiguous: type ${thousands} or ${asDecimal}`;
+  return { separator, asThousands: whole(BigInt(thousands)), endsInZero, error };
 }
 
 function parseUnsigned(digits: string, typed: string): Parsed<Ratio> {
@@ -33,16 +47,16 @@ export function parseNumber(text: string): Parsed<Ratio> {
   const typed = toPlain(text).trim();
   if (typed === '') return reject('Enter a number');
   if (typed.length > MAX_TEXT_LENGTH) return reject(`At most ${MAX_TEXT_LENGTH} characters`);
-  const doubt = ambiguity(typed, ',');
-  if (doubt) return reject(doubt);
+  const doubt = ambiguityOf(typed);
+  if (doubt?.separator === ',') return reject(doubt.error);
   const magnitude = parseUnsigned(typed.replace(/^[+-] */, '').toLowerCase(), typed);
   return magnitude.ok && typed.startsWith('-') ? accept(negate(magnitude.value)) : magnitude;
 }
 
 export function parseWhole(text: string): Parsed<bigint> {
   // Where no fraction can be meant, "1.000" is more likely a thousand than one.
-  const doubt = ambiguity(toPlain(text).trim(), '.');
-  if (doubt) return reject(doubt);
+  const doubt = ambiguityOf(text);
+  if (doubt) return reject(doubt.error);
   const number = parseNumber(text);
   if (!number.ok) return number;
   return isWhole(number.value)

@@ -1,6 +1,6 @@
 import { inverseOf } from '../formula/formula';
 import { accept, type Parsed, reject } from '../input/parsed';
-import { parseNumber, parseWhole } from '../input/typedNumber';
+import { ambiguityOf, parseNumber, parseWhole } from '../input/typedNumber';
 import { toPlain } from '../input/typedText';
 import { compare, type Ratio, round, toNumber } from '../numbers/ratio';
 import { type DisplayMode, encodeValue } from '../registers/displayModes';
@@ -18,9 +18,12 @@ export function takesRawValue(row: Row): boolean {
   return row.formula !== null && inverseOf(row.formula) === null;
 }
 
+/** By a field's prefix, a number that names the other base. Up to four digits, `0b10` is a hex word. */
+const OTHER_BASE = { '0b': /^0x[\da-f]+$/, '0x': /^0b[01]{3,}$/ };
+
 function parseDigits(prefix: '0x' | '0b', text: string): Parsed<bigint> {
   const typed = toPlain(text).replace(/[ _]/g, '').toLowerCase();
-  // "0b12" is four hex digits; only the field's own prefix is dropped.
+  if (OTHER_BASE[prefix].test(typed)) return parseWhole(typed);
   const digits = typed.startsWith(prefix) ? typed.slice(2) : typed;
   if (prefix === '0x' ? /^[\da-f]+$/.test(digits) : /^[01]+$/.test(digits))
     return parseWhole(prefix + digits);
@@ -56,9 +59,15 @@ export function parseValue(shownRow: Row, text: string): Parsed<EncodedValue> {
   }
   const typed = parseNumber(text);
   if (!typed.ok) return typed;
-  const raw = inverse ? inverse(typed.value) : typed.value;
-  const words = mode.range ? encodeInteger(row, mode, round(raw)) : encodeFloat(mode, raw);
-  if (!words.ok) return words;
-  const reallySet = shownRatio(row, Uint16Array.from(words.value));
-  return accept({ words: words.value, rounded: !reallySet || compare(reallySet, typed.value) !== 0 });
+  const encode = (shown: Ratio): Parsed<number[]> => {
+    const raw = inverse ? inverse(shown) : shown;
+    return mode.range ? encodeInteger(row, mode, round(raw)) : encodeFloat(mode, raw);
+  };
+  const words = encode(typed.value);
+  const reallySet = words.ok && shownRatio(row, Uint16Array.from(words.value));
+  const rounded = !reallySet || compare(reallySet, typed.value) !== 0;
+  // "1.500" is in doubt where 1500 would fit, unless the register takes all three decimals and needs them.
+  const doubt = ambiguityOf(text);
+  if (doubt && (rounded || doubt.endsInZero) && encode(doubt.asThousands).ok) return reject(doubt.error);
+  return words.ok ? accept({ words: words.value, rounded }) : words;
 }
