@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { SectionBand } from '../ui/Bands';
 import { BottomSpace } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
 import { TARGET_ICONS } from '../ui/Icon';
+import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { Progress } from '../ui/Progress';
@@ -86,7 +86,7 @@ export function ScanView({ type, onStart, children }: Props): ReactNode {
 
   return (
     <AboveKeyboard>
-      <FlashList
+      <List
         {...FORM_SCROLLING}
         data={hits}
         keyExtractor={(hit) => describeHit(hit).title}

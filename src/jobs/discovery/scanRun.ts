@@ -1,5 +1,4 @@
 import { Alarm } from '../../modbus/link/clock';
-import { LinkTransport } from '../../modbus/link/linkTransport';
 import type { ModbusTransport, Response, TransportListener } from '../../modbus/link/transport';
 import type { AdapterFailure } from '../../modbus/messages/failure';
 import { encodeRead } from '../../modbus/pdu/pdu';
@@ -48,16 +47,10 @@ export class ScanRun {
     work: (probe: Probe) => Promise<void>,
     onFrame?: TransportListener['frame'],
   ): Promise<void> {
-    const transport = new LinkTransport({
-      dial: this.context.conditions.dial(target),
-      line: target.type === 'rtu' ? target : undefined,
-      clock: this.context.services.clock,
-      probing: true,
-      listener: {
-        frame: (kind, bytes) => onFrame?.(kind, bytes),
-        opened: () => undefined,
-        lost: (failure) => this.end('cancelled', failure),
-      },
+    const transport = this.context.channels.probe(target, {
+      frame: (kind, bytes) => onFrame?.(kind, bytes),
+      opened: () => undefined,
+      lost: (failure) => this.end('cancelled', failure),
     });
     this.transports.add(transport);
     try {
