@@ -54,7 +54,10 @@ export class Traffic {
   /** Null after a reset, so that a request from before it counts nowhere. */
   private sentAt: number | null = null;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly onChange?: () => void,
+  ) {}
 
   counters(): Counters {
     return { ...this.counts };
@@ -86,6 +89,7 @@ export class Traffic {
     const serial = this.captured++;
     const kept = bytes.length > MAX_CAPTURED_BYTES ? bytes.slice(0, MAX_CAPTURED_BYTES) : bytes;
     this.ring[serial % MAX_FRAMES] = { serial, at: this.clock.wall(), kind, bytes: kept };
+    if (kind !== 'reply') this.onChange?.();
   }
 
   /** A late frame has settled `request`, which had ended without an answer. */
