@@ -4,6 +4,15 @@ import { shareAsync } from 'expo-sharing';
 import type { LogSession } from '../types/model';
 import { sizeText } from '../values/numbers/counts';
 
+export interface ExportPlan {
+  /** Ids, the connection's first, so that its exports are removed with it. */
+  folder: readonly string[];
+  /** From `exportName`. Its ending says whether this is CSV or plain text. */
+  name: string;
+  /** The room that the file needs. */
+  byteCount: number;
+}
+
 export interface ExportFile {
   append(text: string): Promise<void>;
   /** Resolves when the share sheet closes, whether or not anything was sent. */
@@ -12,17 +21,23 @@ export interface ExportFile {
 
 export interface ExportFiles {
   create(log: LogSession, name: string): ExportFile;
-  /** Removes one log's files, one connection's, or all. */
-  remove(...ids: [] | [connectionId: string] | [connectionId: string, logId: string]): void;
+  begin(plan: ExportPlan): ExportFile;
+  /** Removes a folder with all that is under it, or without ids, every export. */
+  remove(...folder: string[]): void;
 }
 
-function folder(...ids: string[]): Directory {
-  return new Directory(Paths.cache, 'exports', ...ids);
+const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+const PLAIN_TEXT = { mimeType: 'text/plain', UTI: 'public.plain-text' };
+
+function directoryAt(folder: readonly string[]): Directory {
+  return new Directory(Paths.cache, 'exports', ...folder);
 }
 
 export const exportFiles: ExportFiles = {
-  create({ connectionId, id, byteCount }, name) {
-    const file = new File(folder(connectionId, id), name);
+  create: ({ connectionId, id, byteCount }, name) =>
+    exportFiles.begin({ folder: [connectionId, id], name, byteCount }),
+  begin({ folder, name, byteCount }) {
+    const file = new File(directoryAt(folder), name);
     file.create({ intermediates: true, overwrite: true });
     // On iOS an append to a full disk raises an exception that the library does not catch.
     if (byteCount > (Paths.availableDiskSpace ?? Infinity)) {
@@ -31,16 +46,11 @@ export const exportFiles: ExportFiles = {
     }
     return {
       append: async (text) => file.write(text, { append: true }),
-      share: () =>
-        shareAsync(file.uri, {
-          mimeType: 'text/csv',
-          UTI: 'public.comma-separated-values-text',
-          dialogTitle: 'Export log',
-        }),
+      share: () => shareAsync(file.uri, { ...(name.endsWith('.csv') ? CSV : PLAIN_TEXT), dialogTitle: name }),
     };
   },
-  remove(...ids) {
-    const directory = folder(...ids);
+  remove(...folder) {
+    const directory = directoryAt(folder);
     if (directory.exists) directory.delete();
   },
 };

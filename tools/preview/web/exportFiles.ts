@@ -4,14 +4,17 @@ const urls = new Map<string, string>();
 
 /** The share sheet is a download. */
 export const exportFiles: ExportFiles = {
-  create({ connectionId, id: logId }, name) {
+  create({ connectionId, id, byteCount }, name) {
+    return this.begin({ folder: [connectionId, id], name, byteCount });
+  },
+  begin({ folder, name }) {
     const parts: Blob[] = [];
     return {
       append: async (text) => void parts.push(new Blob([text])),
       async share() {
-        exportFiles.remove(connectionId, logId);
-        const href = URL.createObjectURL(new Blob(parts, { type: 'text/csv' }));
-        urls.set(`${connectionId}/${logId}`, href);
+        exportFiles.remove(...folder);
+        const href = URL.createObjectURL(new Blob(parts, { type: 'application/octet-stream' }));
+        urls.set(folder.join('/'), href);
         Object.assign(document.createElement('a'), { href, download: name }).click();
       },
     };

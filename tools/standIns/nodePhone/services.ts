@@ -12,8 +12,11 @@ import { SimulatedUsb } from '../usbSerial';
 
 function exportFilesIn(folder: string): ExportFiles {
   return {
-    create({ connectionId, id: logId }, name) {
-      const file = join(folder, connectionId, logId, name);
+    create({ connectionId, id, byteCount }, name) {
+      return this.begin({ folder: [connectionId, id], name, byteCount });
+    },
+    begin({ folder: ids, name }) {
+      const file = join(folder, ...ids, name);
       mkdirSync(join(file, '..'), { recursive: true });
       writeFileSync(file, '');
       return { append: async (text) => appendFileSync(file, text), share: async () => undefined };
