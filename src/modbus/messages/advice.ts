@@ -109,7 +109,7 @@ export function adviseOn(failure: Failure, known: Evidence | boolean = {}): stri
     case 'closed':
       return 'Another client may have taken the connection, or the device may need a gap between requests.';
     case 'transaction':
-      return 'The device does not repeat the transaction id. Check that it is set to Modbus TCP.';
+      return adviseOnTransaction(failure.expected, failure.got);
     case 'unit':
     case 'function':
       return 'This reply belongs to another request. Check the unit ID, and look for a second master.';
