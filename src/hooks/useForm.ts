@@ -5,6 +5,8 @@ import type { Checked, FieldErrors } from '../values/input/parsed';
 export interface FieldBinding<Value> {
   value: Value;
   error: string | undefined;
+  /** How many submits were refused. At each, the first field with an error scrolls into view. */
+  refusals?: number;
   onChange(value: Value): void;
 }
 
@@ -12,6 +14,7 @@ export interface Form<Draft, Value> {
   draft: Draft;
   errors: FieldErrors;
   hasErrors: boolean;
+  refusals: number;
   isDirty: boolean;
   change(changes: Partial<Draft>): void;
   /** A change that does not count as the user's edit. */
@@ -29,6 +32,7 @@ export function useForm<Draft extends object, Value>(
   const [start, setStart] = useState(initial);
   const [draft, setDraft] = useState(initial);
   const [submitted, setSubmitted] = useState(false);
+  const [refusals, setRefusals] = useState(0);
   const checked = submitted ? check(draft) : null;
   const errors = checked && !checked.ok ? checked.errors : {};
   const change = (changes: Partial<Draft>): void => setDraft((current) => ({ ...current, ...changes }));
@@ -37,6 +41,7 @@ export function useForm<Draft extends object, Value>(
     draft,
     errors,
     hasErrors: checked?.ok === false,
+    refusals,
     isDirty: Object.entries(draft).some(([name, value]) => start[name as keyof Draft] !== value),
     change,
     preset(changes) {
@@ -46,12 +51,15 @@ export function useForm<Draft extends object, Value>(
     bind: (name) => ({
       value: draft[name],
       error: errors[name],
+      refusals,
       onChange: (value) => setDraft((current) => ({ ...current, [name]: value })),
     }),
     submit() {
       setSubmitted(true);
       const result = check(draft);
-      return result.ok ? result.value : null;
+      if (result.ok) return result.value;
+      setRefusals((count) => count + 1);
+      return null;
     },
   };
 }

@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
-import { useRoutes } from '../../hooks/useRoutes';
 import type { ConnectionSettings, Connection, Target } from '../../types/model';
 import { blocksOnDefaultUnit, changeSettings } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
@@ -11,8 +10,8 @@ import { countText } from '../../values/numbers/counts';
 import type { Ask, Question } from '../dialogs/useQuestion';
 import { Editor } from '../forms/Editor';
 import { FieldPair, Fields } from '../forms/Fields';
+import { FoldedFields } from '../forms/FoldedFields';
 import { TextField } from '../forms/TextField';
-import { Action } from '../ui/Action';
 import { RtuFields, TcpFields } from './TargetFields';
 
 interface Props {
@@ -36,10 +35,7 @@ function moveQuestion(connection: Connection, newUnit: number): Question | null 
 
 export function ConnectionForm({ type, connection, known }: Props): ReactNode {
   const changes = useConnectionChanges();
-  const navigation = useRoutes();
   const form = useForm(connectionDraft(type, connection ?? known), checkConnection);
-  const [expanded, setExpanded] = useState(Boolean(connection?.settleMs || connection?.gapMs));
-  const showAdvanced = expanded || Boolean(form.errors.settleMs ?? form.errors.gapMs);
 
   const save = async (settings: ConnectionSettings, ask: Ask): Promise<boolean> => {
     const question = connection && moveQuestion(connection, settings.defaultUnit);
@@ -52,7 +48,7 @@ export function ConnectionForm({ type, connection, known }: Props): ReactNode {
   };
 
   return (
-    <Editor form={form} save={save} leave={connection ? undefined : () => navigation.popToTop()}>
+    <Editor form={form} save={save}>
       <Fields>
         <TextField label="Name" hint="Optional" {...form.bind('name')} />
         {type === 'tcp' ? <TcpFields form={form} /> : <RtuFields form={form} />}
@@ -64,29 +60,26 @@ export function ConnectionForm({ type, connection, known }: Props): ReactNode {
           />
           <TextField label="Timeout" keys="digits" suffix="ms" {...form.bind('timeoutMs')} />
         </FieldPair>
-        <Action
+        <FoldedFields
           label="Advanced"
-          icon={showAdvanced ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setExpanded(!showAdvanced)}
-        />
-        {showAdvanced && (
-          <>
-            <TextField
-              label="Wait after connecting"
-              keys="digits"
-              suffix="ms"
-              hint="Some inverters need 1000 to 5000 ms."
-              {...form.bind('settleMs')}
-            />
-            <TextField
-              label="Gap between requests"
-              keys="digits"
-              suffix="ms"
-              hint="Some meters restart without one."
-              {...form.bind('gapMs')}
-            />
-          </>
-        )}
+          startsOpen={Boolean(connection?.settleMs || connection?.gapMs)}
+          hasError={Boolean(form.errors.settleMs ?? form.errors.gapMs)}
+        >
+          <TextField
+            label="Wait after connecting"
+            keys="digits"
+            suffix="ms"
+            hint="Some inverters need 1000 to 5000 ms."
+            {...form.bind('settleMs')}
+          />
+          <TextField
+            label="Gap between requests"
+            keys="digits"
+            suffix="ms"
+            hint="Some meters restart without one."
+            {...form.bind('gapMs')}
+          />
+        </FoldedFields>
       </Fields>
     </Editor>
   );

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, Text, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { CORNER_RADIUS, space } from '../../constants/metrics';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { FormScroll } from '../forms/FormScroll';
+import { shortName } from '../ui/shortName';
 import { layout, text } from '../ui/textStyles';
+import { useToastBottom } from '../ui/Toasts';
 
 interface Props {
   title: string;
@@ -19,6 +23,9 @@ interface Props {
  * any text field inside that Portal: state from outside arrives a render late, and typing jumps.
  */
 export function Sheet({ title, onDismiss, actions, children }: Props): ReactNode {
+  // Leaves room for a toast without ever moving the buttons down, which would put Confirm where Cancel was.
+  const room = useToastBottom() + space.medium;
+  const place = useIsShortScreen() ? [styles.low, { paddingTop: room }] : { paddingVertical: room };
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <View style={layout.fill}>
@@ -26,16 +33,16 @@ export function Sheet({ title, onDismiss, actions, children }: Props): ReactNode
           visible
           onDismiss={onDismiss}
           overlayAccessibilityLabel="Dismiss"
-          style={styles.frame}
+          style={[styles.frame, place]}
           contentContainerStyle={styles.card}
         >
           <View role="dialog" aria-label={title} style={layout.shrink}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text role="heading" style={text.title} numberOfLines={3}>
-                {title}
+            <FormScroll contentContainerStyle={styles.content}>
+              <Text role="heading" style={text.title}>
+                {shortName(title)}
               </Text>
               {children}
-            </ScrollView>
+            </FormScroll>
             {actions && <View style={styles.actions}>{actions}</View>}
           </View>
         </Modal>
@@ -46,6 +53,7 @@ export function Sheet({ title, onDismiss, actions, children }: Props): ReactNode
 
 const styles = StyleSheet.create({
   frame: { padding: space.medium },
+  low: { justifyContent: 'flex-end' },
   card: { flexShrink: 1, maxHeight: '100%', backgroundColor: colors.page, borderRadius: 2 * CORNER_RADIUS },
   content: { padding: space.side, paddingBottom: space.medium, gap: space.medium },
   actions: { paddingHorizontal: space.side, paddingBottom: space.medium, gap: space.tight },

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { useAttempt } from '../../hooks/useAttempt';
 import type { Form } from '../../hooks/useForm';
@@ -10,18 +10,17 @@ import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
 import { text } from '../ui/textStyles';
 import { AboveKeyboard, FORM_SCROLLING } from './Fields';
+import { FormScroll } from './FormScroll';
 
 interface Props<Draft, Value> {
   form: Form<Draft, Value>;
   /** Resolves to false if the user backed out of a question. */
   save(value: Value, ask: Ask): Promise<boolean>;
-  /** Where to go after saving, if not back. */
-  leave?(): void;
   children: ReactNode;
 }
 
 /** A form screen: scrolls above the keyboard, saves once, and asks before dropping edits. */
-export function Editor<Draft, Value>({ form, save, leave, children }: Props<Draft, Value>): ReactNode {
+export function Editor<Draft, Value>({ form, save, children }: Props<Draft, Value>): ReactNode {
   const navigation = useRoutes();
   const attempt = useAttempt();
   const [question, ask] = useQuestion();
@@ -39,12 +38,12 @@ export function Editor<Draft, Value>({ form, save, leave, children }: Props<Draf
     let saved = false;
     await attempt('save', async () => (saved = await save(value, ask)));
     stage.current = saved ? 'saved' : 'editing';
-    if (saved) (leave ?? navigation.goBack)();
+    if (saved) navigation.goBack();
   };
 
   return (
     <AboveKeyboard>
-      <ScrollView {...FORM_SCROLLING}>{children}</ScrollView>
+      <FormScroll {...FORM_SCROLLING}>{children}</FormScroll>
       <BottomBar column>
         {form.hasErrors && <Text style={text.failure}>Not saved: check the marked fields.</Text>}
         <Action look="filled" label="Save" onPress={onSave} />

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { text } from '../ui/textStyles';
+import { RevealField } from './FormScroll';
 
 interface NoteProps {
   error?: string;
@@ -22,14 +23,22 @@ export function FieldNote({ error, hint }: NoteProps): ReactNode {
 interface Props extends NoteProps {
   label: string;
   focused?: boolean;
+  refusals?: number;
   children: ReactNode;
 }
 
 /** A label that floats on a field's outline, and a note under it. Paper's own label clips large text. */
-export function FieldFrame({ label, focused, error, hint, children }: Props): ReactNode {
+export function FieldFrame({ label, focused, error, hint, refusals, children }: Props): ReactNode {
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealField);
+  const revealError = useEffectEvent(() => error && frame.current && reveal(frame.current));
+  useEffect(() => {
+    if (refusals) revealError();
+  }, [refusals]);
+
   const color = error ? colors.failure : focused ? colors.focus : colors.secondaryText;
   return (
-    <View>
+    <View ref={frame} collapsable={false}>
       <Text aria-hidden style={[styles.label, { color }]}>
         {label}
       </Text>

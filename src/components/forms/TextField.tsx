@@ -1,12 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { type KeyboardTypeOptions, Platform } from 'react-native';
+import { type KeyboardTypeOptions, Platform, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import type { FieldBinding } from '../../hooks/useForm';
+import { TAKES_DOUBLE_TAPS } from '../ui/DoubleTapGuard';
 import { FieldFrame } from './FieldFrame';
 
-/** `symbols` has minus, separators and, one tap away, the hex letters, all of which number pads lack. */
-type Keys = 'words' | 'digits' | 'symbols';
+/**
+ * `symbols` has minus, separators and, one tap away, the hex letters, all of which number pads lack.
+ * A `list` wraps, so that none of it is out of sight. Android's password keyboard would prevent that.
+ */
+type Keys = 'words' | 'digits' | 'symbols' | 'list';
 
 const KEYBOARDS: Record<Keys, KeyboardTypeOptions> = {
   words: 'default',
@@ -16,6 +20,7 @@ const KEYBOARDS: Record<Keys, KeyboardTypeOptions> = {
     android: 'visible-password',
     default: 'default',
   }),
+  list: Platform.select({ ios: 'numbers-and-punctuation', default: 'default' }),
 };
 
 interface Props extends FieldBinding<string> {
@@ -34,29 +39,33 @@ export function TextField(props: Props): ReactNode {
   const { label, keys = 'words', value, error, hint, prefix, suffix } = props;
   const [focused, setFocused] = useState(false);
   return (
-    <FieldFrame label={label} focused={focused} error={error} hint={hint}>
-      <TextInput
-        mode="outlined"
-        accessibilityLabel={label}
-        value={value}
-        error={error !== undefined}
-        keyboardType={KEYBOARDS[keys]}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-        autoFocus={props.autoFocus}
-        disabled={props.disabled}
-        left={prefix ? <TextInput.Affix text={prefix} /> : undefined}
-        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
-        onChangeText={props.onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => {
-          setFocused(false);
-          props.onBlur?.();
-        }}
-        onSubmitEditing={props.onSubmit}
-      />
+    <FieldFrame label={label} focused={focused} error={error} hint={hint} refusals={props.refusals}>
+      <View {...TAKES_DOUBLE_TAPS}>
+        <TextInput
+          mode="outlined"
+          accessibilityLabel={label}
+          value={value}
+          error={error !== undefined}
+          keyboardType={KEYBOARDS[keys]}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="done"
+          multiline={keys === 'list'}
+          submitBehavior="blurAndSubmit"
+          autoFocus={props.autoFocus}
+          disabled={props.disabled}
+          left={prefix ? <TextInput.Affix text={prefix} /> : undefined}
+          right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
+          onChangeText={props.onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            props.onBlur?.();
+          }}
+          onSubmitEditing={props.onSubmit}
+        />
+      </View>
     </FieldFrame>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { Icon, type IconName } from './Icon';
+import { shortName } from './shortName';
 import { layout, text } from './textStyles';
 
 interface SectionProps {
@@ -40,8 +41,8 @@ export function HeadBand({ icon, title, detail, status, children }: HeadProps): 
         <Icon name={icon} />
       </View>
       <View style={layout.fill}>
-        <Text role="heading" style={[text.title, styles.name]} numberOfLines={2}>
-          {title}
+        <Text role="heading" style={[text.title, styles.name]}>
+          {shortName(title)}
         </Text>
         <View style={styles.statusLine}>
           <Text style={[text.detail, layout.shrink]}>{detail}</Text>

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-na
 import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
 import { Icon, type IconName } from './Icon';
+import { shortName } from './shortName';
 import { layout, text } from './textStyles';
 
 /** With less room than this, the status moves under the words. */
@@ -34,9 +35,7 @@ export function ListRow({ icon, title, detail, status, button, onPress, onLongPr
         <Icon name={icon} />
         <View style={styles.middle}>
           <View style={[styles.words, { flexBasis }]}>
-            <Text style={text.strong} numberOfLines={2}>
-              {title}
-            </Text>
+            <Text style={text.strong}>{shortName(title)}</Text>
             <Text style={text.detail}>{detail}</Text>
           </View>
           {status}

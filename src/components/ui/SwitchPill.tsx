@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: space.small,
     paddingRight: space.side,
-    pointerEvents: 'box-none',
+    // A phone's own switch would flip under a second tap that the app has not heard of yet.
+    pointerEvents: Platform.OS === 'web' ? 'box-none' : 'none',
   },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -12,12 +12,36 @@ import { layout, text } from './textStyles';
 /** Below the app bar, so that Back stays within reach. */
 const BELOW_APP_BAR = 68;
 
+let toastBottom = 0;
+const listeners = new Set<() => void>();
+
+function setToastBottom(bottom: number): void {
+  toastBottom = bottom;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** How far below the status bar the toast ends, or 0 without one. */
+export function useToastBottom(): number {
+  return useSyncExternalStore(subscribe, () => toastBottom);
+}
+
 /** The library's own toast cuts its text to one line. */
 function toastOf(icon: IconName, backgroundColor: string): (params: ToastConfigParams<unknown>) => ReactNode {
   return function ToastBody({ text1, hide, isVisible }) {
+    useEffect(() => (isVisible ? () => setToastBottom(0) : undefined), [isVisible]);
     if (!isVisible) return null;
     return (
-      <Pressable role="alert" onPress={() => hide()} style={[styles.toast, { backgroundColor }]}>
+      <Pressable
+        role="alert"
+        onPress={() => hide()}
+        onLayout={({ nativeEvent }) => setToastBottom(BELOW_APP_BAR + nativeEvent.layout.height)}
+        style={[styles.toast, { backgroundColor }]}
+      >
         <Icon name={icon} color={colors.onAccent} />
         <Text style={[text.body, layout.shrink, styles.words]}>{text1}</Text>
       </Pressable>
