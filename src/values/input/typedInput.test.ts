@@ -40,7 +40,7 @@ describe('numbers', () => {
 
   test.each([
     ['1,234', 'ambiguous: type 1234 or 1.234'],
-    ['-10,000', 'ambiguous: type 10000 or 10'],
+    ['-10,000', 'ambiguous: type -10000 or -10'],
     ['1,234.5', 'thousands separators'],
     ['1 000', 'thousands separators'],
     ['12abc', 'not a number'],
