@@ -21,6 +21,7 @@ export function AddressHint({ typed, onAccept }: Props): ReactNode {
     <Banner
       tone="notice"
       message={`In a manual, ${typed.trim()} usually means ${meaning}.`}
+      advice="Some manuals, SunSpec’s among them, mean the wire address. Then leave it as typed."
       action={{ label: `Use ${meaning}`, onPress: accept }}
     />
   );

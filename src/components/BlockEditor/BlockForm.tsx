@@ -4,19 +4,25 @@ import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
 import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu/pdu';
 import type { Block, BlockSettings, Connection } from '../../types/model';
-import { addBlock, changeBlock, droppedAddresses } from '../../values/connections/connectionEdits';
+import {
+  addBlock,
+  changeBlock,
+  type ConnectionEdit,
+  replaceBlock,
+  withSettings,
+} from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
 import { type BlockDraft, checkBlock } from '../../values/input/blockForm';
-import { countText } from '../../values/numbers/counts';
 import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE, MODES } from '../../values/registers/displayModes';
-import type { Ask } from '../dialogs/useQuestion';
+import { agrees, type Ask } from '../dialogs/useQuestion';
 import { MODE_CHOICES } from '../forms/choices';
 import { Editor } from '../forms/Editor';
 import { Fields } from '../forms/Fields';
 import { SelectField } from '../forms/SelectField';
 import { TextField } from '../forms/TextField';
 import { AddressHint } from './AddressHint';
+import { dropQuestion, hideQuestion, tableQuestion } from './blockQuestions';
 
 const CODE_CHOICES = READ_CODES.map((code) => ({
   value: code,
@@ -45,6 +51,18 @@ function modeHint({ displayMode, quantity }: BlockSettings): string | undefined 
     : `Each value takes ${words} registers, so make the quantity a multiple of ${words}.`;
 }
 
+/** Asks before any register's settings are moved, dropped or hidden. Null if the user backs out. */
+async function agreedEdit(block: Block, settings: BlockSettings, ask: Ask): Promise<ConnectionEdit | null> {
+  const question = tableQuestion(block, settings);
+  const moves = question ? await ask(question) : 'yes';
+  if (moves === 'no') return replaceBlock(block.id, settings);
+  const isAgreed =
+    moves === 'yes' &&
+    (await agrees(ask, dropQuestion(block, settings))) &&
+    (await agrees(ask, hideQuestion(block, withSettings(block, settings))));
+  return isAgreed ? changeBlock(block.id, settings) : null;
+}
+
 export function BlockForm({
   connection,
   block,
@@ -59,14 +77,9 @@ export function BlockForm({
   const checked = checkBlock(draft, type);
 
   const save = async (settings: BlockSettings, ask: Ask): Promise<boolean> => {
-    const dropped = block ? droppedAddresses(block, settings) : [];
-    if (dropped.length > 0) {
-      const title = `Drop the settings of ${countText(dropped.length, 'register')}?`;
-      const message = `The new range leaves out ${dropped.join(', ')}. Alias, unit, mode and formula are deleted there.`;
-      if ((await ask({ title, message, yes: 'Drop and save' })) !== 'yes') return false;
-    }
-    await changes.edit(connection.id, block ? changeBlock(block.id, settings) : addBlock(settings));
-    return true;
+    const edit = block ? await agreedEdit(block, settings, ask) : addBlock(settings);
+    if (edit) await changes.edit(connection.id, edit);
+    return edit !== null;
   };
 
   return (

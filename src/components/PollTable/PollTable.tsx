@@ -1,12 +1,14 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Block, Connection } from '../../types/model';
 import { type Row, rowsOf } from '../../values/registers/rows';
 import { useQuestion } from '../dialogs/useQuestion';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { layout } from '../ui/textStyles';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
 import { BlockHeader } from './BlockHeader';
@@ -14,11 +16,12 @@ import { BlockMenu } from './BlockMenu';
 import { PollActions } from './PollActions';
 import { PollHead } from './PollHead';
 import { RegisterRow } from './RegisterRow';
+import { useBlockInView } from './useBlockInView';
 
 type Item = Block | Row;
 
-/** On a shorter screen, or with larger text, the head scrolls away to leave room for the rows. */
-const MIN_HEIGHT_FOR_FIXED_HEAD = 640;
+/** The list would otherwise follow its top row when blocks change places. */
+const KEEP_OFFSET = { disabled: true };
 
 const isRow = (item: Item): item is Row => 'block' in item;
 const keyOf = (item: Item): string => (isRow(item) ? `${item.block.id}:${item.address}` : item.id);
@@ -34,10 +37,10 @@ const NO_BLOCKS = (
 
 export function PollTable({ connection }: { connection: Connection }): ReactNode {
   const navigation = useRoutes();
-  const { height, fontScale } = useWindowDimensions();
   const { id: connectionId, blocks } = connection;
   const { type } = connection.target;
   const items = useMemo(() => blocks.flatMap((block): Item[] => [block, ...rowsOf(block)]), [blocks]);
+  const [table, follow] = useBlockInView(blocks, items);
   const [menuFor, setMenuFor] = useState<Block | null>(null);
   const [question, ask] = useQuestion();
   const [writeSheet, openWriteSheet] = useWriteSheet(connectionId);
@@ -58,11 +61,14 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
   );
 
   const head = <PollHead connection={connection} />;
-  const isHeadFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEAD;
+  // On a short screen the head scrolls away to leave room for the rows.
+  const isHeadFixed = !useIsShortScreen();
   return (
     <View style={layout.fill}>
       {isHeadFixed && head}
-      <FlashList
+      <List
+        ref={table}
+        maintainVisibleContentPosition={KEEP_OFFSET}
         testID="registers"
         data={items}
         renderItem={renderItem}
@@ -73,7 +79,13 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
       />
       <PollActions connection={connection} />
       {menuFor && (
-        <BlockMenu connection={connection} block={menuFor} ask={ask} onClose={() => setMenuFor(null)} />
+        <BlockMenu
+          connection={connection}
+          block={menuFor}
+          ask={ask}
+          onMove={follow}
+          onClose={() => setMenuFor(null)}
+        />
       )}
       {writeSheet}
       {question}

@@ -6,13 +6,15 @@ import { useForm } from '../../hooks/useForm';
 import { useNotify } from '../../hooks/useNotify';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection, RegisterSettings } from '../../types/model';
-import { changeRegister } from '../../values/connections/connectionEdits';
+import { changeRegister, withRegister } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
 import { parseFormula } from '../../values/formula/formulaParser';
 import { checkRegister } from '../../values/input/registerForm';
 import { manualSpanText, placeText } from '../../values/registers/addressing';
 import { MODES } from '../../values/registers/displayModes';
-import { BLANK_REGISTER, isWritable, type Row, rowAt } from '../../values/registers/rows';
+import { BLANK_REGISTER, isWritable, type Row, rowAt, whyNoValue } from '../../values/registers/rows';
+import { hideQuestion } from '../BlockEditor/blockQuestions';
+import { agrees, type Ask } from '../dialogs/useQuestion';
 import { MODE_CHOICES } from '../forms/choices';
 import { Editor } from '../forms/Editor';
 import { FieldPair, Fields } from '../forms/Fields';
@@ -23,9 +25,6 @@ import { HeadBand } from '../ui/Bands';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
 import { FormulaPreview } from './FormulaPreview';
 import { History } from './History';
-
-const LACKS_PARTNERS =
-  'This mode needs the next registers too. Enlarge the block, or choose a narrower mode.';
 
 export function RegisterForm({ connection, row }: { connection: Connection; row: Row }): ReactNode {
   const changes = useConnectionChanges();
@@ -39,7 +38,7 @@ export function RegisterForm({ connection, row }: { connection: Connection; row:
 
   // The row as it would be after saving, so that the chart and the preview follow the typing.
   const drafted = useMemo(
-    () => rowAt({ ...block, registers: { ...block.registers, [address]: draft } }, address) ?? row,
+    () => rowAt(withRegister(block, address, draft), address) ?? row,
     [block, address, draft, row],
   );
   const modeChoices = useMemo(
@@ -47,7 +46,8 @@ export function RegisterForm({ connection, row }: { connection: Connection; row:
     [block.displayMode],
   );
 
-  const save = async (settings: RegisterSettings): Promise<boolean> => {
+  const save = async (settings: RegisterSettings, ask: Ask): Promise<boolean> => {
+    if (!(await agrees(ask, hideQuestion(block, withRegister(block, address, settings))))) return false;
     await changes.edit(connection.id, changeRegister(block.id, address, settings));
     return true;
   };
@@ -78,7 +78,7 @@ export function RegisterForm({ connection, row }: { connection: Connection; row:
             <SelectField
               label="Display mode"
               choices={modeChoices}
-              hint={drafted.mode ? undefined : LACKS_PARTNERS}
+              hint={drafted.mode ? undefined : whyNoValue(drafted)}
               {...form.bind('displayMode')}
             />
             <View>

@@ -19,6 +19,11 @@ type Answer = 'yes' | 'no' | 'cancel';
 
 export type Ask = (question: Question) => Promise<Answer>;
 
+/** True if there is nothing to ask, or the answer is yes. */
+export async function agrees(ask: Ask, question: Question | null): Promise<boolean> {
+  return !question || (await ask(question)) === 'yes';
+}
+
 export const DISCARD_QUESTION: Question = {
   title: 'Discard changes?',
   message: 'What you entered here will be lost.',
@@ -40,7 +45,7 @@ export function useQuestion(): [dialog: ReactNode, ask: Ask] {
   };
   const actions = (
     <>
-      <ConfirmAction label={open.yes} onPress={answer('yes')} />
+      <ConfirmAction key={open.title} label={open.yes} onPress={answer('yes')} />
       {open.no && <Action label={open.no} onPress={answer('no')} />}
       <Action label="Cancel" onPress={answer('cancel')} />
     </>

@@ -6,7 +6,7 @@ import type {
   Connection,
   RegisterSettings,
 } from '../../types/model';
-import { parseLabel } from '../input/typedText';
+import { copyName } from './names';
 import { newId } from './newId';
 
 export type ConnectionEdit = (connection: Connection) => Connection;
@@ -19,15 +19,8 @@ export function newConnection(settings: ConnectionSettings, createdAt: number): 
 }
 
 export function copyOf(connection: Connection, createdAt: number): Connection {
-  const name = parseLabel(`${connection.name} copy`);
   const blocks = connection.blocks.map((block) => ({ ...block, id: newId() }));
-  return {
-    ...connection,
-    id: newId(),
-    name: name.ok ? name.value : connection.name,
-    createdAt,
-    blocks,
-  };
+  return { ...connection, id: newId(), name: copyName(connection.name), createdAt, blocks };
 }
 
 export function blocksOnDefaultUnit(connection: Connection): Block[] {
@@ -72,12 +65,19 @@ export function droppedAddresses(block: Block, { startAddress, quantity }: Block
     .filter((address) => address < startAddress || address >= startAddress + quantity);
 }
 
+export function withSettings(block: Block, settings: BlockSettings): Block {
+  const registers = { ...block.registers };
+  for (const address of droppedAddresses(block, settings)) delete registers[address];
+  return { ...block, ...settings, registers };
+}
+
 export function changeBlock(blockId: string, settings: BlockSettings): ConnectionEdit {
-  return editBlock(blockId, (block) => {
-    const registers = { ...block.registers };
-    for (const address of droppedAddresses(block, settings)) delete registers[address];
-    return { ...block, ...settings, registers };
-  });
+  return editBlock(blockId, (block) => withSettings(block, settings));
+}
+
+/** Keeps the block's place in the order, and none of its registers' settings. */
+export function replaceBlock(blockId: string, settings: BlockSettings): ConnectionEdit {
+  return editBlock(blockId, ({ id }) => ({ ...settings, id, registers: {} }));
 }
 
 export function moveBlock(blockId: string, step: 1 | -1): ConnectionEdit {
@@ -94,10 +94,12 @@ export function removeBlock(blockId: string): ConnectionEdit {
   return (connection) => ({ ...connection, blocks: connection.blocks.filter(({ id }) => id !== blockId) });
 }
 
+export function withRegister(block: Block, address: number, settings: RegisterSettings): Block {
+  const registers = { ...block.registers, [address]: settings };
+  if (!Object.values(settings).some(Boolean)) delete registers[address];
+  return { ...block, registers };
+}
+
 export function changeRegister(blockId: string, address: number, settings: RegisterSettings): ConnectionEdit {
-  return editBlock(blockId, (block) => {
-    const registers = { ...block.registers, [address]: settings };
-    if (!Object.values(settings).some(Boolean)) delete registers[address];
-    return { ...block, registers };
-  });
+  return editBlock(blockId, (block) => withRegister(block, address, settings));
 }

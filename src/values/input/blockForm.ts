@@ -1,6 +1,7 @@
 import { ADDRESS } from '../../constants/limits';
-import { rangeProblem } from '../../modbus/pdu/pdu';
+import { isBitCode, rangeProblem } from '../../modbus/pdu/pdu';
 import type { BlockSettings, ModeId, ReadCode, Target } from '../../types/model';
+import { MODES } from '../registers/displayModes';
 import { unitBounds } from './connectionForm';
 import { accept, type Checked, checkFields, type Parsed, reject } from './parsed';
 import { parseInteger, parseWhole } from './typedNumber';
@@ -13,11 +14,14 @@ export interface BlockDraft {
   displayMode: ModeId;
 }
 
-function parseQuantity(text: string, code: ReadCode, start: number): Parsed<number> {
-  const quantity = parseWhole(text);
+function parseQuantity(draft: BlockDraft, start: number): Parsed<number> {
+  const quantity = parseWhole(draft.quantity);
   if (!quantity.ok) return quantity;
-  const problem = rangeProblem(code, start, Number(quantity.value));
-  return problem ? reject(problem) : accept(Number(quantity.value));
+  const problem = rangeProblem(draft.functionCode, start, Number(quantity.value));
+  if (problem) return reject(problem);
+  const { label, words } = MODES[draft.displayMode];
+  const holdsNoValue = !isBitCode(draft.functionCode) && quantity.value < words;
+  return holdsNoValue ? reject(`${label} needs at least ${words} registers`) : accept(Number(quantity.value));
 }
 
 export function checkBlock(draft: BlockDraft, type: Target['type']): Checked<BlockSettings> {
@@ -26,7 +30,7 @@ export function checkBlock(draft: BlockDraft, type: Target['type']): Checked<Blo
     unitId: parseInteger(draft.unitId, unitBounds(type)),
     functionCode: accept(draft.functionCode),
     startAddress,
-    quantity: parseQuantity(draft.quantity, draft.functionCode, startAddress.ok ? startAddress.value : 0),
+    quantity: parseQuantity(draft, startAddress.ok ? startAddress.value : 0),
     displayMode: accept(draft.displayMode),
   });
 }

@@ -1,6 +1,6 @@
 import { BAUD, type Bounds, PORT, RTU_UNIT, TCP_UNIT, TIMEOUT_MS, WAIT_MS } from '../../constants/limits';
 import type { ConnectionSettings, RtuTarget, Target } from '../../types/model';
-import { describeTarget } from '../connections/describeTarget';
+import { defaultName, typedName } from '../connections/names';
 import { accept, type Checked, checkFields, type Parsed, reject } from './parsed';
 import { parseEndpoint } from './typedHost';
 import { parseInteger } from './typedNumber';
@@ -42,16 +42,15 @@ const NEW_CONNECTION: Omit<ConnectionDraft, 'type'> = {
 };
 
 export function connectionDraft(type: Target['type'], known: Partial<ConnectionSettings>): ConnectionDraft {
-  const { target } = known;
-  const text = (key: 'name' | 'timeoutMs' | 'defaultUnit' | 'settleMs' | 'gapMs'): string =>
+  const { target, name = '' } = known;
+  const text = (key: 'timeoutMs' | 'defaultUnit' | 'settleMs' | 'gapMs'): string =>
     String(known[key] ?? NEW_CONNECTION[key]);
   return {
     ...NEW_CONNECTION,
     ...(target?.type === 'tcp' && { host: target.host, port: String(target.port) }),
     ...(target?.type === 'rtu' && { ...target, baud: String(target.baud) }),
     type,
-    // A name that was taken from the target must follow it, or it would name another device.
-    name: target && known.name === describeTarget(target) ? '' : text('name'),
+    name: target ? typedName({ name, target, defaultUnit: Number(text('defaultUnit')) }) : name,
     timeoutMs: text('timeoutMs'),
     defaultUnit: text('defaultUnit'),
     settleMs: text('settleMs'),
@@ -93,6 +92,6 @@ export function checkConnection(draft: ConnectionDraft): Checked<ConnectionSetti
   if (!target.ok || !rest.ok) {
     return { ok: false, errors: { ...(!target.ok && target.errors), ...(!rest.ok && rest.errors) } };
   }
-  const name = rest.value.name || describeTarget(target.value);
+  const name = rest.value.name || defaultName(target.value, rest.value.defaultUnit);
   return { ok: true, value: { ...rest.value, name, target: target.value } };
 }

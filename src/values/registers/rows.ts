@@ -1,7 +1,7 @@
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Block, RegisterSettings } from '../../types/model';
-import { type Formula, parseFormula } from '../formula/formulaParser';
-import { TABLES } from './addressing';
+import { type Formula, parseSavedFormula } from '../formula/formulaParser';
+import { spanText, TABLES } from './addressing';
 import { DEFAULT_MODE, type DisplayMode, MODES } from './displayModes';
 
 /** One value of a block: a bit, or one to four registers. */
@@ -41,7 +41,7 @@ function layOut(block: Block): Row[] {
     const { alias, unit, formula: formulaText } = block.registers[address] ?? BLANK_REGISTER;
     const mode = modeAt(block, offset);
     const takesFormula = formulaText !== '' && !isBitCode(block.functionCode) && !mode?.radix;
-    const parsed = takesFormula ? parseFormula(formulaText) : null;
+    const parsed = takesFormula ? parseSavedFormula(formulaText) : null;
     const width = mode?.words ?? 1;
     rows.push({
       block,
@@ -69,6 +69,25 @@ export function rowsOf(block: Block): Row[] {
 
 export function rowAt(block: Block, address: number): Row | undefined {
   return rowsOf(block).find((row) => address >= row.address && address < row.address + row.width);
+}
+
+/** The addresses that have settings but no row, because a wider value takes them in. */
+export function hiddenAddresses(block: Block): number[] {
+  const shown = new Set(rowsOf(block).map(({ address }) => address));
+  return Object.keys(block.registers)
+    .map(Number)
+    .filter((address) => !shown.has(address));
+}
+
+/** For a row without a mode. */
+export function whyNoValue({ block, address, offset }: Row): string {
+  const override = block.registers[address]?.displayMode;
+  const { words } = MODES[override ?? block.displayMode];
+  const first = override ? offset : offset - (offset % words);
+  const needs = `This ${16 * words}-bit value needs registers ${spanText(block.startAddress + first, words)}`;
+  return first + words > block.quantity
+    ? `${needs}, but the block ends at ${block.startAddress + block.quantity - 1}.`
+    : `${needs}, but another display mode uses one of them.`;
 }
 
 export function isWritable(row: Row): boolean {

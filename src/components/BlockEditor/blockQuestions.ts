@@ -1,0 +1,53 @@
+import type { Block, BlockSettings } from '../../types/model';
+import { droppedAddresses, withSettings } from '../../values/connections/connectionEdits';
+import { countText } from '../../values/numbers/counts';
+import { TABLES } from '../../values/registers/addressing';
+import { hiddenAddresses } from '../../values/registers/rows';
+import type { Question } from '../dialogs/useQuestion';
+import { shortName } from '../ui/shortName';
+
+const MOST_LISTED = 6;
+
+/** As in `1 (Current), 4 and 12 more`. */
+function listText({ registers }: Block, addresses: number[]): string {
+  const listed = addresses.slice(0, MOST_LISTED).map((address) => {
+    const alias = registers[address]?.alias;
+    return alias ? `${address} (${shortName(alias)})` : address;
+  });
+  const others = addresses.length - listed.length;
+  return listed.join(', ') + (others > 0 ? ` and ${others} more` : '');
+}
+
+/** The same address in another table is another register. Yes moves the settings, and no drops them. */
+export function tableQuestion(block: Block, settings: BlockSettings): Question | null {
+  const kept = Object.keys(withSettings(block, settings).registers).map(Number);
+  if (kept.length === 0 || settings.functionCode === block.functionCode) return null;
+  const [from, to] = [block, settings].map(({ functionCode }) => TABLES[functionCode].name.toLowerCase());
+  return {
+    title: `Move aliases and formulas to the ${to}?`,
+    message: `They were set for the ${from}: ${listText(block, kept)}. The ${to} at those addresses may hold something else.`,
+    yes: 'Move and save',
+    no: 'Drop and save',
+  };
+}
+
+export function dropQuestion(block: Block, settings: BlockSettings): Question | null {
+  const dropped = droppedAddresses(block, settings);
+  if (dropped.length === 0) return null;
+  return {
+    title: `Drop the settings of ${countText(dropped.length, 'register')}?`,
+    message: `The new range leaves out ${listText(block, dropped)}. Alias, unit, mode and formula are deleted there.`,
+    yes: 'Drop and save',
+  };
+}
+
+export function hideQuestion(before: Block, after: Block): Question | null {
+  const hiddenBefore = hiddenAddresses(before);
+  const hidden = hiddenAddresses(after).filter((address) => !hiddenBefore.includes(address));
+  if (hidden.length === 0) return null;
+  return {
+    title: `Hide ${countText(hidden.length, 'register')} in a wider value?`,
+    message: `The table will have no row for ${listText(after, hidden)}. Alias, unit, mode and formula are kept there, and return with a narrower mode.`,
+    yes: 'Hide and save',
+  };
+}
