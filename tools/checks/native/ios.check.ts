@@ -20,6 +20,11 @@ test('the app has its name, in portrait and a light theme', () => {
   assert.deepEqual(plistValue(info, 'UIUserInterfaceStyle'), ['Light']);
 });
 
+test('the app has the scene life cycle, without which a build from Xcode 27 dies at launch', () => {
+  assert.match(plistValue(info, 'UISceneDelegateClassName').join(), /SceneDelegate$/);
+  assert.doesNotMatch(read(app, 'AppDelegate.swift'), /UIWindow\(frame:/);
+});
+
 test('the icon and the splash screen are generated', () => {
   assert.ok(existsSync(path.join(app, 'Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png')));
   assert.match(read(app, 'SplashScreen.storyboard'), /image="SplashScreenLogo"/);
