@@ -11,7 +11,7 @@ const IN_BACKGROUND = 'The app went to the background';
 const NETWORK_CHECK_MS = 3000;
 
 /** Until the phone says otherwise, a failing network check must not keep the user from a device. */
-const UNKNOWN_NETWORK: LocalNetwork = { available: true, address: null, needsWifi: () => false };
+export const UNKNOWN_NETWORK: LocalNetwork = { available: true, address: null, needsWifi: () => false };
 
 /** Whether the phone can talk to devices just now, and by which route. */
 export class Conditions {
@@ -33,20 +33,34 @@ export class Conditions {
       services.network.onChange(() => void this.checkNetwork()),
       services.lifecycle.onChange(() => {
         this.announce();
-        if (services.lifecycle.visibility() === 'active') void this.checkNetwork();
+        if (services.lifecycle.visibility() !== 'active') return;
+        void this.checkNetwork();
+        // Android may have made a new window meanwhile, which knows nothing of the old one's flag.
+        if (this.workers > 0) services.lifecycle.keepAwake(true);
       }),
     ];
   }
 
   /** Why no request may go out, or null if one may. */
   obstacle(type: Target['type']): string | null {
-    if (this.services.lifecycle.visibility() === 'background') return IN_BACKGROUND;
+    if (this.isInBackground) return IN_BACKGROUND;
     return type === 'tcp' && this.isOffline ? OFFLINE : null;
   }
 
   onChange(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  async untilInForeground(): Promise<void> {
+    if (!this.isInBackground) return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = this.onChange(() => {
+        if (this.isInBackground) return;
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 
   dial(target: Target): Dial {
@@ -92,6 +106,10 @@ export class Conditions {
 
   dispose(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  private get isInBackground(): boolean {
+    return this.services.lifecycle.visibility() === 'background';
   }
 
   private get isOffline(): boolean {

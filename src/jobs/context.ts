@@ -17,8 +17,14 @@ export async function prepareLink(
   context: JobContext,
   adapterId: string | null,
 ): Promise<AdapterFailure | null> {
-  const { usb } = context.services;
-  if (adapterId !== null) return usb ? usb.requestAccess(adapterId) : { kind: 'adapter', problem: 'missing' };
-  await context.conditions.checkNetwork();
-  return null;
+  const { services, conditions } = context;
+  if (adapterId === null) {
+    await conditions.checkNetwork();
+    return null;
+  }
+  if (!services.usb) return { kind: 'adapter', problem: 'missing' };
+  const failure = await services.usb.requestAccess(adapterId);
+  // The prompt puts the app in the background, and its answer can come before the app is back.
+  if (!failure) await conditions.untilInForeground();
+  return failure;
 }

@@ -1,6 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { serialQueue } from './serialQueue';
+
 /** `covered` is iOS under a system prompt or the app switcher, where timers and sockets still run. */
 export type Visibility = 'active' | 'covered' | 'background';
 
@@ -15,6 +17,7 @@ const VISIBILITIES: Partial<Record<AppStateStatus, Visibility>> = {
   background: 'background',
 };
 const AWAKE_TAG = 'modbus';
+const inTurn = serialQueue();
 
 export const lifecycle: Lifecycle = {
   visibility: () => VISIBILITIES[AppState.currentState] ?? 'active',
@@ -23,7 +26,9 @@ export const lifecycle: Lifecycle = {
     return () => subscription.remove();
   },
   keepAwake(on) {
-    // Android rejects this while it has no activity, when there is no screen to keep on anyway.
-    (on ? activateKeepAwakeAsync(AWAKE_TAG) : deactivateKeepAwake(AWAKE_TAG)).catch(() => undefined);
+    // Android rejects both calls while it has no activity. The tag then stays, and an activation that
+    // finds a tag does nothing, so it is taken away first.
+    const steps = on ? [deactivateKeepAwake, activateKeepAwakeAsync] : [deactivateKeepAwake];
+    for (const step of steps) inTurn(() => step(AWAKE_TAG)).catch(() => undefined);
   },
 };
