@@ -42,14 +42,29 @@ class NativeStatement {
   }
 }
 
+function connect(path: string): Sqlite.Database {
+  const sqlite = new Sqlite(path);
+  // better-sqlite3 switches them on; the phone's build does not.
+  sqlite.pragma('foreign_keys = OFF');
+  expoSqlite.connections.add(sqlite);
+  return sqlite;
+}
+
+const wrapperCounts = new WeakMap<Sqlite.Database, number>();
+
+function countWrappers(sqlite: Sqlite.Database, change: number): number {
+  const count = (wrapperCounts.get(sqlite) ?? 0) + change;
+  wrapperCounts.set(sqlite, count);
+  return count;
+}
+
+/** Every open of one file wraps the same connection. */
 class NativeDatabase {
   readonly sqlite: Sqlite.Database;
 
   constructor(path: string) {
-    this.sqlite = new Sqlite(path);
-    // better-sqlite3 switches them on; the phone's build does not.
-    this.sqlite.pragma('foreign_keys = OFF');
-    expoSqlite.connections.add(this.sqlite);
+    this.sqlite = [...expoSqlite.connections].find(({ name }) => name === path) ?? connect(path);
+    countWrappers(this.sqlite, 1);
   }
 
   async initAsync(): Promise<void> {}
@@ -65,6 +80,7 @@ class NativeDatabase {
   }
 
   async closeAsync(): Promise<void> {
+    if (countWrappers(this.sqlite, -1) > 0) return;
     this.sqlite.close();
     expoSqlite.connections.delete(this.sqlite);
   }
@@ -76,6 +92,10 @@ export const expoSqlite = {
   connections: new Set<Sqlite.Database>(),
   NativeDatabase,
   NativeStatement,
+  /** On Android, collecting the wrapper of an earlier open destroys the connection under the later one. */
+  collectEarlierWrappers(): void {
+    for (const sqlite of expoSqlite.connections) if (countWrappers(sqlite, 0) > 1) sqlite.close();
+  },
   async ensureDatabasePathExistsAsync(path: string): Promise<void> {
     mkdirSync(dirname(path), { recursive: true });
   },

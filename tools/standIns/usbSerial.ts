@@ -19,6 +19,8 @@ export class SimulatedUsb implements UsbSerialModule {
   attached = true;
   /** How the user answers the next prompts. After these, they allow it. */
   readonly answers: boolean[] = [];
+  /** Resolves when the user has answered. */
+  showPrompt = async (): Promise<void> => undefined;
   /** The settings of the open port. */
   line: LineSettings | null = null;
 
@@ -48,6 +50,7 @@ export class SimulatedUsb implements UsbSerialModule {
 
   async requestPermission(id: string): Promise<boolean> {
     this.find(id);
+    if (!this.granted) await this.showPrompt();
     this.granted ||= this.answers.shift() ?? true;
     return this.granted;
   }

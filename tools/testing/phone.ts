@@ -1,22 +1,26 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { systemClock } from '../../src/modbus/link/clock';
 import { expoSqlite } from '../standIns/expoSqlite';
+import { KeepAwakeStandIn } from '../standIns/keepAwake';
 import { NetInfoStandIn, ON_WIFI } from '../standIns/netInfo';
 import { TcpSocketsStandIn } from '../standIns/tcpSockets';
 import { SimulatedUsb } from '../standIns/usbSerial';
 
 const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
 const appStateListeners = new Set();
+const MOMENT_MS = 20;
 
 /** The native side of a phone. The libraries' own JavaScript runs on top of it. */
 export const phone = {
   sockets: null,
   usb: null,
+  keepAwake: null,
   netInfo: new NetInfoStandIn(Platform.OS, emit),
   /** What the share sheet was given. */
   shared: [],
@@ -27,10 +31,34 @@ export const phone = {
     for (const listener of appStateListeners) listener(state);
   },
 
+  /** A prompt or share sheet. On Android it sends the app to the background, and answers before the app is back. */
+  async showSystemSheet() {
+    if (Platform.OS !== 'android') return;
+    phone.setAppState('background');
+    await sleep(MOMENT_MS);
+    void sleep(MOMENT_MS).then(() => phone.setAppState('active'));
+  },
+
+  async share(uri, options) {
+    phone.shared.push({ uri, ...options });
+    await phone.showSystemSheet();
+  },
+
+  /** Ends what lives as long as the JavaScript runtime, so that the next mount is a new launch. */
+  async endRuntime(lastSaveMs = 500) {
+    const jobs = await globalThis.startedOnce?.get('jobs')?.catch(() => null);
+    globalThis.startedOnce?.clear();
+    jobs?.dispose();
+    await sleep(lastSaveMs);
+    phone.closeDatabase();
+  },
+
   /** As after a fresh install. */
   wipe() {
     phone.sockets = NativeModules.TcpSockets = new TcpSocketsStandIn(Platform.OS, emit);
     phone.usb = Platform.OS === 'android' ? new SimulatedUsb(systemClock) : null;
+    if (phone.usb) phone.usb.showPrompt = phone.showSystemSheet;
+    phone.keepAwake = new KeepAwakeStandIn();
     phone.netInfo.change(ON_WIFI);
     phone.shared = [];
     AppState.currentState = 'active';

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { phone } from './phone';
 
 jest.mock(
@@ -16,10 +14,13 @@ jest.mock('../../src/services/usbSerialModule', () => ({
     return jest.requireActual('./phone').phone.usb;
   },
 }));
-jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri, options) =>
-    void jest.requireActual('./phone').phone.shared.push({ uri, ...options }),
+jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
+  __esModule: true,
+  get default() {
+    return jest.requireActual('./phone').phone.keepAwake;
+  },
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.requireActual('./phone').phone.share }));
 
 // React Native has it; its Jest preset does not.
 globalThis.requestIdleCallback = (callback) => setImmediate(callback);
@@ -29,22 +30,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const size = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: size(800),
-    measureFirstChildLayout: size(800),
-    measureItemLayout: size(48),
-  };
-});
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  ...jest.requireActual('../standIns/listLayout').listLayout,
+}));
 jest
   .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
   .default.measureInWindow.mockImplementation((report) => report(0, 0, 390, 48));
 
 beforeEach(() => phone.wipe());
 afterEach(async () => {
-  // Lets the database finish what the ending app has queued.
-  await sleep(30);
+  await phone.endRuntime(50);
   phone.cleanUp();
 });
