@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { DoubleTapGuard } from './src/components/ui/DoubleTapGuard';
 import { CrashScreen, ErrorBoundary } from './src/components/ui/ErrorBoundary';
 import { paperSettings, paperTheme } from './src/components/ui/paperTheme';
 import { Toasts } from './src/components/ui/Toasts';
@@ -17,22 +18,24 @@ export default function App(): ReactNode {
 
   return (
     <SafeAreaProvider>
-      {startUp.status === 'failed' ? (
-        <CrashScreen title="The app cannot start" message={startUp.message} onRetry={startUp.retry} />
-      ) : (
-        // Dialogs mount inside PaperProvider, so the store and the jobs must stand outside it.
-        <JobsContext value={startUp.jobs}>
-          <StoreProvider store={startUp.jobs.store}>
-            <ErrorBoundary>
-              <PaperProvider theme={paperTheme} settings={paperSettings}>
-                <RootStack />
-              </PaperProvider>
-            </ErrorBoundary>
-          </StoreProvider>
-        </JobsContext>
-      )}
-      <Toasts />
-      <StatusBar style="light" />
+      <DoubleTapGuard>
+        {startUp.status === 'failed' ? (
+          <CrashScreen title="The app cannot start" message={startUp.message} onRetry={startUp.retry} />
+        ) : (
+          // Dialogs mount inside PaperProvider, so the store and the jobs must stand outside it.
+          <JobsContext value={startUp.jobs}>
+            <StoreProvider store={startUp.jobs.store}>
+              <ErrorBoundary>
+                <PaperProvider theme={paperTheme} settings={paperSettings}>
+                  <RootStack />
+                </PaperProvider>
+              </ErrorBoundary>
+            </StoreProvider>
+          </JobsContext>
+        )}
+        <Toasts />
+        <StatusBar style="light" />
+      </DoubleTapGuard>
     </SafeAreaProvider>
   );
 }
