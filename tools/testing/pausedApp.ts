@@ -47,6 +47,8 @@ export async function pausedApp() {
       create: nothing,
       end: nothing,
       endAbandoned: nothing,
+      isOverrun: () => false,
+      sweep: async () => null,
       append: async (_, rows) => void logged.push(...rows),
     },
     files: { remove() {} },
