@@ -4,6 +4,3 @@ export const TOUCH_SIZE = 48;
 export const DIVIDER_WIDTH = 2;
 export const CORNER_RADIUS = 6;
 export const MONO_FONT = 'SpaceMono_400Regular';
-
-/** A list that has sent no scroll event for this long is at rest. */
-export const SCROLL_REST_MS = 200;

@@ -1,63 +1,65 @@
-import { SCROLL_REST_MS } from '../constants/metrics';
-import type { Clock } from '../modbus/link/clock';
+import { Alarm, type Clock } from '../modbus/link/clock';
+import type { AppState, AppStore } from '../reducers/store';
 
-/** How often a scrolling screen redraws its readings. */
-const WHILE_SCROLLING_MS = { numbers: 400, drawings: 1000 };
-const LONGEST_IDLE_WAIT = { timeout: 400 };
+/** The least time between two redraws. They share a thread with polling, and must leave it room. */
+export const REDRAW_MS = { numbers: 200, drawings: 500 };
 
+export type RedrawKind = keyof typeof REDRAW_MS;
 type Subscribe = (listener: () => void) => () => void;
-type Schedule = (notify: () => void) => void;
 
-/** When a screen hears of new readings. Drawing them shares a thread with polling, and must leave it room. */
-export interface RedrawPace {
-  /** At once, unless the screen is scrolling. */
-  numbers: Subscribe;
-  /** After the numbers, when the thread is idle. */
-  drawings: Subscribe;
-  noteScroll(): void;
+/** Whether the user can see a screen. */
+export interface Sight {
+  isInSight(): boolean;
+  onChange: Subscribe;
 }
 
-/** Passes changes on when `schedule` says, to all listeners together so that React renders them in one go. */
-function relay(source: Subscribe, schedule: Schedule): Subscribe {
+/** One screen's view of the store. It tells of no change while the screen is out of sight. */
+export interface PacedStore extends AppStore {
+  paced: Record<RedrawKind, Subscribe>;
+}
+
+function urgentChanges({ polls }: AppState): number {
+  return Object.values(polls).reduce((sum, poll) => sum + (poll?.urgentChanges ?? 0), 0);
+}
+
+/** Tells all its listeners together, so that React renders them in one go. */
+function throttle(store: AppStore, clock: Clock, sight: Sight, periodMs: number): Subscribe {
   const listeners = new Set<() => void>();
-  let unsubscribe: (() => void) | null = null;
-  let isDue = false;
-  const notify = (): void => {
-    isDue = false;
+  const alarm = new Alarm(clock, tell);
+  let sources: (() => void)[] = [];
+  let toldAt = -Infinity;
+  let toldUrgent = 0;
+
+  function tell(): void {
+    alarm.cancel();
+    if (!sight.isInSight()) return;
+    toldAt = clock.now();
+    toldUrgent = urgentChanges(store.getState());
     for (const listener of listeners) listener();
-  };
-  const onChange = (): void => {
-    if (isDue) return;
-    isDue = true;
-    schedule(notify);
-  };
-  return (listener) => {
-    if (listeners.add(listener).size === 1) unsubscribe = source(onChange);
-    return () => {
-      listeners.delete(listener);
-      if (listeners.size === 0) unsubscribe?.();
-    };
-  };
-}
-
-export function redrawPace(changes: Subscribe, clock: Clock): RedrawPace {
-  let scrolledAt = -Infinity;
-
-  function whileScrollingEvery(periodMs: number): Schedule {
-    let notifiedAt = -Infinity;
-    return function attempt(notify) {
-      const waitMs = Math.min(notifiedAt + periodMs, scrolledAt + SCROLL_REST_MS) - clock.now();
-      if (waitMs > 0) return void clock.after(Math.ceil(waitMs), () => attempt(notify));
-      notifiedAt = clock.now();
-      notify();
-    };
   }
 
-  const numbers = relay(changes, whileScrollingEvery(WHILE_SCROLLING_MS.numbers));
-  const dueDrawings = relay(numbers, whileScrollingEvery(WHILE_SCROLLING_MS.drawings));
+  function onChange(): void {
+    const dueAt = toldAt + periodMs;
+    if (clock.now() >= dueAt || urgentChanges(store.getState()) !== toldUrgent) tell();
+    else alarm.set(dueAt);
+  }
+
+  return (listener) => {
+    if (listeners.add(listener).size === 1) sources = [store.subscribe(onChange), sight.onChange(tell)];
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size > 0) return;
+      alarm.cancel();
+      for (const unsubscribe of sources) unsubscribe();
+    };
+  };
+}
+
+export function paceStore(store: AppStore, clock: Clock, sight: Sight): PacedStore {
+  const every = (periodMs: number): Subscribe => throttle(store, clock, sight, periodMs);
   return {
-    numbers,
-    drawings: relay(dueDrawings, (notify) => requestIdleCallback(notify, LONGEST_IDLE_WAIT)),
-    noteScroll: () => void (scrolledAt = clock.now()),
+    ...store,
+    subscribe: every(0),
+    paced: { numbers: every(REDRAW_MS.numbers), drawings: every(REDRAW_MS.drawings) },
   };
 }

@@ -1,8 +1,9 @@
-import { type EqualityFn, useSelector } from 'react-redux';
+import { type EqualityFn, shallowEqual, useSelector } from 'react-redux';
 
-import type { Feed, Poll } from '../reducers/polls';
+import { type FeedState, feedState } from '../reducers/feedState';
+import type { Poll } from '../reducers/polls';
 import { type AppState, selectConnection, selectPoll } from '../reducers/store';
-import type { Block, Connection } from '../types/model';
+import type { Connection } from '../types/model';
 
 export const useAppState = useSelector.withTypes<AppState>();
 
@@ -15,7 +16,6 @@ export function usePoll<T>(connectionId: string, pick: (poll: Poll) => T, isSame
   return useAppState((state) => pick(selectPoll(state, connectionId)), isSame);
 }
 
-/** Renders again with each read of the block. */
-export function useFeed(connectionId: string, block: Block): Feed | undefined {
-  return usePoll(connectionId, (poll) => poll.feeds[block.id]);
+export function useFeedState(connectionId: string, blockId: string): FeedState {
+  return usePoll(connectionId, (poll) => feedState(poll.feeds[blockId]), shallowEqual);
 }

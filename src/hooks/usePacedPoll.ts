@@ -3,26 +3,23 @@ import { useStore } from 'react-redux';
 
 import type { Poll } from '../reducers/polls';
 import { type AppState, type AppStore, selectPoll } from '../reducers/store';
-import { type RedrawPace, redrawPace } from './redrawPace';
-import { useJobs } from './useJobs';
+import type { Row } from '../values/registers/rows';
+import { pointOf } from '../values/registers/series';
+import { NO_VALUE } from '../values/registers/shownValue';
+import type { PacedStore, RedrawKind } from './redrawPace';
 
-/** Each screen has its own view of the store, and so its own pace. */
-const paces = new WeakMap<AppStore, RedrawPace>();
-
-export function useRedrawPace(): RedrawPace {
-  const store = useStore<AppState>();
-  const { clock } = useJobs().services;
-  const pace = paces.get(store) ?? redrawPace(store.subscribe, clock);
-  paces.set(store, pace);
-  return pace;
+/** Like `usePoll`, for what changes with every reply. `pick` returns a primitive or a part of the store. */
+export function usePacedPoll<T>(connectionId: string, kind: RedrawKind, pick: (poll: Poll) => T): T {
+  const store: AppStore & Partial<PacedStore> = useStore<AppState>();
+  // Dialogs are drawn outside their screen, and so get the plain store.
+  const subscribe = store.paced?.[kind] ?? store.subscribe;
+  return useSyncExternalStore(subscribe, () => pick(selectPoll(store.getState(), connectionId)));
 }
 
-/** Like `usePoll`, for what changes with every reply. Failures and stops must not wait, so they use `usePoll`. */
-export function usePacedPoll<T>(
-  connectionId: string,
-  kind: 'numbers' | 'drawings',
-  pick: (poll: Poll) => T,
-): T {
-  const store = useStore<AppState>();
-  return useSyncExternalStore(useRedrawPace()[kind], () => pick(selectPoll(store.getState(), connectionId)));
+/** The text of a row's last good value, without its unit. */
+export function useLastValue(connectionId: string, row: Row): string {
+  return usePacedPoll(connectionId, 'numbers', ({ feeds }) => {
+    const sample = feeds[row.block.id]?.lastGood;
+    return sample ? pointOf(row, sample).text : NO_VALUE;
+  });
 }

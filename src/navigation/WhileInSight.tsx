@@ -2,27 +2,25 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { paceStore, type Sight } from '../hooks/redrawPace';
 import { useJobs } from '../hooks/useJobs';
-import type { AppStore } from '../reducers/store';
+import type { Lifecycle } from '../services/lifecycle';
 import type { Routes } from '../types/routes';
 
 type Navigation = Pick<NativeStackNavigationProp<Routes>, 'isFocused' | 'addListener'>;
 
-function quietWhileCovered(store: AppStore, navigation: Navigation): AppStore {
+function sightOf(navigation: Navigation, lifecycle: Lifecycle): Sight {
+  // A back swipe shows the screen before it has the focus, and it must not show old values then.
+  let isAppearing = false;
   return {
-    ...store,
-    subscribe(listener) {
-      // A back swipe shows the screen before it has the focus, and it must not show old values then.
-      let isAppearing = false;
-      const refresh = (): void => {
-        if (isAppearing || navigation.isFocused()) listener();
-      };
+    isInSight: () => lifecycle.visibility() !== 'background' && (isAppearing || navigation.isFocused()),
+    onChange(listener) {
       const subscriptions = [
-        store.subscribe(refresh),
-        navigation.addListener('focus', refresh),
+        lifecycle.onChange(listener),
+        navigation.addListener('focus', listener),
         navigation.addListener('transitionStart', ({ data }) => {
           isAppearing = !data.closing;
-          refresh();
+          listener();
         }),
         navigation.addListener('transitionEnd', () => (isAppearing = false)),
       ];
@@ -31,7 +29,7 @@ function quietWhileCovered(store: AppStore, navigation: Navigation): AppStore {
   };
 }
 
-/** Screens stay mounted under the one on top. This keeps them from rendering each reply unseen. */
+/** Screens stay mounted under the one on top, and in the background. This keeps them from rendering unseen. */
 export function WhileInSight({
   navigation,
   children,
@@ -39,7 +37,10 @@ export function WhileInSight({
   navigation: Navigation;
   children: ReactNode;
 }): ReactNode {
-  const { store } = useJobs();
-  const quietStore = useMemo(() => quietWhileCovered(store, navigation), [store, navigation]);
-  return <StoreProvider store={quietStore}>{children}</StoreProvider>;
+  const { store, services } = useJobs();
+  const pacedStore = useMemo(
+    () => paceStore(store, services.clock, sightOf(navigation, services.lifecycle)),
+    [store, services, navigation],
+  );
+  return <StoreProvider store={pacedStore}>{children}</StoreProvider>;
 }

@@ -1,6 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { MAX_SAMPLES } from '../constants/limits';
 import type { CycleTiming } from '../modbus/client/pollLoop';
 import { type Counters, NO_COUNTS } from '../modbus/client/traffic';
 import type { AdapterFailure } from '../modbus/messages/failure';
@@ -9,14 +8,7 @@ import { sameTarget } from '../values/connections/describeTarget';
 import { sameRange } from '../values/registers/addressing';
 import type { Sample } from '../values/registers/sample';
 import { connectionRemoved, connectionSaved } from './connections';
-
-export interface Feed {
-  /** Oldest first, and never empty. */
-  samples: readonly Sample[];
-  lastGood: Sample | null;
-  /** False from a stop or pause until the block has been read again. */
-  live: boolean;
-}
+import { ageFeed, extendFeed, type Feeds, type Freshness, hasWorsened } from './feed';
 
 export type PollStatus = 'stopped' | 'starting' | 'polling' | 'paused';
 
@@ -27,10 +19,12 @@ export interface Poll {
   lastStatus: LastStatus;
   counters: Counters;
   cycle: CycleTiming | null;
-  feeds: Partial<Record<string, Feed>>;
+  feeds: Feeds;
   log: { id: string; rowCount: number } | null;
   /** Why the last log ended by itself. It stays until the next one starts. */
   logEnd: { cause: string; at: number } | null;
+  /** Counts the changes that a screen must show at once: a new failure, an overdue value, a stop, a reset. */
+  urgentChanges: number;
 }
 
 export type Polls = Partial<Record<string, Poll>>;
@@ -44,29 +38,31 @@ export const IDLE_POLL: Poll = {
   feeds: {},
   log: null,
   logEnd: null,
+  urgentChanges: 0,
 };
 
 interface PollUpdate extends Partial<Omit<Poll, 'feeds'>> {
   id: string;
   samples?: [blockId: string, sample: Sample][];
+  freshness?: Freshness;
 }
 
 export const pollUpdated = createAction<PollUpdate>('polls/updated');
 
-function extendFeed(feed: Feed | undefined, sample: Sample): Feed {
-  const samples = feed ? feed.samples.slice(1 - MAX_SAMPLES) : [];
-  samples.push(sample);
-  return { samples, lastGood: sample.cells ? sample : (feed?.lastGood ?? null), live: true };
-}
-
-function update(poll: Poll, { id: _, samples = [], ...changes }: PollUpdate): Poll {
+function update(poll: Poll, { id: _, samples = [], freshness, ...changes }: PollUpdate): Poll {
   const next = { ...poll, ...changes, feeds: { ...poll.feeds } };
-  for (const [blockId, sample] of samples) next.feeds[blockId] = extendFeed(next.feeds[blockId], sample);
-  if (next.status !== 'polling') {
-    for (const [blockId, feed] of Object.entries(next.feeds)) {
-      if (feed?.live) next.feeds[blockId] = { ...feed, live: false };
-    }
+  const { feeds, status, counters } = next;
+  for (const [blockId, sample] of samples) feeds[blockId] = extendFeed(feeds[blockId], sample);
+  const wasReset = counters.tx < poll.counters.tx || counters.err < poll.counters.err;
+  let isUrgent = wasReset || status !== poll.status;
+  for (const blockId of Object.keys(feeds)) {
+    const feed = feeds[blockId];
+    if (!feed?.live) continue;
+    if (status !== 'polling') feeds[blockId] = { ...feed, live: false };
+    else if (freshness) feeds[blockId] = ageFeed(feed, freshness);
+    isUrgent ||= hasWorsened(poll.feeds[blockId], feeds[blockId] ?? feed);
   }
+  if (isUrgent) next.urgentChanges++;
   return next;
 }
 

@@ -6,6 +6,7 @@ import { networkReducer, type NetworkState } from './network';
 import { IDLE_POLL, type Poll, type Polls, pollsReducer } from './polls';
 import { type Preferences, preferencesReducer } from './preferences';
 import { type Scans, scansReducer } from './scans';
+import { type Sweep, sweepReducer } from './sweep';
 
 export interface AppState {
   connections: Connection[];
@@ -13,6 +14,7 @@ export interface AppState {
   scans: Scans;
   network: NetworkState;
   preferences: Preferences;
+  sweep: Sweep;
 }
 
 export type AppStore = Store<AppState>;
@@ -25,6 +27,7 @@ export function createAppStore(): AppStore {
       scans: scansReducer,
       network: networkReducer,
       preferences: preferencesReducer,
+      sweep: sweepReducer,
     },
     // The default development checks walk every sample on every action.
     middleware: () => new Tuple(),

@@ -4,30 +4,52 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { usePoll } from '../../hooks/useAppState';
+import { useReplugged } from '../../hooks/useAdapters';
+import { describeFailure } from '../../modbus/messages/failure';
+import type { Poll } from '../../reducers/polls';
 import type { Connection, LastStatus } from '../../types/model';
 import { ActivityDots } from '../ui/ActivityDots';
 import { Icon, type IconName } from '../ui/Icon';
-import { text } from '../ui/textStyles';
+import { layout, text } from '../ui/textStyles';
 
-const LAST_STATUS: Record<LastStatus, { label: string; icon: IconName; color: string }> = {
+type Health = LastStatus | 'waiting';
+
+const LOOKS: Record<Health, { label: string; icon: IconName; color: string }> = {
   ok: { label: 'OK', icon: 'check-circle', color: colors.good },
   error: { label: 'Error', icon: 'alert-circle', color: colors.failure },
   never: { label: 'Not polled', icon: 'circle-outline', color: colors.secondaryText },
+  waiting: { label: 'Waiting', icon: 'clock-outline', color: colors.secondaryText },
 };
 
+/** A running poll is OK only while it has values, and all of them are live. */
+function healthOf({ status, lastStatus, feeds }: Poll): Health {
+  if (status === 'stopped' || lastStatus !== 'ok') return lastStatus;
+  const read = Object.values(feeds).filter((feed) => feed !== undefined);
+  return read.length > 0 && read.every((feed) => feed.live) ? 'ok' : 'waiting';
+}
+
 export function ConnectionStatus({ connection }: { connection: Connection }): ReactNode {
-  const status = usePoll(connection.id, (poll) => poll.status);
-  const { label, icon, color } = LAST_STATUS[usePoll(connection.id, (poll) => poll.lastStatus)];
+  const { id, target } = connection;
+  const status = usePoll(id, (poll) => poll.status);
+  const health = usePoll(id, healthOf);
+  const stoppedBy = usePoll(id, (poll) => poll.stoppedBy);
+  const isReplugged = useReplugged(stoppedBy, target.type === 'rtu' ? target.adapterId : undefined);
+  const { label, icon, color } =
+    stoppedBy && !isReplugged ? { ...LOOKS.error, label: describeFailure(stoppedBy) } : LOOKS[health];
   return (
-    <View>
+    <View style={styles.status}>
       <View style={styles.line}>
         <Icon name={icon} size={16} color={color} />
-        <Text style={[text.detail, { color }]}>{label}</Text>
+        <Text style={[text.detail, layout.shrink, { color }]}>{label}</Text>
       </View>
       {status !== 'stopped' && <Text style={text.detail}>{status === 'paused' ? 'Paused' : 'Polling'}</Text>}
-      {status === 'polling' && <ActivityDots connectionId={connection.id} />}
+      {status === 'polling' && <ActivityDots connectionId={id} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: space.tight } });
+const styles = StyleSheet.create({
+  // A long cause wraps, and leaves the name its room.
+  status: { maxWidth: '35%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+});

@@ -20,6 +20,7 @@ import { SwitchPill } from '../ui/SwitchPill';
 import { text } from '../ui/textStyles';
 import { CounterLine } from './CounterLine';
 import { IntervalSheet } from './IntervalSheet';
+import { RealInterval } from './RealInterval';
 
 const STATUS_WORDS: Record<Exclude<PollStatus, 'polling'>, string> = {
   stopped: 'Stopped',
@@ -35,6 +36,7 @@ export function PollHead({ connection }: { connection: Connection }): ReactNode 
   const logEnd = usePoll(connectionId, (poll) => poll.logEnd);
   const [editingInterval, setEditingInterval] = useState(false);
   const { start, stop } = usePollControls(connectionId);
+  const edit = (): void => navigation.navigate('ConnectionEditor', { type: target.type, connectionId });
 
   return (
     <View>
@@ -50,22 +52,23 @@ export function PollHead({ connection }: { connection: Connection }): ReactNode 
           )
         }
       >
-        <Action
-          label="Edit"
-          accessibilityLabel="Edit connection"
-          onPress={() => navigation.navigate('ConnectionEditor', { type: target.type, connectionId })}
-        />
+        <Action label="Edit" accessibilityLabel="Edit connection" onPress={edit} />
       </HeadBand>
       <SwitchPill label="Polling" value={status !== 'stopped'} onChange={(on) => (on ? start() : stop())}>
-        <Action
-          label={`every ${connection.pollMs} ms`}
-          accessibilityLabel={`Poll interval, ${connection.pollMs} ms`}
-          onPress={() => setEditingInterval(true)}
-        />
+        <View>
+          <Action
+            label={`every ${connection.pollMs} ms`}
+            accessibilityLabel={`Poll interval, ${connection.pollMs} ms`}
+            onPress={() => setEditingInterval(true)}
+          />
+          {status === 'polling' && <RealInterval connection={connection} />}
+        </View>
       </SwitchPill>
       <CounterLine connectionId={connectionId} />
       {target.type === 'tcp' && <OfflineBanner />}
-      {stoppedBy && <AdapterBanner failure={stoppedBy} onRetry={start} />}
+      {stoppedBy && target.type === 'rtu' && (
+        <AdapterBanner failure={stoppedBy} adapterId={target.adapterId} onRetry={start} onEdit={edit} />
+      )}
       {logEnd && <Banner tone="notice" message={`${logEnd.cause}, at ${timeText(logEnd.at)}`} />}
       {editingInterval && (
         <Portal>

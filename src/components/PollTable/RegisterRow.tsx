@@ -1,17 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useAppState';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
-import { feedState } from '../../reducers/feedState';
+import { useFeedState } from '../../hooks/useAppState';
+import { useLastValue } from '../../hooks/usePacedPoll';
 import { registerKey, spanText } from '../../values/registers/addressing';
-import { isWritable, type Row } from '../../values/registers/rows';
-import { NO_VALUE, shownText, withUnit } from '../../values/registers/shownValue';
+import { isWritable, type Row, whyNoValue } from '../../values/registers/rows';
+import { withUnit } from '../../values/registers/shownValue';
 import type { Plot } from '../../values/registers/trend';
 import { Icon } from '../ui/Icon';
+import { shortName } from '../ui/shortName';
 import { layout, text } from '../ui/textStyles';
 import { Trend } from '../ui/Trend';
 
@@ -29,8 +28,7 @@ interface Props {
  * Not memoised: when the row fails or goes live, it must show the value that goes with that.
  */
 function Value({ connectionId, row }: Pick<Props, 'connectionId' | 'row'>): string {
-  const cells = usePacedPoll(connectionId, 'numbers', (poll) => poll.feeds[row.block.id]?.lastGood?.cells);
-  return cells ? withUnit(row, shownText(row, cells)) : NO_VALUE;
+  return withUnit(row, useLastValue(connectionId, row));
 }
 
 export const RegisterRow = memo(function RegisterRow({
@@ -39,11 +37,7 @@ export const RegisterRow = memo(function RegisterRow({
   onOpen,
   onWrite,
 }: Props): ReactNode {
-  const { isCurrent, isStopped, problem } = usePoll(
-    connectionId,
-    (poll) => feedState(poll.feeds[row.block.id]),
-    shallowEqual,
-  );
+  const { isCurrent, isStale, problem } = useFeedState(connectionId, row.block.id);
   return (
     <Pressable
       role="button"
@@ -57,11 +51,7 @@ export const RegisterRow = memo(function RegisterRow({
     >
       <View style={styles.name}>
         <Text style={text.monoDetail}>{spanText(row.address, row.width)}</Text>
-        {row.alias !== '' && (
-          <Text style={styles.alias} numberOfLines={2}>
-            {row.alias}
-          </Text>
-        )}
+        {row.alias !== '' && <Text style={styles.alias}>{shortName(row.alias)}</Text>}
       </View>
       <View style={styles.reading}>
         <Text testID="value" style={isCurrent ? styles.value : styles.staleValue}>
@@ -69,9 +59,10 @@ export const RegisterRow = memo(function RegisterRow({
         </Text>
         <View>
           <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />
-          {isStopped && <Text style={styles.notLive}>not live</Text>}
+          {isStale && <Text style={styles.notLive}>not live</Text>}
         </View>
       </View>
+      {!row.mode && <Text style={styles.reason}>{whyNoValue(row)}</Text>}
       {problem !== null && (
         <View style={styles.problem}>
           <Icon name="alert-circle" size={16} color={colors.failure} />
@@ -111,5 +102,6 @@ const styles = StyleSheet.create({
   value,
   staleValue: { ...value, color: colors.secondaryText },
   notLive: { fontSize: 12, color: colors.secondaryText, textAlign: 'right' },
+  reason: { ...text.detail, width: '100%' },
   problem: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.tight },
 });

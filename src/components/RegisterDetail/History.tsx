@@ -1,65 +1,93 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { MAX_SAMPLES } from '../../constants/limits';
 import { space } from '../../constants/metrics';
-import { useFeed } from '../../hooks/useAppState';
-import { feedState } from '../../reducers/feedState';
+import { useFeedState, usePoll } from '../../hooks/useAppState';
+import { useLastValue, usePacedPoll } from '../../hooks/usePacedPoll';
+import type { Poll } from '../../reducers/polls';
 import { timeText } from '../../values/numbers/durations';
 import type { Row } from '../../values/registers/rows';
-import { NO_VALUE, shownText, withUnit } from '../../values/registers/shownValue';
-import { extremesOf } from '../../values/registers/trend';
+import type { Sample } from '../../values/registers/sample';
+import { seriesOf } from '../../values/registers/series';
+import { NO_VALUE, withUnit } from '../../values/registers/shownValue';
 import { Banner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
 import { text } from '../ui/textStyles';
 import { Trend, TREND_INSET } from '../ui/Trend';
 
 const CHART_HEIGHT = 100;
+const NO_SAMPLES: readonly Sample[] = [];
+
+interface Props {
+  connectionId: string;
+  row: Row;
+}
+
+function samplesOf(poll: Poll, row: Row): readonly Sample[] {
+  return poll.feeds[row.block.id]?.samples ?? NO_SAMPLES;
+}
+
+function extremeText(row: Row, samples: readonly Sample[], end: 'min' | 'max'): string {
+  return withUnit(row, seriesOf(row, samples).extremes?.[end].text ?? NO_VALUE);
+}
+
+function Chart({ connectionId, row }: Props): ReactNode {
+  const samples = usePacedPoll(connectionId, 'drawings', (poll) => samplesOf(poll, row));
+  const [width, setWidth] = useState(0);
+  const count = samples.length;
+  const plot = useMemo(
+    () => ({ width: width - 2 * TREND_INSET, height: CHART_HEIGHT, slots: Math.max(2, count) }),
+    [width, count],
+  );
+  if (count === 0) return null;
+  const min = extremeText(row, samples, 'min');
+  const max = extremeText(row, samples, 'max');
+  return (
+    <View accessible role="img" aria-label={`Chart of the last ${count} samples, from ${min} to ${max}`}>
+      <Text style={text.monoDetail}>{max}</Text>
+      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && <Trend connectionId={connectionId} row={row} plot={plot} />}
+      </View>
+      <Text style={text.monoDetail}>{min}</Text>
+      <View style={styles.times}>
+        <Text style={text.detail}>{timeText(samples[0].at)}</Text>
+        <Text style={text.detail}>{`${count} of ${MAX_SAMPLES} samples`}</Text>
+        <Text style={text.detail}>{timeText(samples[count - 1].at)}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** All three at one pace, so that the last value never lies outside min and max. */
+function Figures({ connectionId, row, isCurrent }: Props & { isCurrent: boolean }): ReactNode {
+  const last = withUnit(row, useLastValue(connectionId, row));
+  const min = usePacedPoll(connectionId, 'numbers', (poll) => extremeText(row, samplesOf(poll, row), 'min'));
+  const max = usePacedPoll(connectionId, 'numbers', (poll) => extremeText(row, samplesOf(poll, row), 'max'));
+  return (
+    <Facts
+      facts={[
+        { label: isCurrent ? 'Last' : 'Last (not live)', text: last, mono: true },
+        { label: 'Min', text: min, mono: true },
+        { label: 'Max', text: max, mono: true },
+      ]}
+    />
+  );
+}
 
 /** The chart of the last samples, with min, max and last. */
-export function History({ connectionId, row }: { connectionId: string; row: Row }): ReactNode {
-  const feed = useFeed(connectionId, row.block);
-  const [width, setWidth] = useState(0);
-  if (!feed)
+export function History({ connectionId, row }: Props): ReactNode {
+  const hasSamples = usePoll(connectionId, (poll) => samplesOf(poll, row).length > 0);
+  const { isCurrent, problem } = useFeedState(connectionId, row.block.id);
+  if (!hasSamples)
     return <Text style={[text.detail, styles.box]}>No samples yet. Start polling to see the trend.</Text>;
-
-  const { samples, lastGood } = feed;
-  const { isCurrent, problem } = feedState(feed);
-  const extremes = extremesOf(row, samples);
-  const min = withUnit(row, extremes?.min ?? NO_VALUE);
-  const max = withUnit(row, extremes?.max ?? NO_VALUE);
-  const last = withUnit(row, lastGood?.cells ? shownText(row, lastGood.cells) : NO_VALUE);
-  const plot = { width: width - 2 * TREND_INSET, height: CHART_HEIGHT, slots: Math.max(2, samples.length) };
-  const latestAt = samples[samples.length - 1].at;
-
   return (
     <>
       {problem && <Banner tone="failure" message={problem} />}
       <View style={styles.box}>
-        <View
-          accessible
-          role="img"
-          aria-label={`Chart of the last ${samples.length} samples, from ${min} to ${max}`}
-        >
-          <Text style={text.monoDetail}>{max}</Text>
-          <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-            {width > 0 && <Trend connectionId={connectionId} row={row} plot={plot} />}
-          </View>
-          <Text style={text.monoDetail}>{min}</Text>
-          <View style={styles.times}>
-            <Text style={text.detail}>{timeText(samples[0].at)}</Text>
-            <Text style={text.detail}>{`${samples.length} of ${MAX_SAMPLES} samples`}</Text>
-            <Text style={text.detail}>{timeText(latestAt)}</Text>
-          </View>
-        </View>
-        <Facts
-          facts={[
-            { label: isCurrent ? 'Last' : 'Last (not live)', text: last, mono: true },
-            { label: 'Min', text: min, mono: true },
-            { label: 'Max', text: max, mono: true },
-          ]}
-        />
+        <Chart connectionId={connectionId} row={row} />
+        <Figures connectionId={connectionId} row={row} isCurrent={isCurrent} />
       </View>
     </>
   );

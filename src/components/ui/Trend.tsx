@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { type ReactNode, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/colors';
+import { usePoll } from '../../hooks/useAppState';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
 import type { Row } from '../../values/registers/rows';
+import type { Sample } from '../../values/registers/sample';
 import { type Plot, trendPath } from '../../values/registers/trend';
 
 /** Room for the line's own thickness at the edges. */
@@ -17,13 +20,19 @@ interface Props {
 
 /** Reads the samples itself, so that a reply renders the line and not the canvas around it. */
 function Line({ connectionId, row, plot }: Props): ReactNode {
-  const feed = usePacedPoll(connectionId, 'drawings', (poll) => poll.feeds[row.block.id]);
-  if (!feed) return null;
+  const { id } = row.block;
+  const draw = useMemo(
+    () => lruMemoize((samples: readonly Sample[] = []) => trendPath(row, samples, plot)),
+    [row, plot],
+  );
+  const path = usePacedPoll(connectionId, 'drawings', (poll) => draw(poll.feeds[id]?.samples));
+  const isLive = usePoll(connectionId, (poll) => poll.feeds[id]?.live);
+  if (!path) return null;
   return (
     <Path
-      d={trendPath(row, feed.samples, plot)}
+      d={path}
       fill="none"
-      stroke={feed.live ? colors.focus : colors.outline}
+      stroke={isLive ? colors.focus : colors.outline}
       strokeWidth={1.5}
       strokeLinecap="round"
       strokeLinejoin="round"

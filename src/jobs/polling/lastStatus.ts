@@ -8,12 +8,28 @@ import type { JobContext } from '../context';
 export class LastStatusKeeper {
   private shown: LastStatus;
   private saved: LastStatus;
+  private ofCycle: LastStatus = 'never';
 
   constructor(
     private readonly context: JobContext,
     private readonly connectionId: string,
   ) {
     this.shown = this.saved = selectPoll(context.store.getState(), connectionId).lastStatus;
+  }
+
+  beginCycle(): void {
+    this.ofCycle = 'never';
+  }
+
+  /** A failure shows at once, as the cycle of a frozen device takes many timeouts to end. */
+  noteReading(ok: boolean): void {
+    if (this.ofCycle !== 'error') this.ofCycle = ok ? 'ok' : 'error';
+    if (!ok) this.show('error');
+  }
+
+  /** Only a whole cycle without a failure is OK. */
+  endCycle(): void {
+    if (this.ofCycle === 'ok') this.show('ok');
   }
 
   show(lastStatus: LastStatus): void {

@@ -1,32 +1,37 @@
 import type { Traffic } from '../../modbus/client/traffic';
 import { Alarm } from '../../modbus/link/clock';
+import { nextAgeingAt } from '../../reducers/feed';
 import { type Poll, pollUpdated } from '../../reducers/polls';
+import { selectPoll } from '../../reducers/store';
 import type { Block } from '../../types/model';
 import type { Sample } from '../../values/registers/sample';
 import type { JobContext } from '../context';
 import type { ConnectionLog } from '../logging/connectionLog';
+import type { PollTimeline } from './pollTimeline';
 
 /** How long a reading may wait for the rest of a slow cycle. */
 const MAX_HOLD_MS = 100;
 
-/** Takes one connection's readings to the store and to its log, a batch at a time. */
+/** Takes one connection's readings to the store a batch at a time, in step with its log, and ages them there. */
 export class ReadingSink {
   private samples: [string, Sample][] = [];
   private readonly alarm: Alarm;
+  private readonly ageing: Alarm;
 
   constructor(
     private readonly context: JobContext,
     private readonly connectionId: string,
     private readonly traffic: Traffic,
     private readonly log: ConnectionLog,
+    private readonly timeline: PollTimeline,
   ) {
     this.alarm = new Alarm(context.services.clock, () => this.flush());
+    this.ageing = new Alarm(context.services.clock, () => this.flush());
   }
 
   add(block: Block, sample: Sample): void {
     this.samples.push([block.id, sample]);
     this.flushSoon();
-    this.log.record(block, sample);
   }
 
   flushSoon(): void {
@@ -35,17 +40,24 @@ export class ReadingSink {
 
   flush(changes: Partial<Omit<Poll, 'feeds'>> = {}): void {
     const { samples, log } = this;
+    const { store, services } = this.context;
+    const freshness = this.timeline.freshness();
     this.samples = [];
     this.alarm.cancel();
     log.flush();
-    this.context.store.dispatch(
+    store.dispatch(
       pollUpdated({
         id: this.connectionId,
         samples,
+        freshness,
         counters: this.traffic.counters(),
         log: log.progress,
         ...changes,
       }),
     );
+    const waitMs =
+      nextAgeingAt(selectPoll(store.getState(), this.connectionId).feeds, freshness) - freshness.now;
+    if (waitMs === Infinity) this.ageing.cancel();
+    else this.ageing.set(services.clock.now() + waitMs);
   }
 }

@@ -59,7 +59,7 @@ describe('polling', () => {
 
     app.at(1).state = 'up';
     await app.clock.advance(500);
-    expect(feedState(meter.feed())).toEqual({ isCurrent: true, isStopped: false, problem: null });
+    expect(feedState(meter.feed())).toEqual({ isCurrent: true, isStale: false, problem: null });
   });
 
   test('keeps 300 samples', async () => {

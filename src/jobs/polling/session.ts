@@ -1,15 +1,16 @@
 import type { ModbusClient, ReadOutcome } from '../../modbus/client/client';
 import { type CycleTiming, PollLoop } from '../../modbus/client/pollLoop';
 import { Traffic } from '../../modbus/client/traffic';
-import type { AdapterFailure } from '../../modbus/messages/failure';
+import { type AdapterFailure, describeFailure } from '../../modbus/messages/failure';
 import type { PollStatus } from '../../reducers/polls';
 import { errorText } from '../../services/errorText';
-import type { Block, Connection, LastStatus } from '../../types/model';
+import type { Block, Connection } from '../../types/model';
 import { sameTarget } from '../../values/connections/describeTarget';
 import { sameRange } from '../../values/registers/addressing';
 import { type JobContext, prepareLink } from '../context';
 import { ConnectionLog } from '../logging/connectionLog';
 import { LastStatusKeeper } from './lastStatus';
+import { PollTimeline } from './pollTimeline';
 import { ReadingSink } from './readingSink';
 
 const STOPPED = 'Polling was stopped';
@@ -27,7 +28,7 @@ export class Session {
   private loop: PollLoop<Block> | null = null;
   private blocksById: Map<string, Block>;
   private endWork: (() => void) | null = null;
-  private cycleStatus: LastStatus = 'never';
+  private readonly timeline: PollTimeline;
   private readonly lastStatus: LastStatusKeeper;
   private readonly unsubscribe: () => void;
 
@@ -35,9 +36,10 @@ export class Session {
     private readonly context: JobContext,
     public connection: Connection,
   ) {
-    this.traffic = new Traffic(context.services.clock);
+    this.traffic = new Traffic(context.services.clock, () => this.sink.flushSoon());
+    this.timeline = new PollTimeline(context.services.clock, () => this.connection);
     this.log = new ConnectionLog(context, connection, (changes) => this.sink.flush(changes));
-    this.sink = new ReadingSink(context, connection.id, this.traffic, this.log);
+    this.sink = new ReadingSink(context, connection.id, this.traffic, this.log, this.timeline);
     this.client = this.newClient();
     this.blocksById = byId(connection.blocks);
     this.lastStatus = new LastStatusKeeper(context, connection.id);
@@ -63,18 +65,27 @@ export class Session {
 
   stop(stoppedBy: AdapterFailure | null = null): void {
     if (this.status === 'stopped') return;
+    // A poll that was under way may end while any screen is open.
+    if (stoppedBy && this.status !== 'starting')
+      this.context.services.notify('error', `${this.connection.name}: ${describeFailure(stoppedBy)}`);
     this.starts++;
     this.stopLoop();
     this.client.cancel(STOPPED);
     this.log.pollStopped();
     this.endWork?.();
     this.setStatus('stopped', stoppedBy);
-    if (stoppedBy) this.lastStatus.show('error');
+    if (stoppedBy && stoppedBy.problem !== 'in-use') this.lastStatus.show('error');
     this.lastStatus.save();
   }
 
   startLog(): void {
-    if (this.status === 'polling') this.log.start();
+    if (this.status !== 'stopped') this.log.start();
+  }
+
+  /** Has a running poll read this block next, however long its interval. */
+  readNext(blockId: string): void {
+    const block = this.blocksById.get(blockId);
+    if (block) this.loop?.readNext(block);
   }
 
   resetCounters(): void {
@@ -141,13 +152,13 @@ export class Session {
   }
 
   private runLoop(): void {
-    this.cycleStatus = 'never';
+    this.timeline.beginRun();
     this.loop = new PollLoop<Block>({
       client: this.client,
       clock: this.context.services.clock,
-      blocks: () => this.connection.blocks,
+      blocks: () => this.beginCycle(),
       intervalMs: () => this.connection.pollMs,
-      onReading: (block, outcome) => this.onReading(block, outcome),
+      onReading: (...reading) => this.onReading(...reading),
       onCycle: (timing) => this.onCycle(timing),
     });
     this.setStatus('polling');
@@ -158,32 +169,40 @@ export class Session {
   }
 
   private stopLoop(): void {
-    this.loop?.stop();
+    if (!this.loop) return;
+    this.loop.stop();
     this.loop = null;
+    this.timeline.endRun();
   }
 
-  private onReading(asked: Block, outcome: ReadOutcome): void {
+  private beginCycle(): Block[] {
+    this.timeline.beginCycle();
+    this.lastStatus.beginCycle();
+    return this.connection.blocks;
+  }
+
+  private onReading(asked: Block, outcome: ReadOutcome, outOfTurn: boolean): void {
     const failure = outcome.ok ? null : outcome.failure;
     if (failure?.kind === 'adapter') return this.stop(failure);
     const block = this.blocksById.get(asked.id);
     if (!block || !sameRange(block, asked)) return;
-    this.sink.add(block, {
-      at: this.context.services.clock.wall(),
-      cells: outcome.ok ? outcome.cells : null,
-      failure,
-    });
-    if (this.cycleStatus !== 'error') this.cycleStatus = failure ? 'error' : 'ok';
+    if (!outOfTurn) this.timeline.noteReading(block.id, failure);
+    const sample = this.timeline.sample(outcome.ok ? outcome.cells : null, failure);
+    this.sink.add(block, sample);
+    this.lastStatus.noteReading(outcome.ok);
+    // A log has one row for each register and cycle.
+    if (outOfTurn) this.sink.flush();
+    else this.log.record(block, sample);
   }
 
   private onCycle(cycle: CycleTiming): void {
     this.sink.flush({ cycle });
-    if (this.cycleStatus !== 'never') this.lastStatus.show(this.cycleStatus);
-    this.cycleStatus = 'never';
+    this.lastStatus.endCycle();
   }
 
   private setStatus(status: PollStatus, stoppedBy: AdapterFailure | null = null): void {
     this.status = status;
-    this.sink.flush({ status, stoppedBy });
+    this.sink.flush({ status, stoppedBy, ...(status === 'polling' && { cycle: null }) });
   }
 }
 

@@ -1,4 +1,4 @@
-import { add, divide, multiply, negate, type Ratio, subtract, whole } from '../numbers/ratio';
+import { add, divide, multiply, negate, type Ratio, subtract, toNumber, whole } from '../numbers/ratio';
 import type { Formula } from './formulaParser';
 
 const EXACT = { '+': add, '-': subtract, '*': multiply, '/': divide };
@@ -16,17 +16,24 @@ export function evaluate(formula: Formula, x: Ratio): Ratio | null {
   return left && right && EXACT[formula.kind](left, right);
 }
 
-/** In doubles, for charts. NaN for a division by zero. */
-export function approximate(formula: Formula, x: number): number {
+/** For an x of NaN or ±Infinity, which no fraction holds. Null for a division by zero. */
+export function evaluateNonFinite(formula: Formula, x: number): number | null {
   if (formula.kind === 'x') return x;
-  if (formula.kind === 'number') return formula.approximate;
-  if (formula.kind === 'negate') return -approximate(formula.operand, x);
-  const left = approximate(formula.left, x);
-  const right = approximate(formula.right, x);
+  if (formula.kind === 'number' || degreeOf(formula) === 0) {
+    const constant = evaluate(formula, whole(0n));
+    return constant && toNumber(constant);
+  }
+  if (formula.kind === 'negate') {
+    const operand = evaluateNonFinite(formula.operand, x);
+    return operand && -operand;
+  }
+  const left = evaluateNonFinite(formula.left, x);
+  const right = evaluateNonFinite(formula.right, x);
+  if (left === null || right === null) return null;
   if (formula.kind === '+') return left + right;
   if (formula.kind === '-') return left - right;
   if (formula.kind === '*') return left * right;
-  return right === 0 ? NaN : left / right;
+  return right === 0 ? null : left / right;
 }
 
 /** 0 without x, 1 for a·x + b, and more for anything else. */

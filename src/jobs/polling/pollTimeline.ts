@@ -1,0 +1,68 @@
+import type { Clock } from '../../modbus/link/clock';
+import type { Freshness } from '../../reducers/feed';
+import type { Connection } from '../../types/model';
+import type { Sample } from '../../values/registers/sample';
+
+/** A dead unit adds one timeout to each cycle. Without some slack, the values of the others would flicker. */
+const CYCLE_JITTER_MS = 100;
+
+/** When one connection's samples were taken, and how soon the next ones are due. */
+export class PollTimeline {
+  private run = 0;
+  private sleptMs = 0;
+  /** How far the wall clock was ahead of the monotonic one when the last run ended. */
+  private wallLead: number | null = null;
+  private readingFrom = 0;
+  private readonly answerMs = new Map<string, number>();
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly connection: () => Connection,
+  ) {}
+
+  beginRun(): void {
+    this.run++;
+    // A phone's monotonic clock stands still while it sleeps, which would make old values look young.
+    if (this.wallLead !== null)
+      this.sleptMs += Math.max(0, this.clock.wall() - this.clock.now() - this.wallLead);
+  }
+
+  endRun(): void {
+    this.wallLead = this.clock.wall() - this.clock.now();
+  }
+
+  sample(cells: Sample['cells'], failure: Sample['failure']): Sample {
+    return { at: this.clock.wall(), steadyAt: this.now(), run: this.run, cells, failure };
+  }
+
+  beginCycle(): void {
+    this.readingFrom = this.now();
+  }
+
+  noteReading(blockId: string, failure: Sample['failure']): void {
+    const now = this.now();
+    // The codes from 0A on are a gateway's, whose unit did not answer.
+    const answered = !failure || (failure.kind === 'exception' && failure.code < 0x0a);
+    if (answered) this.answerMs.set(blockId, now - this.readingFrom);
+    this.readingFrom = now;
+  }
+
+  freshness(): Freshness {
+    const { pollMs, timeoutMs } = this.connection();
+    return {
+      now: this.now(),
+      overdueMs: Math.max(pollMs, this.healthyCycleMs() + CYCLE_JITTER_MS) + timeoutMs,
+    };
+  }
+
+  /** From each block's last answer, as a line with a dead unit never has a whole healthy cycle. */
+  private healthyCycleMs(): number {
+    let total = 0;
+    for (const { id } of this.connection().blocks) total += this.answerMs.get(id) ?? 0;
+    return total;
+  }
+
+  private now(): number {
+    return this.clock.now() + this.sleptMs;
+  }
+}
