@@ -2,26 +2,31 @@ import { useEffect, useState } from 'react';
 
 import type { ReadOutcome } from '../modbus/client/client';
 import type { Connection, ReadRange } from '../types/model';
+import type { Row } from '../values/registers/rows';
+import { rangeOfRows } from '../values/writes/writePlan';
 import { useAttempt } from './useAttempt';
 import { useJobs } from './useJobs';
 
-/** Reads a range once, and again if it changes. Null while the read is under way. */
-export function usePresentValue(connection: Connection, range: ReadRange): ReadOutcome | null {
+/** Reads a row at once, and any rows on request. The value is null until the newest read has ended. */
+export function usePresentValue(
+  connection: Connection,
+  row: Row,
+): [present: ReadOutcome | null, readAgain: (rows: Row[]) => void] {
   const { writer } = useJobs();
   const attempt = useAttempt();
-  const { unitId, functionCode, startAddress, quantity } = range;
-  const key = [unitId, functionCode, startAddress, quantity].join();
-  const [read, setRead] = useState<{ key: string; outcome: ReadOutcome } | null>(null);
+  // Each request is a new object, so an equal range is read again too.
+  const [range, setRange] = useState(() => rangeOfRows([row]));
+  const [read, setRead] = useState<{ range: ReadRange; outcome: ReadOutcome } | null>(null);
 
   useEffect(() => {
     let wanted = true;
     void attempt('read the present value', async () => {
-      const outcome = await writer.readPresent(connection, { unitId, functionCode, startAddress, quantity });
-      if (wanted) setRead({ key, outcome });
+      const outcome = await writer.readPresent(connection, range);
+      if (wanted) setRead({ range, outcome });
     });
     return () => {
       wanted = false;
     };
-  }, [attempt, writer, connection, key, unitId, functionCode, startAddress, quantity]);
-  return read?.key === key ? read.outcome : null;
+  }, [attempt, writer, connection, range]);
+  return [read?.range === range ? read.outcome : null, (rows) => setRange(rangeOfRows(rows))];
 }

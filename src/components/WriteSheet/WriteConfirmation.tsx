@@ -9,19 +9,33 @@ import { Sheet } from '../dialogs/Sheet';
 import { Action } from '../ui/Action';
 import { Banner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
+import { LinkBanner } from './LinkBanner';
 
 interface Props {
   connection: Connection;
   plan: WritePlan;
   present: ReadOutcome | null;
+  onRetry(): void;
   onConfirm(): void;
   onCancel(): void;
 }
 
-export function WriteConfirmation({ connection, plan, present, onConfirm, onCancel }: Props): ReactNode {
+export function WriteConfirmation({
+  connection,
+  plan,
+  present,
+  onRetry,
+  onConfirm,
+  onCancel,
+}: Props): ReactNode {
   // The buttons scroll with the facts, so that no screen shows Confirm with the value out of sight.
   return (
     <Sheet title="Send this write?" onDismiss={onCancel}>
+      <LinkBanner
+        target={connection.target}
+        failure={present?.ok ? undefined : present?.failure}
+        onRetry={onRetry}
+      />
       {planWarnings(plan).map((warning) => (
         <Banner key={warning} tone="notice" message={warning} />
       ))}

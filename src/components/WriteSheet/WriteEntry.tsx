@@ -7,29 +7,30 @@ import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection } from '../../types/model';
 import { spanText } from '../../values/registers/addressing';
 import type { Row } from '../../values/registers/rows';
-import { readText } from '../../values/writes/describeWrite';
+import { presentFacts } from '../../values/writes/describeWrite';
 import { takesRawValue } from '../../values/writes/typedValue';
 import { writableRun, type WriteDraft, type WritePlan } from '../../values/writes/writePlan';
 import { Sheet } from '../dialogs/Sheet';
+import { useDismissGuard } from '../dialogs/useQuestion';
 import { TextField } from '../forms/TextField';
 import { Action } from '../ui/Action';
 import { Facts } from '../ui/Facts';
-import { OfflineBanner } from '../ui/OfflineBanner';
 import { SwitchPill } from '../ui/SwitchPill';
+import { LinkBanner } from './LinkBanner';
 
 interface Props {
   connection: Connection;
   row: Row;
   form: Form<WriteDraft, WritePlan>;
   present: ReadOutcome | null;
+  onRetry(): void;
   onReview(): void;
   onCancel(): void;
-  onDismiss(): void;
 }
 
-function hintFor(row: Row): string {
+function hintFor(row: Row, withAlias: boolean): string {
   if (isBitCode(row.block.functionCode)) return 'For several coils from here on, type a list: 1,0,1';
-  const kind = [row.alias, row.mode?.label].filter(Boolean).join(' · ');
+  const kind = [withAlias && row.alias, row.mode?.label].filter(Boolean).join(' · ');
   if (takesRawValue(row)) return `${kind}. The formula cannot be reversed, so this takes the raw value.`;
   return row.formula
     ? `${kind}. Type the value as it is shown, in ${row.unit || 'the formula’s units'}.`
@@ -41,12 +42,13 @@ export function WriteEntry({
   row,
   form,
   present,
+  onRetry,
   onReview,
   onCancel,
-  onDismiss,
 }: Props): ReactNode {
   const run = useMemo(() => writableRun(row), [row]);
   const { texts, preferMultiple } = form.draft;
+  const [question, dismiss] = useDismissGuard(texts.some(Boolean), onCancel);
   const coils = isBitCode(row.block.functionCode);
   const setTexts = (next: string[]): void => form.change({ texts: next });
   const actions = (
@@ -59,11 +61,15 @@ export function WriteEntry({
   return (
     <Sheet
       title={`Write ${coils ? 'coil' : 'register'} ${spanText(row.address, row.width)}`}
-      onDismiss={onDismiss}
+      onDismiss={dismiss}
       actions={actions}
     >
-      {connection.target.type === 'tcp' && <OfflineBanner />}
-      <Facts facts={[{ label: 'Present value', text: readText([row], present), mono: present?.ok }]} />
+      <LinkBanner
+        target={connection.target}
+        failure={present?.ok ? undefined : present?.failure}
+        onRetry={onRetry}
+      />
+      <Facts facts={presentFacts([row], present)} />
       {texts.map((value, index) => (
         <TextField
           key={index}
@@ -71,9 +77,10 @@ export function WriteEntry({
           label={texts.length > 1 ? `Value at ${spanText(run[index].address, run[index].width)}` : 'Value'}
           keys="symbols"
           prefix={run[index].mode?.radix?.prefix}
-          hint={hintFor(run[index])}
+          hint={hintFor(run[index], texts.length > 1)}
           value={value}
           error={form.errors[index]}
+          refusals={form.refusals}
           onChange={(typed) => setTexts(texts.map((old, at) => (at === index ? typed : old)))}
           onSubmit={onReview}
         />
@@ -96,6 +103,7 @@ export function WriteEntry({
           onChange={(on) => form.change({ preferMultiple: on })}
         />
       )}
+      {question}
     </Sheet>
   );
 }

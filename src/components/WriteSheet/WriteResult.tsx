@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { describeWrite, type WriteOutcome } from '../../modbus/client/writeOutcome';
+import type { WriteOutcome } from '../../modbus/client/writeOutcome';
 import { adviseOn } from '../../modbus/messages/advice';
 import { describeFailure } from '../../modbus/messages/failure';
-import { newValuesText, readText } from '../../values/writes/describeWrite';
+import type { Connection } from '../../types/model';
+import { newValuesText, readText, reportText } from '../../values/writes/describeWrite';
 import type { WritePlan } from '../../values/writes/writePlan';
 import type { WriteReport } from '../../values/writes/writeReport';
 import { Sheet } from '../dialogs/Sheet';
 import { Action } from '../ui/Action';
 import { Banner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
+import { LinkBanner } from './LinkBanner';
 
 interface Props {
+  connection: Connection;
   plan: WritePlan;
   report: WriteReport;
+  onRetry(): void;
   onEdit(): void;
   onClose(): void;
 }
@@ -25,22 +29,16 @@ const TITLES: Record<WriteOutcome['status'], string> = {
   unconfirmed: 'Check the device',
 };
 
-function OutcomeBanner({ outcome, readBack }: WriteReport): ReactNode {
-  if (outcome.status === 'done') {
-    const message = readBack?.ok
-      ? 'The device holds another value. It may limit this setting.'
-      : 'The value could not be read back.';
-    return <Banner tone="notice" message={message} />;
-  }
+function adviceOn({ request }: WritePlan, { outcome, readBack }: WriteReport): string {
+  if (outcome.status === 'done')
+    return readBack?.ok ? 'It may limit this setting, or reset it by itself.' : 'Check it on the device.';
   const { status, failure } = outcome;
-  const advice =
-    status === 'unconfirmed'
-      ? `${describeFailure(failure)}. It is not sent again.`
-      : adviseOn(failure, false);
-  return <Banner tone="failure" message={describeWrite(outcome)} advice={advice} />;
+  return status === 'unconfirmed'
+    ? `${describeFailure(failure)}. It is not sent again.`
+    : adviseOn(failure, { functionCode: request.functionCode });
 }
 
-export function WriteResult({ plan, report, onEdit, onClose }: Props): ReactNode {
+export function WriteResult({ connection, plan, report, onRetry, onEdit, onClose }: Props): ReactNode {
   const { outcome, readBack } = report;
   const actions = (
     <>
@@ -50,7 +48,15 @@ export function WriteResult({ plan, report, onEdit, onClose }: Props): ReactNode
   );
   return (
     <Sheet title={TITLES[outcome.status]} onDismiss={onClose} actions={actions}>
-      <OutcomeBanner {...report} />
+      {outcome.status === 'not-sent' && outcome.failure.kind === 'adapter' ? (
+        <LinkBanner target={connection.target} failure={outcome.failure} onRetry={onRetry} />
+      ) : (
+        <Banner
+          tone={outcome.status === 'done' ? 'notice' : 'failure'}
+          message={reportText(plan, report)}
+          advice={adviceOn(plan, report)}
+        />
+      )}
       {readBack && (
         <Facts
           facts={[

@@ -1,19 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard, Text } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { useAttempt } from '../../hooks/useAttempt';
-import { useForm } from '../../hooks/useForm';
-import { usePresentValue } from '../../hooks/usePresentValue';
-import { useSendWrite } from '../../hooks/useSendWrite';
+import { useWriteFlow } from '../../hooks/useWriteFlow';
 import type { Connection } from '../../types/model';
 import type { Row } from '../../values/registers/rows';
-import { planWrite, rangeOfRows, type WriteDraft, type WritePlan } from '../../values/writes/writePlan';
-import { holdsWhatWasWritten, type WriteReport } from '../../values/writes/writeReport';
-import { Sheet } from '../dialogs/Sheet';
-import { useDismissGuard } from '../dialogs/useQuestion';
-import { text } from '../ui/textStyles';
 import { WriteConfirmation } from './WriteConfirmation';
 import { WriteEntry } from './WriteEntry';
+import { WriteProgress } from './WriteProgress';
 import { WriteResult } from './WriteResult';
 
 interface Props {
@@ -22,58 +14,21 @@ interface Props {
   onClose(): void;
 }
 
-type Stage =
-  | { name: 'entry' }
-  | { name: 'confirm' | 'sending'; plan: WritePlan }
-  | { name: 'result'; plan: WritePlan; report: WriteReport };
-
-const ENTRY: Stage = { name: 'entry' };
-const BLANK_DRAFT: WriteDraft = { texts: [''], preferMultiple: false };
-
-/** Type, confirm, send, read back. Only a write that the device now holds closes the sheet by itself. */
 export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
-  const sendWrite = useSendWrite(connection);
-  const attempt = useAttempt();
-  const form = useForm(BLANK_DRAFT, (draft) => planWrite(row, draft));
-  const [stage, setStage] = useState(ENTRY);
-  const [readRows, setReadRows] = useState([row]);
-  const present = usePresentValue(connection, rangeOfRows(readRows));
-  const [question, dismiss] = useDismissGuard(form.draft.texts.some(Boolean), onClose);
-
-  const review = (): void => {
-    const plan = form.submit();
-    if (!plan) return;
-    Keyboard.dismiss();
-    setReadRows(plan.rows);
-    setStage({ name: 'confirm', plan });
-  };
-
-  const send = async (plan: WritePlan): Promise<void> => {
-    setStage({ name: 'sending', plan });
-    const finished = await attempt('finish the write', async () => {
-      const report = await sendWrite(plan);
-      const { outcome, readBack } = report;
-      if (outcome.status === 'done' && readBack?.ok && holdsWhatWasWritten(plan, readBack.cells)) onClose();
-      else setStage({ name: 'result', plan, report });
-    });
-    if (!finished) onClose();
-  };
+  const { stage, form, present, ...flow } = useWriteFlow(connection, row, onClose);
 
   switch (stage.name) {
     case 'entry':
       return (
-        <>
-          <WriteEntry
-            connection={connection}
-            row={row}
-            form={form}
-            present={present}
-            onReview={review}
-            onCancel={onClose}
-            onDismiss={dismiss}
-          />
-          {question}
-        </>
+        <WriteEntry
+          connection={connection}
+          row={row}
+          form={form}
+          present={present}
+          onRetry={() => flow.readAgain([row])}
+          onReview={flow.review}
+          onCancel={onClose}
+        />
       );
     case 'confirm':
       return (
@@ -81,22 +36,22 @@ export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
           connection={connection}
           plan={stage.plan}
           present={present}
-          onConfirm={() => send(stage.plan)}
-          onCancel={() => setStage(ENTRY)}
+          onRetry={() => flow.readAgain(stage.plan.rows)}
+          onConfirm={() => flow.send(stage.plan)}
+          onCancel={flow.edit}
         />
       );
-    case 'sending':
-      return (
-        <Sheet title="Writing…" onDismiss={() => undefined}>
-          <Text style={text.body}>Sending once, then reading the value back.</Text>
-        </Sheet>
-      );
+    case 'waiting':
+    case 'sent':
+      return <WriteProgress sent={stage.name === 'sent'} onCancel={flow.cancel} onClose={onClose} />;
     case 'result':
       return (
         <WriteResult
+          connection={connection}
           plan={stage.plan}
           report={stage.report}
-          onEdit={() => setStage(ENTRY)}
+          onRetry={flow.review}
+          onEdit={flow.edit}
           onClose={onClose}
         />
       );

@@ -12,3 +12,8 @@ export interface WriteReport {
 export function holdsWhatWasWritten({ request }: WritePlan, cells: Cells): boolean {
   return request.values.every((value, index) => cells[index] === value);
 }
+
+/** The device accepted the write, and was then seen to hold it. */
+export function isVerified(plan: WritePlan, { outcome, readBack }: WriteReport): boolean {
+  return outcome.status === 'done' && readBack?.ok === true && holdsWhatWasWritten(plan, readBack.cells);
+}
