@@ -7,10 +7,8 @@ import { type AppState, selectConnection } from '../../reducers/store';
 import { hideToast } from '../../services/toast';
 import type { Connection } from '../../types/model';
 import { TABLES } from '../../values/registers/addressing';
-import { isWritable, type Row } from '../../values/registers/rows';
+import { isWritable, type Row, whyNoValue } from '../../values/registers/rows';
 import { WriteSheet } from './WriteSheet';
-
-const LACKS_PARTNERS = 'This register lacks the partners that its display mode needs';
 
 /** The sheet works on the connection and row as they were when it opened. */
 export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (row: Row) => void] {
@@ -23,7 +21,7 @@ export function useWriteSheet(connectionId: string): [sheet: ReactNode, open: (r
       const connection = selectConnection(store.getState(), connectionId);
       const { name, writable } = TABLES[row.block.functionCode];
       if (!connection || !isWritable(row))
-        return notify('info', writable ? LACKS_PARTNERS : `${name} are read-only`);
+        return notify('info', writable ? whyNoValue(row) : `${name} are read-only`);
       // The last write's result must not pass for this one's.
       hideToast();
       setSubject({ connection, row });

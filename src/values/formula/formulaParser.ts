@@ -1,13 +1,13 @@
 import { accept, type Parsed, reject } from '../input/parsed';
-import { parseNumber } from '../input/typedNumber';
+import { ambiguityOf, parseNumber } from '../input/typedNumber';
 import { parseLabel, toPlain } from '../input/typedText';
-import { type Ratio, toNumber } from '../numbers/ratio';
+import type { Ratio } from '../numbers/ratio';
 
 export type Operator = '+' | '-' | '*' | '/';
 
 export type Formula =
   | { kind: 'x' }
-  | { kind: 'number'; value: Ratio; approximate: number }
+  | { kind: 'number'; value: Ratio }
   | { kind: 'negate'; operand: Formula }
   | { kind: Operator; left: Formula; right: Formula };
 
@@ -67,7 +67,7 @@ class Parser {
     const number = parseNumber(token.text);
     if (!number.ok) throw new FormulaError(`Position ${token.position}: ${number.error}`);
     this.index++;
-    return { kind: 'number', value: number.value, approximate: toNumber(number.value) };
+    return { kind: 'number', value: number.value };
   }
 
   private take<Text extends string>(...texts: Text[]): Text | undefined {
@@ -97,6 +97,13 @@ export function parseSavedFormula(text: string): Parsed<Formula | null> {
   }
 }
 
+/** For typed text. `x/1.000` is refused, as its point likely marks thousands; `x*1.732` needs its decimals. */
 export function parseFormula(text: string): Parsed<Formula | null> {
-  return parseSavedFormula(text);
+  const formula = parseSavedFormula(text);
+  if (!formula.ok) return formula;
+  for (const token of tokenize(text)) {
+    const doubt = ambiguityOf(token.text);
+    if (doubt?.endsInZero) return reject(`Position ${token.position}: ${doubt.error}`);
+  }
+  return formula;
 }

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { SEEDED } from '../../../tools/testing/fixtures';
+import { rowOf, SEEDED } from '../../../tools/testing/fixtures';
 import { PORT } from '../../constants/limits';
 import { parseFormula } from '../formula/formulaParser';
 import { toNumber, toText } from '../numbers/ratio';
 import { manualSpanText, readManualNotation } from '../registers/addressing';
+import { shownText } from '../registers/shownValue';
 import { checkBlock } from './blockForm';
 import { checkConnection, connectionDraft } from './connectionForm';
 import { checkTcpScan } from './scanForms';
@@ -186,6 +187,13 @@ test.each([
   ['1，，1', 2],
 ])('the coil list %j lacks value %i', (typed, place) => {
   expect(parseBitList(typed).error).toMatch(`Value ${place} is missing`);
+});
+
+test('a point that may mark thousands is refused in a typed formula, and stays a decimal point in a saved one', () => {
+  expect(parseFormula('x/1.000').error).toBe('Position 3: “1.000” is ambiguous: type 1000 or 1');
+  expect(parseFormula('(x - 4) * 3.600').error).toMatch('Position 11');
+  expect(['x*1.732', 'x*0.100', 'x/1.0'].map((text) => parseFormula(text).ok)).toEqual([true, true, true]);
+  expect(shownText(rowOf('uint16', 'x*1.500'), Uint16Array.of(10))).toBe('15');
 });
 
 test('a label holds 256 characters and is never cut', () => {
