@@ -1,24 +1,36 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { AdapterFailure } from '../modbus/messages/failure';
-import type { Parity, Target } from '../types/model';
+import type { AdapterFailure, Failure } from '../modbus/messages/failure';
+import type { RtuTarget, Target } from '../types/model';
 
+/** What was wrong with a reply. */
+export type Flaw = Failure | { kind: 'late'; tookMs: number };
+
+/** An open port, or a slave at one baud rate. */
 export interface ScanHit {
+  /** Tells it from the scan's other hits, and sorts it among them. */
+  rank: number;
   target: Target;
-  /** The units that answered Modbus. Empty for a port that is only open. */
+  /** The units that answered Modbus, the cleanest answer first. */
   unitIds: number[];
-  /** A gateway answered that it has no device at some unit. */
-  gateway: boolean;
+  /** The units that a gateway said it has no device at. */
+  absentUnitIds: number[];
+  untriedUnitIds: number[];
+  flaw: Flaw | null;
+  /** A timeout that every answer would have met. */
+  timeoutMs: number;
 }
 
 export interface Scan {
   status: 'idle' | 'running' | 'done' | 'cancelled';
+  isPaused: boolean;
   stoppedBy: AdapterFailure | null;
   probed: number;
   total: number;
-  garbled: number;
-  /** What an RTU scan tried. */
-  parity: Parity | null;
+  /** The line settings that an RTU scan tried last. */
+  line: RtuTarget | null;
+  /** By baud rate, the slave ids that gave only garbled replies. */
+  garbled: Record<number, number[]>;
   hits: readonly ScanHit[];
 }
 
@@ -26,11 +38,12 @@ export type Scans = Record<Target['type'], Scan>;
 
 export const IDLE_SCAN: Scan = {
   status: 'idle',
+  isPaused: false,
   stoppedBy: null,
   probed: 0,
   total: 0,
-  garbled: 0,
-  parity: null,
+  line: null,
+  garbled: {},
   hits: [],
 };
 

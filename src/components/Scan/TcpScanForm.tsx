@@ -1,27 +1,42 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useAppState } from '../../hooks/useAppState';
-import { useForm } from '../../hooks/useForm';
+import { useRememberedForm } from '../../hooks/useRememberedForm';
 import { useScanControls } from '../../hooks/useScanControls';
-import { checkTcpScan } from '../../values/input/scanForms';
+import type { Preference } from '../../reducers/preferences';
+import { checkTcpScan, type TcpScanDraft } from '../../values/input/scanForms';
 import { FieldPair } from '../forms/Fields';
 import { TextField } from '../forms/TextField';
 import { ScanView } from './ScanView';
 
-/** The subnet is null until typed, and follows the phone's address until then. */
-const DEFAULTS = { subnet: null as string | null, ports: '502', unitIds: '1', timeoutMs: '500' };
+interface Settings extends TcpScanDraft {
+  /** The phone's own subnet when `subnet` was set. At another site, the field follows the phone again. */
+  setOn: string | null;
+}
+
+const SETTINGS: Preference<Settings> = {
+  name: 'tcpScan',
+  initial: { subnet: '', setOn: null, ports: '502', unitIds: '1', timeoutMs: '500' },
+};
 
 export function TcpScanForm(): ReactNode {
   const { scanTcp } = useScanControls();
   const ownSubnet = useAppState(({ network }) => network.address?.replace(/\d+$/, '0/24') ?? '');
   const disabled = useAppState(({ scans }) => scans.tcp.status === 'running');
-  const form = useForm(DEFAULTS, (draft) => checkTcpScan({ ...draft, subnet: draft.subnet ?? ownSubnet }));
+  // What was typed or scanned on this visit stays, even if the phone changes networks.
+  const [isPinned, setPinned] = useState(false);
+  const subnetOf = ({ subnet, setOn }: Settings): string =>
+    isPinned || ownSubnet === '' || ownSubnet === setOn ? subnet : ownSubnet;
+  const form = useRememberedForm(SETTINGS, (draft) => checkTcpScan({ ...draft, subnet: subnetOf(draft) }));
+  const setSubnet = (subnet: string): void => {
+    setPinned(true);
+    form.change({ subnet, setOn: ownSubnet });
+  };
 
   const start = (): void => {
     const plan = form.submit();
     if (!plan) return;
-    // Pinned, so that the field keeps naming what is being scanned if the phone changes networks.
-    form.change({ subnet: form.draft.subnet ?? ownSubnet });
+    setSubnet(subnetOf(form.draft));
     scanTcp(plan);
   };
   return (
@@ -31,11 +46,12 @@ export function TcpScanForm(): ReactNode {
         keys="symbols"
         disabled={disabled}
         {...form.bind('subnet')}
-        value={form.draft.subnet ?? ownSubnet}
+        value={subnetOf(form.draft)}
+        onChange={setSubnet}
       />
       <TextField
         label="Ports"
-        keys="symbols"
+        keys="list"
         hint="A list or a range: 502, 5020-5025"
         disabled={disabled}
         {...form.bind('ports')}

@@ -29,11 +29,6 @@ export function AdapterBanner({ failure, adapterId, onRetry, onEdit }: Props): R
     );
   }
   return (
-    <Banner
-      tone="failure"
-      message={describeFailure(failure)}
-      advice={adviseOn(failure, false)}
-      action={retry}
-    />
+    <Banner tone="failure" message={describeFailure(failure)} advice={adviseOn(failure)} action={retry} />
   );
 }

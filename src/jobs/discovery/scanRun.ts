@@ -1,54 +1,53 @@
-import { Alarm } from '../../modbus/link/clock';
+import type { Clock } from '../../modbus/link/clock';
 import type { ModbusTransport, Response, TransportListener } from '../../modbus/link/transport';
 import type { AdapterFailure } from '../../modbus/messages/failure';
 import { encodeRead } from '../../modbus/pdu/pdu';
-import { IDLE_SCAN, type Scan, type ScanHit, scanUpdated } from '../../reducers/scans';
 import type { Target } from '../../types/model';
-import { describeTarget } from '../../values/connections/describeTarget';
 import type { JobContext } from '../context';
+import { ScanReport } from './scanReport';
 
 const PROBE = encodeRead({ unitId: 0, functionCode: 3, startAddress: 0, quantity: 1 });
-const PUBLISH_MS = 100;
 
 /** Sends the probe to one unit. Null once the scan is over. */
 export type Probe = (unitId: number, timeoutMs: number) => Promise<Response | null>;
 
-/** What both scans share: progress, pauses, and ending every link at once. */
+/** What both scans share: pauses, and ending every link at once. */
 export class ScanRun {
-  private readonly state: Omit<Scan, 'hits'>;
-  private readonly hits = new Map<string, ScanHit>();
-  private publishedHits: ScanHit[] | null = null;
+  readonly report: ScanReport;
+  readonly clock: Clock;
   private readonly transports = new Set<ModbusTransport>();
-  private waiters: (() => void)[] = [];
-  private readonly alarm: Alarm;
+  private readonly waiters = new Set<() => void>();
   private readonly cleanUps: (() => void)[];
 
   constructor(
     private readonly context: JobContext,
     private readonly type: Target['type'],
-    scope: Pick<Scan, 'total' | 'parity'>,
+    total: number,
   ) {
-    this.state = { ...IDLE_SCAN, ...scope, status: 'running' };
-    this.alarm = new Alarm(context.services.clock, () => this.publish());
+    this.clock = context.services.clock;
+    this.report = new ScanReport(context, type, total);
     this.cleanUps = [
       context.conditions.beginWork(),
       context.conditions.onChange(() => this.followConditions()),
     ];
-    this.publish();
   }
 
   get isOver(): boolean {
-    return this.state.status !== 'running';
+    return this.report.isOver;
   }
 
-  /** Runs `work` with a link to `target`, and closes it afterwards. */
+  get isPaused(): boolean {
+    return this.context.conditions.obstacle(this.type) !== null;
+  }
+
+  /** Runs `work` with a link to `target`, and lets go of it afterwards. */
   async visit(
     target: Target,
+    onFrame: TransportListener['frame'],
     work: (probe: Probe) => Promise<void>,
-    onFrame?: TransportListener['frame'],
   ): Promise<void> {
     const transport = this.context.channels.probe(target, {
-      frame: (kind, bytes) => onFrame?.(kind, bytes),
+      frame: onFrame,
       opened: () => undefined,
       lost: (failure) => this.end('cancelled', failure),
     });
@@ -61,29 +60,32 @@ export class ScanRun {
     }
   }
 
-  /** Waits until `isMet`, asking again whenever the conditions change. */
-  async until(isMet: () => boolean): Promise<void> {
-    while (!this.isOver && !isMet()) await new Promise<void>((resolve) => this.waiters.push(resolve));
+  /** Waits until `isMet`, asking again at each `wake` and whenever the conditions change. */
+  until(isMet: () => boolean, atMostMs?: number): Promise<void> {
+    return new Promise((resolve) => {
+      const finish = (): void => {
+        cancelTimer?.();
+        this.waiters.delete(check);
+        resolve();
+      };
+      const check = (): void => {
+        if (this.isOver || isMet()) finish();
+      };
+      const cancelTimer = atMostMs === undefined ? null : this.clock.after(atMostMs, finish);
+      this.waiters.add(check);
+      check();
+    });
   }
 
-  /** A later hit under the same key replaces the earlier one. */
-  found(hit: ScanHit): void {
-    this.hits.set(describeTarget(hit.target) + (this.type === 'rtu' ? hit.unitIds[0] : ''), hit);
-    this.publishedHits = null;
-    this.publishSoon();
-  }
-
-  count(what: 'probed' | 'garbled', amount: number = 1): void {
-    this.state[what] += amount;
-    this.publishSoon();
+  wake(): void {
+    for (const check of this.waiters) check();
   }
 
   end(status: 'done' | 'cancelled', stoppedBy: AdapterFailure | null = null): void {
     if (this.isOver) return;
-    Object.assign(this.state, { status, stoppedBy });
+    this.report.end(status, stoppedBy);
     for (const cleanUp of this.cleanUps) cleanUp();
     this.interrupt('Cancelled');
-    this.publish();
   }
 
   private async probe(
@@ -91,10 +93,9 @@ export class ScanRun {
     unitId: number,
     timeoutMs: number,
   ): Promise<Response | null> {
-    const isClear = (): boolean => this.context.conditions.obstacle(this.type) === null;
     while (!this.isOver) {
-      if (!isClear()) {
-        await this.until(isClear);
+      if (this.isPaused) {
+        await this.until(() => !this.isPaused);
         continue;
       }
       const response = await transport.request(unitId, PROBE, timeoutMs);
@@ -107,23 +108,12 @@ export class ScanRun {
   }
 
   private followConditions(): void {
+    this.report.change({ isPaused: this.isPaused });
     this.interrupt(this.context.conditions.obstacle(this.type));
   }
 
   private interrupt(reason: string | null): void {
     if (reason) for (const transport of this.transports) transport.close(reason);
-    for (const wake of this.waiters.splice(0)) wake();
-  }
-
-  private publishSoon(): void {
-    if (!this.isOver && !this.alarm.isSet) this.alarm.set(this.context.services.clock.now() + PUBLISH_MS);
-  }
-
-  private publish(): void {
-    this.alarm.cancel();
-    this.publishedHits ??= [...this.hits.values()];
-    this.context.store.dispatch(
-      scanUpdated({ type: this.type, scan: { ...this.state, hits: this.publishedHits } }),
-    );
+    this.wake();
   }
 }

@@ -1,4 +1,3 @@
-import type { Scan } from '../../reducers/scans';
 import type { Target } from '../../types/model';
 import type { RtuScanPlan, TcpScanPlan } from '../../values/input/scanForms';
 import { type JobContext, prepareLink } from '../context';
@@ -13,15 +12,11 @@ export class Scanner {
   constructor(private readonly context: JobContext) {}
 
   scanTcp(plan: TcpScanPlan): Promise<void> {
-    return this.start('tcp', { total: tcpScanSize(plan), parity: null }, null, (run) =>
-      scanTcp(this.context, run, plan),
-    );
+    return this.start('tcp', tcpScanSize(plan), null, (run) => scanTcp(this.context, run, plan));
   }
 
   scanRtu(plan: RtuScanPlan): Promise<void> {
-    return this.start('rtu', { total: rtuScanSize(plan), parity: plan.parity }, plan.adapterId, (run) =>
-      scanRtu(run, plan),
-    );
+    return this.start('rtu', rtuScanSize(plan), plan.adapterId, (run) => scanRtu(run, plan));
   }
 
   cancel(type: Target['type']): void {
@@ -30,12 +25,12 @@ export class Scanner {
 
   private async start(
     type: Target['type'],
-    scope: Pick<Scan, 'total' | 'parity'>,
+    total: number,
     adapterId: string | null,
     scan: (run: ScanRun) => Promise<void>,
   ): Promise<void> {
     this.cancel(type);
-    const run = new ScanRun(this.context, type, scope);
+    const run = new ScanRun(this.context, type, total);
     this.runs[type] = run;
     try {
       const failure = await prepareLink(this.context, adapterId);

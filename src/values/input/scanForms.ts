@@ -13,7 +13,9 @@ export interface TcpScanPlan {
   timeoutMs: number;
 }
 
-export function checkTcpScan(draft: Record<keyof TcpScanPlan, string>): Checked<TcpScanPlan> {
+export type TcpScanDraft = Record<keyof TcpScanPlan, string>;
+
+export function checkTcpScan(draft: TcpScanDraft): Checked<TcpScanPlan> {
   const subnet = parseSubnet(draft.subnet);
   const ports = parseIntegerList(draft.ports, PORT, true);
   const pairs = subnet.ok && ports.ok ? subnet.value.count * ports.value.length : 0;

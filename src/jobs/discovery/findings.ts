@@ -1,0 +1,56 @@
+import { TIMEOUT_MS } from '../../constants/limits';
+import type { Failure } from '../../modbus/messages/failure';
+import type { Flaw } from '../../reducers/scans';
+import type { Target } from '../../types/model';
+
+/** What is known of one unit. */
+export interface Finding {
+  unitId: number;
+  /** `absent`: a gateway has no device there. `awaited`: its late reply is being listened for. */
+  verdict: 'answered' | 'absent' | 'garbled' | 'awaited' | 'silent' | 'unsent';
+  flaw: Flaw | null;
+  tookMs: number;
+}
+
+const GATEWAY_EXCEPTIONS = [0x0a, 0x0b];
+const TIMEOUT_STEP_MS = 1000;
+const TIMEOUT_MARGIN = 1.5;
+
+/** Every other failure is silence. On a serial line, only a fitting CRC shows whose frame it was. */
+const VERDICTS: Record<Target['type'], Partial<Record<Failure['kind'], Finding['verdict']>>> = {
+  tcp: {
+    transaction: 'answered',
+    unit: 'answered',
+    function: 'answered',
+    length: 'answered',
+    'cut-off': 'answered',
+  },
+  rtu: {
+    function: 'answered',
+    length: 'answered',
+    'swapped-crc': 'answered',
+    crc: 'garbled',
+    garbled: 'garbled',
+    'cut-off': 'garbled',
+    unit: 'garbled',
+    'other-master': 'garbled',
+  },
+};
+
+export function judge(type: Target['type'], failure: Failure | null): Pick<Finding, 'verdict' | 'flaw'> {
+  if (!failure) return { verdict: 'answered', flaw: null };
+  if (failure.kind === 'exception') {
+    const isAbsent = type === 'tcp' && GATEWAY_EXCEPTIONS.includes(failure.code);
+    return { verdict: isAbsent ? 'absent' : 'answered', flaw: null };
+  }
+  return {
+    verdict: VERDICTS[type][failure.kind] ?? 'silent',
+    flaw: failure.kind === 'timeout' ? null : failure,
+  };
+}
+
+/** A timeout with room for these answers: no shorter than the scan's, or than a second. */
+export function timeoutFor(answers: Finding[], scanTimeoutMs: number): number {
+  const steps = answers.map(({ tookMs }) => Math.ceil((tookMs * TIMEOUT_MARGIN) / TIMEOUT_STEP_MS));
+  return Math.min(Math.max(scanTimeoutMs, Math.max(1, ...steps) * TIMEOUT_STEP_MS), TIMEOUT_MS.max);
+}
