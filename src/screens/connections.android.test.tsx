@@ -83,4 +83,17 @@ describe('connections', () => {
     await user.sees('Adapter removed');
     expect(await user.seesIn('U7.HR0', 'not live')).toBeTruthy();
   });
+
+  test('an error opens Advanced, which stays open while the field is corrected', async () => {
+    await user.launch();
+    await user.tap('Add TCP');
+    await user.tap('Advanced');
+    await user.fill({ Host: '127.0.0.5', 'Wait after connecting': 50000 });
+    await user.tap('Advanced');
+    await user.seesNo(/Some meters/);
+    await user.tap('Save');
+    await user.fill({ 'Wait after connecting': 3 });
+    await user.seesNo(/Not saved/);
+    expect(user.field('Wait after connecting').props.value).toBe('3');
+  });
 });

@@ -1,6 +1,7 @@
 import type { Browser, Locator, Page } from 'playwright-core';
 
 export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
 const LONG_PRESS_MS = 700;
 
 export interface BlockFields {
@@ -59,6 +60,26 @@ export class User {
 
   seesIn(testId: string, text: string | RegExp): Promise<void> {
     return this.byId(testId).getByText(text, { exact: true }).first().waitFor();
+  }
+
+  /** Waits until it is scrolled into view with nothing over it, which `sees` does not ask for. */
+  async seesWhole(target: Locator): Promise<void> {
+    await this.page.waitForFunction(
+      (element) => {
+        const { left, width, top, bottom } = element!.getBoundingClientRect();
+        return [top + 1, bottom - 1].every((y) =>
+          element!.contains(document.elementFromPoint(left + width / 2, y)),
+        );
+      },
+      await target.elementHandle(),
+    );
+  }
+
+  /** The second tap goes to the same spot, whatever is there by then. */
+  async doubleTap(target: Locator): Promise<void> {
+    await target.hover();
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.page.mouse.dblclick(x + width / 2, y + height / 2);
   }
 
   tap(name: string | RegExp): Promise<void> {
