@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
@@ -40,8 +38,7 @@ export const user = {
   },
   async launch(expected = 'No connections yet') {
     app?.unmount();
-    // Lets the run before finish its last save.
-    if (app) await sleep(500);
+    if (app) await phone.endRuntime();
     app = render(<App />);
     await user.sees(expected);
   },
