@@ -138,7 +138,7 @@ export class User {
 
   async save(): Promise<void> {
     await this.tap('Save');
-    await this.page.getByRole('button', { name: 'Save' }).waitFor({ state: 'hidden' });
+    await this.page.getByRole('button', { name: 'Save', exact: true }).waitFor({ state: 'hidden' });
   }
 
   async setInterval(ms: number): Promise<void> {

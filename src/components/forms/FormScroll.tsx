@@ -6,6 +6,9 @@ import { space } from '../../constants/metrics';
 /** Scrolls a field into view. Of several that ask at once, the first is shown. */
 export const RevealField = createContext<(field: View) => void>(() => undefined);
 
+/** React Native's types leave this method out. */
+type Scroll = ScrollView & { getInnerViewRef(): View | null };
+
 interface Span {
   top: number;
   bottom: number;
@@ -26,8 +29,7 @@ function distanceTo(field: Span, viewport: Span): number {
 
 /** The scroll view around any fields, also as a list's `renderScrollComponent`. */
 export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null!);
+  const scroll = useRef<Scroll>(null);
   const isAsked = useRef(false);
   useImperativeHandle(ref, () => scroll.current!, []);
 
@@ -38,15 +40,16 @@ export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
     await new Promise(requestAnimationFrame);
     isAsked.current = false;
     const frame = scroll.current?.getNativeScrollRef();
-    if (!frame) return;
-    const [target, viewport, all] = await Promise.all([field, frame, content.current].map(spanOnScreen));
+    const content = scroll.current?.getInnerViewRef();
+    if (!frame || !content) return;
+    const [target, viewport, all] = await Promise.all([field, frame, content].map(spanOnScreen));
     const distance = distanceTo(target, viewport);
     if (distance !== 0) scroll.current?.scrollTo({ y: Math.max(viewport.top - all.top + distance, 0) });
   }, []);
 
   return (
     <RevealField value={reveal}>
-      <ScrollView keyboardShouldPersistTaps="handled" {...props} ref={scroll} innerViewRef={content} />
+      <ScrollView keyboardShouldPersistTaps="handled" {...props} ref={scroll} />
     </RevealField>
   );
 }

@@ -79,5 +79,5 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  cover: { position: 'absolute', width: 2 * REACH, height: 2 * REACH },
+  cover: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, userSelect: 'none' },
 });
