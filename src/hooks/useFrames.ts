@@ -1,21 +1,22 @@
 import { useState } from 'react';
 
-import type { CapturedFrame } from '../modbus/client/traffic';
-import { usePoll } from './useAppState';
+import type { CapturedFrame } from '../modbus/client/trafficFrames';
 import { useJobs } from './useJobs';
+import { usePacedPoll } from './usePacedPoll';
 
-export interface Frames {
-  /** Newest first. */
-  frames: CapturedFrame[];
-  isFrozen: boolean;
-  freeze(on: boolean): void;
+/** Frames held still while polling goes on, oldest first, or null. */
+export type FrozenFrames = CapturedFrame[] | null;
+
+export function useFrameFreeze(connectionId: string): [FrozenFrames, (on: boolean) => void] {
+  const { traffic } = useJobs().catalog.session(connectionId);
+  const [frozen, setFrozen] = useState<FrozenFrames>(null);
+  return [frozen, (on) => setFrozen(on ? traffic.frames() : null)];
 }
 
-export function useFrames(connectionId: string): Frames {
+/** Newest first. */
+export function useFrames(connectionId: string, frozen: FrozenFrames): CapturedFrame[] {
   const { traffic } = useJobs().catalog.session(connectionId);
-  const [frozen, setFrozen] = useState<CapturedFrame[] | null>(null);
   // Frames stay out of the store. Its counters only say when to fetch them again.
-  usePoll(connectionId, (poll) => (frozen ? null : poll.counters));
-  const frames = frozen ?? traffic.frames().reverse();
-  return { frames, isFrozen: frozen !== null, freeze: (on) => setFrozen(on ? frames : null) };
+  usePacedPoll(connectionId, 'drawings', (poll) => (frozen ? null : poll.counters));
+  return (frozen?.slice() ?? traffic.frames()).reverse();
 }

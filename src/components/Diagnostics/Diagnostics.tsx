@@ -1,69 +1,52 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { space } from '../../constants/metrics';
-import { useFrames } from '../../hooks/useFrames';
+import { useFrameFreeze } from '../../hooks/useFrames';
 import { usePollControls } from '../../hooks/usePollControls';
+import { useShareDiagnostics } from '../../hooks/useShareDiagnostics';
 import type { Connection } from '../../types/model';
 import { Action } from '../ui/Action';
-import { SectionBand } from '../ui/Bands';
 import { BottomBar } from '../ui/BottomBar';
-import { layout, text } from '../ui/textStyles';
-import { FrameLine } from './FrameLine';
-import { Statistics } from './Statistics';
+import { layout } from '../ui/textStyles';
+import { FigureList } from './FigureList';
+import { FrameList } from './FrameList';
+import { Tabs } from './Tabs';
 
-/** New frames come in at the top, and the list must show them, not follow the old ones down. */
-const STAY_AT_TOP = { disabled: true };
+const TABS = ['Figures', 'Frames'] as const;
 
 export function Diagnostics({ connection }: { connection: Connection }): ReactNode {
-  const { frames, isFrozen, freeze } = useFrames(connection.id);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('Figures');
+  const [frozen, freeze] = useFrameFreeze(connection.id);
   const { resetCounters } = usePollControls(connection.id);
+  const share = useShareDiagnostics(connection, frozen);
 
+  const toggleFreeze = (): void => {
+    freeze(!frozen);
+    setTab('Frames');
+  };
   const reset = (): void => {
     freeze(false);
     resetCounters();
   };
-  const head = (
-    <View style={styles.head}>
-      <Statistics connection={connection} />
-      <SectionBand
-        title={`Frames: ${frames.length}`}
-        detail={isFrozen ? 'Frozen, newest first' : 'Newest first'}
-      />
-    </View>
-  );
 
   return (
     <View style={layout.fill}>
-      <View style={styles.terminal}>
-        <FlashList
-          data={frames}
-          keyExtractor={({ serial }) => String(serial)}
-          renderItem={({ item }) => <FrameLine frame={item} tcp={connection.target.type === 'tcp'} />}
-          maintainVisibleContentPosition={STAY_AT_TOP}
-          ListHeaderComponent={head}
-          ListEmptyComponent={
-            <Text style={[text.detail, styles.empty]}>No frames yet. Start polling to capture some.</Text>
-          }
-        />
-      </View>
+      <Tabs labels={TABS} selected={tab} onSelect={setTab} />
+      {tab === 'Figures' ? (
+        <FigureList connection={connection} />
+      ) : (
+        <FrameList connection={connection} frozen={frozen} />
+      )}
       <BottomBar>
         <Action
           stacked
-          icon={isFrozen ? 'play' : 'pause'}
-          label={isFrozen ? 'Resume frames' : 'Freeze frames'}
-          onPress={() => freeze(!isFrozen)}
+          icon={frozen ? 'play' : 'pause'}
+          label={frozen ? 'Resume frames' : 'Freeze frames'}
+          onPress={toggleFreeze}
         />
+        <Action stacked icon="share-variant" label="Share" onPress={share} />
         <Action stacked icon="restore" label="Reset" onPress={reset} />
       </BottomBar>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  terminal: { flex: 1, backgroundColor: colors.terminal },
-  head: { backgroundColor: colors.page },
-  empty: { padding: space.side, color: colors.terminalNote },
-});

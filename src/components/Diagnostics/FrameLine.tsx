@@ -1,12 +1,12 @@
-import { format } from 'date-fns/format';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { MONO_FONT, space } from '../../constants/metrics';
-import type { CapturedFrame } from '../../modbus/client/traffic';
+import type { CapturedFrame } from '../../modbus/client/trafficFrames';
 import type { FrameKind } from '../../modbus/link/transport';
-import { describeFrame, frameHex } from '../../modbus/messages/frameText';
+import { frameHex, type FramingName } from '../../modbus/messages/frameText';
+import { frameHeading } from '../../values/diagnostics/frameHeading';
 
 const INK: Record<FrameKind, string> = {
   sent: colors.terminalSent,
@@ -19,19 +19,13 @@ const INK: Record<FrameKind, string> = {
 };
 
 export const FrameLine = memo(function FrameLine({
-  frame,
-  tcp,
-}: {
-  frame: CapturedFrame;
-  tcp: boolean;
-}): ReactNode {
+  framing,
+  ...frame
+}: CapturedFrame & { framing: FramingName }): ReactNode {
   const style = [styles.words, { color: INK[frame.kind] }];
-  const direction = frame.kind === 'sent' ? '→' : '←';
   return (
     <View accessible style={styles.line}>
-      <Text
-        style={style}
-      >{`${format(frame.at, 'HH:mm:ss.SSS')} ${direction} ${describeFrame(frame, tcp)}`}</Text>
+      <Text style={style}>{frameHeading(frame, framing)}</Text>
       <Text style={style}>{frameHex(frame.bytes)}</Text>
     </View>
   );

@@ -1,63 +1,59 @@
-import { MAX_FRAMES } from '../../constants/limits';
 import type { Request } from '../framing/framing';
 import type { Clock } from '../link/clock';
-import type { FrameKind, Response } from '../link/transport';
+import type { Failed, FrameKind, Response } from '../link/transport';
 import { causeOf, type Failure } from '../messages/failure';
+import { type CapturedFrame, FrameRing } from './trafficFrames';
+import { isRefusal, UnitTraffic } from './trafficOfUnit';
+import { addReply, type Figures, NO_FIGURES, type Tally, type Trouble } from './trafficTally';
 
-export interface CapturedFrame {
-  serial: number;
-  at: number;
-  kind: FrameKind;
-  bytes: Uint8Array;
-}
-
-export interface Counters {
-  tx: number;
-  rx: number;
-  err: number;
+export interface Counters extends Figures {
   errByCause: Readonly<Record<string, number>>;
   lastError: { failure: Failure; at: number } | null;
   lateFrames: number;
   skippedBytes: number;
   reconnects: number;
-  /** Over the `rx` replies. */
   lastRoundTripMs: number;
-  minRoundTripMs: number;
-  maxRoundTripMs: number;
-  totalRoundTripMs: number;
 }
 
 export const NO_COUNTS: Counters = {
-  tx: 0,
-  rx: 0,
-  err: 0,
+  ...NO_FIGURES,
   errByCause: {},
   lastError: null,
   lateFrames: 0,
   skippedBytes: 0,
   reconnects: 0,
   lastRoundTripMs: 0,
-  minRoundTripMs: Infinity,
-  maxRoundTripMs: 0,
-  totalRoundTripMs: 0,
 };
 
-/** A flood of noise is counted in full but kept only in part. */
-const MAX_CAPTURED_BYTES = 260;
+/** Such a failure says nothing about the unit that happened to be asked. */
+function isOfTheLink({ kind }: Failure): boolean {
+  return kind === 'unreachable' || kind === 'adapter' || kind === 'not-modbus';
+}
 
-/** Counts a connection's requests and keeps its latest frames, unformatted. */
+/**
+ * Counts a connection's requests, in all and by unit, and keeps its latest frames. Every request
+ * passes through here without a JIT, so one that succeeds makes no object and no string.
+ */
 export class Traffic {
-  private counts = { ...NO_COUNTS };
-  private ring: CapturedFrame[] = [];
-  private captured = 0;
-  readonly lateUnits = new Set<number>();
-  /** Null after a reset, so that a request from before it counts nowhere. */
-  private sentAt: number | null = null;
+  /** By unit ID. */
+  readonly units = new Map<number, UnitTraffic>();
+  /** The latest failure to reach the device at all. */
+  linkTrouble: Trouble | null = null;
 
+  private counts = { ...NO_COUNTS };
+  private ring: FrameRing;
+  /** False after a reset, so that a request from before it counts nowhere. */
+  private isInFlight = false;
+  private sentAt = 0;
+  private heardAt = -1;
+
+  /** `onChange` hears of every frame but a reply, whose request is about to end. */
   constructor(
     private readonly clock: Clock,
     private readonly onChange?: () => void,
-  ) {}
+  ) {
+    this.ring = new FrameRing(clock);
+  }
 
   counters(): Counters {
     return { ...this.counts };
@@ -65,60 +61,92 @@ export class Traffic {
 
   /** Oldest first. */
   frames(): CapturedFrame[] {
-    const oldest = this.captured % MAX_FRAMES;
-    return [...this.ring.slice(oldest), ...this.ring.slice(0, oldest)];
+    return this.ring.list();
   }
 
   reset(): void {
     this.counts = { ...NO_COUNTS };
-    this.ring = [];
-    this.lateUnits.clear();
-    this.captured = 0;
-    this.sentAt = null;
+    this.ring = new FrameRing(this.clock);
+    this.units.clear();
+    this.linkTrouble = null;
+    this.isInFlight = false;
   }
 
-  frame(kind: FrameKind, bytes: Uint8Array): void {
+  /** A caller that has just read the monotonic clock passes `now`. */
+  frame(kind: FrameKind, bytes: Uint8Array, now: number = this.clock.now()): void {
+    this.ring.add(kind, bytes, now);
+    if (kind === 'reply') {
+      this.heardAt = now;
+      return;
+    }
     if (kind === 'sent' || kind === 'check') {
       this.counts.tx++;
-      this.sentAt = this.clock.now();
+      this.isInFlight = true;
+      this.sentAt = now;
+      this.heardAt = -1;
     } else if (kind === 'late') {
       this.counts.lateFrames++;
     } else if (kind === 'skipped') {
       this.counts.skippedBytes += bytes.length;
     }
-    const serial = this.captured++;
-    const kept = bytes.length > MAX_CAPTURED_BYTES ? bytes.slice(0, MAX_CAPTURED_BYTES) : bytes;
-    this.ring[serial % MAX_FRAMES] = { serial, at: this.clock.wall(), kind, bytes: kept };
-    if (kind !== 'reply') this.onChange?.();
+    this.onChange?.();
   }
 
   /** A late frame has settled `request`, which had ended without an answer. */
   answeredLate(request: Request): void {
-    this.lateUnits.add(request.unitId);
+    const unit = this.units.get(request.unitId);
+    unit?.answeredLate(unit.tallyOf(request));
   }
 
   opened(again: boolean): void {
+    this.ring.rereadWallClock();
     if (again) this.counts.reconnects++;
   }
 
   ended(request: Request, response: Response): void {
-    const { counts, sentAt } = this;
-    const failure = response.ok ? null : response.failure;
-    if (failure?.kind === 'cancelled' || (sentAt === null && (response.ok || response.sent))) return;
-    if (sentAt !== null && (!failure || failure.kind === 'exception' || failure.kind === 'echo')) {
-      const roundTripMs = this.clock.now() - sentAt;
-      counts.rx++;
-      counts.lastRoundTripMs = roundTripMs;
-      counts.totalRoundTripMs += roundTripMs;
-      if (roundTripMs < counts.minRoundTripMs) counts.minRoundTripMs = roundTripMs;
-      if (roundTripMs > counts.maxRoundTripMs) counts.maxRoundTripMs = roundTripMs;
-    }
+    const { isInFlight } = this;
+    if (!isInFlight && (response.ok || response.sent)) return;
+    this.isInFlight = false;
+    const unit = this.units.get(request.unitId) ?? this.addUnit(request.unitId);
+    const tally = unit.tallyOf(request);
+    if (isInFlight) tally.tx++;
+    if (!response.ok) return this.failed(unit, tally, request, response);
+    this.replied(tally);
+    unit.succeeded(tally);
+  }
+
+  private failed(unit: UnitTraffic, tally: Tally, request: Request, { failure, sent }: Failed): void {
+    if (failure.kind === 'cancelled') return;
+    if (sent && (failure.kind === 'exception' || failure.kind === 'echo')) this.replied(tally);
     // Any answer to a check read serves its purpose.
-    if (failure && !(request.isCheck && failure.kind === 'exception')) {
-      const cause = causeOf(failure);
-      counts.err++;
-      counts.errByCause = { ...counts.errByCause, [cause]: (counts.errByCause[cause] ?? 0) + 1 };
-      counts.lastError = { failure, at: this.clock.wall() };
+    if (request.isCheck && isRefusal(failure)) return unit.succeeded(tally);
+
+    const { counts } = this;
+    const cause = causeOf(failure);
+    const at = this.clock.wall();
+    counts.err++;
+    counts.errByCause = { ...counts.errByCause, [cause]: (counts.errByCause[cause] ?? 0) + 1 };
+    counts.lastError = { failure, at };
+    if (isOfTheLink(failure)) {
+      this.linkTrouble = { failure, evidence: { hasAnswered: counts.rx > 0 }, at, recoveredAt: null };
+    } else {
+      tally.err++;
+      unit.failed(tally, request.pdu[0], failure, at);
     }
+  }
+
+  private replied(tally: Tally): void {
+    const { counts, heardAt, linkTrouble } = this;
+    const roundTripMs = (heardAt < 0 ? this.clock.now() : heardAt) - this.sentAt;
+    counts.lastRoundTripMs = roundTripMs;
+    addReply(counts, roundTripMs);
+    addReply(tally, roundTripMs);
+    if (linkTrouble) linkTrouble.recoveredAt ??= this.clock.wall();
+  }
+
+  private addUnit(unitId: number): UnitTraffic {
+    const unit = new UnitTraffic(this.clock);
+    this.units.set(unitId, unit);
+    return unit;
   }
 }

@@ -1,8 +1,14 @@
-import type { CapturedFrame } from '../client/traffic';
+import type { CapturedFrame } from '../client/trafficFrames';
 import { MBAP_UNIT_AT } from '../framing/mbap';
 import { hex, wordAt } from '../pdu/bytes';
 import { codeLabel, EXCEPTION_FLAG, isRead } from '../pdu/pdu';
 import { describeException } from './failure';
+
+export type FramingName = 'mbap' | 'rtu';
+
+export function isOutgoing({ kind }: CapturedFrame): boolean {
+  return kind === 'sent' || kind === 'check';
+}
 
 export function frameHex(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) => hex(byte, 2)).join(' ');
@@ -18,12 +24,14 @@ function describePdu(pdu: Uint8Array, isRequest: boolean): string {
 }
 
 /** A captured frame in one line. */
-export function describeFrame({ kind, bytes }: CapturedFrame, tcp: boolean): string {
+export function describeFrame(frame: CapturedFrame, framing: FramingName): string {
+  const { kind, bytes } = frame;
   if (kind === 'skipped') return 'Skipped: not a frame';
   if (kind === 'echo') return 'Copy of the request';
   if (kind === 'rejected') return 'Rejected: does not fit the request';
-  const unitAt = tcp ? MBAP_UNIT_AT : 0;
-  const id = tcp ? `#${wordAt(bytes, 0)} ` : '';
-  const text = `${id}unit ${bytes[unitAt]}, ${describePdu(bytes.subarray(unitAt + 1), kind === 'sent')}`;
+  const unitAt = framing === 'mbap' ? MBAP_UNIT_AT : 0;
+  const id = framing === 'mbap' ? `#${wordAt(bytes, 0)} ` : '';
+  const text = `${id}unit ${bytes[unitAt]}, ${describePdu(bytes.subarray(unitAt + 1), isOutgoing(frame))}`;
+  if (kind === 'check') return `Check read: ${text}`;
   return kind === 'late' ? `Late: ${text}` : text;
 }

@@ -1,0 +1,9 @@
+import { format } from 'date-fns/format';
+
+import type { CapturedFrame } from '../../modbus/client/trafficFrames';
+import { describeFrame, type FramingName, isOutgoing } from '../../modbus/messages/frameText';
+
+/** A frame's time, direction and meaning. */
+export function frameHeading(frame: CapturedFrame, framing: FramingName): string {
+  return `${format(frame.at, 'HH:mm:ss.SSS')} ${isOutgoing(frame) ? '→' : '←'} ${describeFrame(frame, framing)}`;
+}
