@@ -1,3 +1,4 @@
+import type { Target } from '../../types/model';
 import type { CapturedFrame } from '../client/trafficFrames';
 import { MBAP_UNIT_AT } from '../framing/mbap';
 import { hex, wordAt } from '../pdu/bytes';
@@ -5,6 +6,10 @@ import { codeLabel, EXCEPTION_FLAG, isRead } from '../pdu/pdu';
 import { describeException } from './failure';
 
 export type FramingName = 'mbap' | 'rtu';
+
+export function framingOf(target: Target): FramingName {
+  return target.type === 'tcp' ? 'mbap' : 'rtu';
+}
 
 export function isOutgoing({ kind }: CapturedFrame): boolean {
   return kind === 'sent' || kind === 'check';

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import type { CycleTiming } from '../../modbus/client/pollLoop';
 import type { Traffic } from '../../modbus/client/traffic';
 import type { CapturedFrame } from '../../modbus/client/trafficFrames';
-import { frameHex } from '../../modbus/messages/frameText';
+import { frameHex, framingOf } from '../../modbus/messages/frameText';
 import type { Connection, Target } from '../../types/model';
 import { describeTarget } from '../connections/describeTarget';
 import { connectionFacts, countsText, figureTexts, ROUND_TRIP_LEGEND } from './figureText';

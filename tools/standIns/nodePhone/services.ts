@@ -1,6 +1,7 @@
 import { appendFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { UNKNOWN_NETWORK } from '../../../src/jobs/conditions';
 import { systemClock } from '../../../src/modbus/link/clock';
 import type { Services } from '../../../src/services';
 import type { ExportFiles } from '../../../src/services/exportFiles';
@@ -34,7 +35,7 @@ export async function nodeServices(folder: string): Promise<Services> {
     dialTcp,
     usb: usbService(new SimulatedUsb(systemClock)),
     network: {
-      read: async () => ({ available: true, address: '127.0.0.1', needsWifi: () => false }),
+      read: async () => UNKNOWN_NETWORK,
       onChange: neverChanges,
     },
     lifecycle: { visibility: () => 'active', onChange: neverChanges, keepAwake: () => undefined },
