@@ -8,7 +8,7 @@ import { layout, text } from '../ui/textStyles';
 interface Props<Label> {
   labels: readonly Label[];
   selected: Label;
-  onSelect(label: Label): void;
+  onSelect(label: NoInfer<Label>): void;
 }
 
 export function Tabs<Label extends string>({ labels, selected, onSelect }: Props<Label>): ReactNode {
