@@ -28,6 +28,9 @@ export function SectionBand({ title, detail, children }: SectionProps): ReactNod
   );
 }
 
+/** Keeps the head short, so that the rows get the screen. */
+const LONGEST_HEAD_TITLE = 40;
+
 interface HeadProps extends SectionProps {
   icon: IconName;
   status?: ReactNode;
@@ -42,7 +45,7 @@ export function HeadBand({ icon, title, detail, status, children }: HeadProps): 
       </View>
       <View style={layout.fill}>
         <Text role="heading" style={[text.title, styles.name]}>
-          {shortName(title)}
+          {shortName(title, LONGEST_HEAD_TITLE)}
         </Text>
         <View style={styles.statusLine}>
           <Text style={[text.detail, layout.shrink]}>{detail}</Text>

@@ -1,9 +1,7 @@
-const KEPT_START = 36;
-const KEPT_END = 23;
-
 /** Shortens in the middle, as long names mostly differ at the end. Android does that for one line only. */
-export function shortName(name: string): string {
+export function shortName(name: string, maxLength: number = 60): string {
   const letters = [...name];
-  if (letters.length <= KEPT_START + 1 + KEPT_END) return name;
-  return [...letters.slice(0, KEPT_START), '…', ...letters.slice(-KEPT_END)].join('');
+  if (letters.length <= maxLength) return name;
+  const half = Math.floor((maxLength - 1) / 2);
+  return [...letters.slice(0, half), '…', ...letters.slice(-half)].join('');
 }
