@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
 // One process, so that the preview is built once.
-import './acceptance.e2e';
-import './pollTable.e2e';
+const load = createRequire(__filename);
+for (const file of readdirSync(__dirname)) if (file.endsWith('.e2e.ts')) load(`./${file}`);

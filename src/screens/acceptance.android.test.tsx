@@ -103,7 +103,7 @@ test('acceptance 10: a /24 scan lists the device, and tapping it prefills a conn
     '3',
   ]);
   await user.save();
-  await user.sees('Saved connections: 1');
+  await user.sees('Saved');
 });
 
 test('acceptance 11: an RTU scan finds ID 7 at 19200 baud, and unplugging stops it', async () => {

@@ -8,7 +8,7 @@ import { runCommand } from '../node/commandLine';
 import { type Simulator, startSimulator } from '../simulator/server';
 import { launchBrowser } from './browser';
 import { buildPreview, servePreview } from './server';
-import { PHONE, User } from './user';
+import { PHONE, SMALL_PHONE, User } from './user';
 
 type Shoot = (name: string) => Promise<void>;
 
@@ -125,6 +125,7 @@ async function scan(user: User, { port }: Simulator, shoot: Shoot): Promise<void
   await user.fill({ Name: 'Pump drive' });
   await shoot('rtu-editor');
   await user.save();
+  await user.back();
   await shoot('connections');
   await user.longPress(user.text('Main meter'));
   await shoot('connection-menu');
@@ -148,7 +149,7 @@ async function main(): Promise<void> {
     const user = await User.open(browser, preview.url);
     const shoot: Shoot = async (name) => {
       if (values['large-text']) await setFontScale(user.page, 2);
-      if (values.small) await user.page.setViewportSize({ width: 320, height: 568 });
+      if (values.small) await user.page.setViewportSize(SMALL_PHONE);
       await user.page.waitForTimeout(600);
       if (values['large-text']) await doubleText(user.page).then(() => user.page.waitForTimeout(400));
       await user.page.screenshot({ path: join(folder, `${name}.png`) });
