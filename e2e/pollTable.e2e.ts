@@ -21,9 +21,9 @@ check('a sparkline grows with the replies', BUSY_BLOCK, async (user) => {
   assert.equal(await user.counter('err'), 0);
 });
 
-check('a scroll that stops between two steps leaves no blank strip', BUSY_BLOCK, async (user) => {
+check('no scroll, however long or short, leaves a blank strip', BUSY_BLOCK, async (user) => {
   const list = await user.page.getByTestId('registers').elementHandle();
-  for (const offset of [2000, 2060, 1995, 1930, 30]) {
+  for (const offset of [2000, 2060, 1995, 1930, 5200, 30]) {
     await list.evaluate((element, top) => (element.scrollTop = top), offset);
     await user.page.waitForFunction((element) => {
       const { left, top, bottom } = element.getBoundingClientRect();
