@@ -93,6 +93,8 @@ export class ScanRun {
     unitId: number,
     timeoutMs: number,
   ): Promise<Response | null> {
+    // Only once: on a socket shared with a poll, every close would look stale.
+    let staleRetries = 1;
     while (!this.isOver) {
       if (this.isPaused) {
         await this.until(() => !this.isPaused);
@@ -100,7 +102,8 @@ export class ScanRun {
       }
       const response = await transport.request(unitId, PROBE, timeoutMs);
       const failure = response.ok ? null : response.failure;
-      const interrupted = failure?.kind === 'cancelled' || (failure?.kind === 'closed' && failure.stale);
+      const wasStale = failure?.kind === 'closed' && failure.stale;
+      const interrupted = failure?.kind === 'cancelled' || (wasStale && staleRetries-- > 0);
       if (failure?.kind === 'adapter') this.end('cancelled', failure);
       else if (!interrupted && !this.isOver) return response;
     }

@@ -223,6 +223,31 @@ describe('a TCP scan', () => {
     expect([hit().unitIds, app.at(1502).tcp.connectionCount, meter.counts()[2]]).toEqual([[1, 2, 3], 1, 0]);
   });
 
+  test('ends although a polled device closes the socket at each probe of another unit', async () => {
+    const meter = await app.connect(tcpSettings(1502), [range(0, 1), range(5, 2)]);
+    Object.assign(app.at(1502).tcp, {
+      lateMs: 80,
+      chooseFault: ({ unitId }) => (unitId === 1 ? 'late' : 'close'),
+    });
+    await meter.session.start();
+    start({ subnet: '127.0.0.1/32', ports: '1502', unitIds: '1-2' });
+    await app.clock.advance(5000);
+    expect([scan('tcp').status, hit().unitIds]).toEqual(['done', [1]]);
+  });
+
+  test.each([{ id: 0 }, { unitId: 255 }, { length: 12 }])(
+    'takes a reply that is late and has %j as an answer',
+    async (misfit) => {
+      const frame = mbapFrame({ id: 1, unitId: 1, pdu: Uint8Array.of(3, 2, 0, 1), ...misfit });
+      host(254).tcp.accept = (wire) => ({
+        data: () => app.clock.after(900, () => wire.write(frame)),
+        closed() {},
+      });
+      await app.clock.until(startOne());
+      expect(hit()).toMatchObject({ unitIds: [1], flaw: { kind: 'late' } });
+    },
+  );
+
   test('sorts hits by address, then port, whichever answers first', async () => {
     for (const last of [9, 10]) host(last).state = 'up';
     Object.assign(host(9).tcp, { lateMs: 300, chooseFault: () => 'late' });
