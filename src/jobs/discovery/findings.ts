@@ -1,5 +1,8 @@
 import { TIMEOUT_MS } from '../../constants/limits';
+import { MBAP_UNIT_AT } from '../../modbus/framing/mbap';
 import type { Failure } from '../../modbus/messages/failure';
+import { wordAt } from '../../modbus/pdu/bytes';
+import { encodeRead, EXCEPTION_FLAG } from '../../modbus/pdu/pdu';
 import type { Flaw } from '../../reducers/scans';
 import type { Target } from '../../types/model';
 
@@ -11,6 +14,8 @@ export interface Finding {
   flaw: Flaw | null;
   tookMs: number;
 }
+
+export const PROBE: Uint8Array = encodeRead({ unitId: 0, functionCode: 3, startAddress: 0, quantity: 1 });
 
 const GATEWAY_EXCEPTIONS = [0x0a, 0x0b];
 const TIMEOUT_STEP_MS = 1000;
@@ -47,6 +52,11 @@ export function judge(type: Target['type'], failure: Failure | null): Pick<Findi
     verdict: VERDICTS[type][failure.kind] ?? 'silent',
     flaw: failure.kind === 'timeout' ? null : failure,
   };
+}
+
+/** Protocol 0 and the probe's function code, whatever else in the MBAP header is wrong. */
+export function startsLikeReply(bytes: Uint8Array): boolean {
+  return wordAt(bytes, 2) === 0 && (bytes[MBAP_UNIT_AT + 1] & ~EXCEPTION_FLAG) === PROBE[0];
 }
 
 /** A timeout with room for these answers: no shorter than the scan's, or than a second. */

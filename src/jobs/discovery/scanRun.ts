@@ -1,12 +1,10 @@
 import type { Clock } from '../../modbus/link/clock';
 import type { ModbusTransport, Response, TransportListener } from '../../modbus/link/transport';
 import type { AdapterFailure } from '../../modbus/messages/failure';
-import { encodeRead } from '../../modbus/pdu/pdu';
 import type { Target } from '../../types/model';
 import type { JobContext } from '../context';
+import { PROBE } from './findings';
 import { ScanReport } from './scanReport';
-
-const PROBE = encodeRead({ unitId: 0, functionCode: 3, startAddress: 0, quantity: 1 });
 
 /** Sends the probe to one unit. Null once the scan is over. */
 export type Probe = (unitId: number, timeoutMs: number) => Promise<Response | null>;

@@ -248,6 +248,13 @@ describe('a TCP scan', () => {
     },
   );
 
+  test('lists a port that talks another protocol as such', async () => {
+    const greeting = new TextEncoder().encode('220 printer ready');
+    host(254).tcp.accept = (wire) => ({ data: () => wire.write(greeting), closed() {} });
+    await app.clock.until(startOne());
+    expect(hit()).toMatchObject({ unitIds: [], untriedUnitIds: [], flaw: { kind: 'not-modbus' } });
+  });
+
   test('sorts hits by address, then port, whichever answers first', async () => {
     for (const last of [9, 10]) host(last).state = 'up';
     Object.assign(host(9).tcp, { lateMs: 300, chooseFault: () => 'late' });

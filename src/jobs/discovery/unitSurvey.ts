@@ -5,7 +5,7 @@ import { type Failure, TIMEOUT } from '../../modbus/messages/failure';
 import { wordAt } from '../../modbus/pdu/bytes';
 import { EXCEPTION_FLAG } from '../../modbus/pdu/pdu';
 import type { Target } from '../../types/model';
-import { type Finding, judge, timeoutFor } from './findings';
+import { type Finding, judge, startsLikeReply, timeoutFor } from './findings';
 import type { Probe, ScanRun } from './scanRun';
 
 /** How long past its timeout a reply is listened for. Gateways take seconds to give up on a slave. */
@@ -83,7 +83,8 @@ export class UnitSurvey {
     // What has been heard of a unit stands, unless it now answers.
     if ((hasAnswered || known?.verdict === 'garbled') && finding.verdict !== 'answered') return;
     if (finding.verdict === 'garbled') this.secondTries.add(unitId);
-    if (failure?.kind !== 'timeout') return this.note(finding);
+    // A gateway's heartbeats may be all that has come so far.
+    if (failure?.kind !== 'timeout' && failure?.kind !== 'not-modbus') return this.note(finding);
 
     this.unanswered.push({ unitId, ...this.lastSent });
     if (this.lastSent.at < this.busyUntil) this.secondTries.add(unitId);
@@ -115,7 +116,8 @@ export class UnitSurvey {
   }
 
   private readonly onFrame = (kind: FrameKind, frame: Uint8Array): void => {
-    if (kind === 'late' || (kind === 'rejected' && this.isTcp)) return this.overhear(frame);
+    const isMisfit = this.isTcp && (kind === 'rejected' || kind === 'skipped') && startsLikeReply(frame);
+    if (kind === 'late' || isMisfit) return this.overhear(frame);
     if (kind !== 'sent') return;
     const transactionId = this.isTcp ? wordAt(frame, 0) : null;
     this.lastSent = { at: this.run.clock.now(), transactionId };
