@@ -69,11 +69,7 @@ describe('connections', () => {
   test('an RTU connection asks again after a denial, polls, and reports an unplugged adapter', async () => {
     phone.usb.answers.push(false);
     await user.launch();
-    await user.tap('Add RTU');
-    await user.sees('CH340 (simulated)');
-    await user.fill({ Name: 'Drive', 'Baud rate': 19200, 'Default slave ID': 7 });
-    await user.save();
-    fireEvent.press(await user.sees('Drive'));
+    await user.addRtu();
     await user.addBlock(0, 1);
     await user.toggle('Polling');
     await user.sees('USB permission denied');

@@ -86,6 +86,14 @@ export const user = {
     await user.save();
     fireEvent.press(await user.sees('Meter'));
   },
+  /** Ends in the Poll Table of a connection to the simulated slave. */
+  async addRtu() {
+    await user.tap('Add RTU');
+    await user.sees('CH340 (simulated)');
+    await user.fill({ Name: 'Drive', 'Baud rate': 19200, 'Default slave ID': 7 });
+    await user.save();
+    fireEvent.press(await user.sees('Drive'));
+  },
   async addBlock(start, quantity, choices = {}) {
     await user.tap('Add block');
     for (const [label, choice] of Object.entries(choices)) await user.choose(label, choice);
