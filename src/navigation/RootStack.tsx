@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { ScanActions } from '../components/Connections/ScanActions';
 import { colors } from '../constants/colors';
+import { AboutScreen } from '../screens/AboutScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { ConnectionEditorScreen } from '../screens/ConnectionEditorScreen';
 import { ConnectionsScreen } from '../screens/ConnectionsScreen';
@@ -70,6 +71,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="LogExport" component={LogExportScreen} options={{ title: 'Log Export' }} />
         <Stack.Screen name="TcpScan" component={TcpScanScreen} options={{ title: 'TCP Scan' }} />
         <Stack.Screen name="RtuScan" component={RtuScanScreen} options={{ title: 'RTU Scan' }} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

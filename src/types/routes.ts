@@ -17,6 +17,7 @@ export type Routes = {
   LogExport: OfConnection;
   TcpScan: undefined;
   RtuScan: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
