@@ -11,7 +11,7 @@ const IN_BACKGROUND = 'The app went to the background';
 const NETWORK_CHECK_MS = 3000;
 
 /** Until the phone says otherwise, a failing network check must not keep the user from a device. */
-export const UNKNOWN_NETWORK: LocalNetwork = { available: true, address: null, needsWifi: () => false };
+export const UNKNOWN_NETWORK: LocalNetwork = { available: true, address: null, interfaceFor: () => null };
 
 /** Whether the phone can talk to devices just now, and by which route. */
 export class Conditions {
@@ -65,7 +65,7 @@ export class Conditions {
 
   dial(target: Target): Dial {
     const { dialTcp, usb } = this.services;
-    if (target.type === 'tcp') return dialTcp(target, () => this.network.needsWifi(target.host));
+    if (target.type === 'tcp') return dialTcp(target, () => this.network.interfaceFor(target.host));
     if (!usb) throw new Error('Modbus RTU works on Android only');
     return usb.dial(target);
   }

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { startSimulator } from '../../tools/simulator/server';
 import { range } from '../../tools/testing/fixtures';
+import { PausedClock } from '../../tools/testing/pausedClock';
 import { phone } from '../../tools/testing/phone';
 import { createClient } from '../modbus/client/createClient';
 import { Traffic } from '../modbus/client/traffic';
@@ -19,12 +20,12 @@ beforeEach(async () => {
 });
 afterEach(() => simulator.stop());
 
-function connect(viaWifi = false) {
-  const traffic = new Traffic(systemClock);
-  const dial = dialTcp({ type: 'tcp', host: simulator.host, port: simulator.port }, () => viaWifi);
+function connect({ boundTo = null, clock = systemClock } = {}) {
+  const traffic = new Traffic(clock);
+  const dial = dialTcp({ type: 'tcp', host: simulator.host, port: simulator.port }, () => boundTo);
   const client = createClient({
     dial,
-    clock: systemClock,
+    clock,
     traffic,
     timing: () => ({ timeoutMs: 700, settleMs: 0, gapMs: 0 }),
   });
@@ -50,8 +51,15 @@ test('names a refused connection', async () => {
 
 test('ends a hanging connect at the exact timeout, and not at the library’s', async () => {
   phone.sockets.isSilent = () => true;
-  expect(await connect().read()).toBe('Timeout: host does not answer');
-  expect(phone.sockets.openCount).toBe(0);
+  const clock = new PausedClock();
+  let outcome = 'waiting';
+  void connect({ clock })
+    .read()
+    .then((text) => (outcome = text));
+  await clock.advance(699);
+  expect([outcome, phone.sockets.openCount]).toEqual(['waiting', 1]);
+  await clock.advance(1);
+  expect([outcome, phone.sockets.openCount]).toEqual(['Timeout: host does not answer', 0]);
 });
 
 test.each(['close', 'reset'])('a %s during a request ends it once', async (fault) => {
@@ -75,10 +83,14 @@ test('aborts the socket after a write times out', async () => {
 });
 
 if (Platform.OS === 'android') {
-  test('binds to Wi-Fi when told to, and tries unbound if Wi-Fi has gone', async () => {
-    expect(await connect(true).read()).toBe(1234);
-    phone.sockets.wifiJoined = false;
-    expect(await connect(true).read()).toBe(1234);
-    expect(connects.map((options) => options.interface)).toEqual(['wifi', 'wifi', undefined]);
-  });
+  test.each(['wifi', 'ethernet'])(
+    'binds to %s when told to, and tries unbound if it has gone',
+    async (boundTo) => {
+      phone.netInfo.change({ route: 'cellular', wifi: '127.0.1.1', ethernet: '127.0.0.2/24' });
+      expect(await connect({ boundTo }).read()).toBe(1234);
+      phone.netInfo.change({ route: 'cellular', wifi: null });
+      expect(await connect({ boundTo }).read()).toBe(1234);
+      expect(connects.map((options) => options.interface)).toEqual([boundTo, boundTo, undefined]);
+    },
+  );
 }

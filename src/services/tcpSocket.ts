@@ -2,6 +2,7 @@ import TcpSocket from 'react-native-tcp-socket';
 
 import { type ByteLink, type Dial, type LinkEvents, socketFault } from '../modbus/link/link';
 import type { TcpTarget } from '../types/model';
+import type { InterfaceName } from './network';
 
 type Options = Parameters<typeof TcpSocket.createConnection>[0];
 
@@ -43,16 +44,17 @@ function openSocket(options: Options, events: LinkEvents): ByteLink {
   };
 }
 
-/** `viaWifi` is asked at each connect, as the phone's networks change. */
-export function dialTcp({ host, port }: TcpTarget, viaWifi: () => boolean): Dial {
+/** `chooseInterface` is asked at each connect, as the phone's networks change. */
+export function dialTcp({ host, port }: TcpTarget, chooseInterface: () => InterfaceName | null): Dial {
   return (events, timeoutMs) => {
     // iOS drops the fraction of a second, and fails at once on zero. The caller keeps the exact time.
     const options: Options = { host, port, connectTimeout: Math.ceil(timeoutMs / 1000) * 1000 };
-    if (!viaWifi()) return openSocket(options, events);
+    const boundTo = chooseInterface();
+    if (!boundTo) return openSocket(options, events);
 
     let opened = false;
     let link = openSocket(
-      { ...options, interface: 'wifi' },
+      { ...options, interface: boundTo },
       {
         data: events.data,
         opened() {
@@ -60,7 +62,7 @@ export function dialTcp({ host, port }: TcpTarget, viaWifi: () => boolean): Dial
           events.opened();
         },
         closed(fault) {
-          // Wi-Fi has gone, or a VPN forbids going round it.
+          // That network has gone, or a VPN forbids going round it.
           if (!opened && fault.problem === 'no-route') link = openSocket(options, events);
           else events.closed(fault);
         },

@@ -23,7 +23,7 @@ export class TcpSocketsStandIn {
   mayReach: (host: string) => boolean = isLoopback;
   /** Connects to these hosts hang, as they do to an address that nobody has. */
   isSilent: (host: string) => boolean = () => false;
-  wifiJoined = true;
+  hasInterface: (name: string) => boolean = () => true;
   onConnect: (host: string, options: ConnectOptions) => void = () => undefined;
   mostOpen = 0;
   private readonly sockets = new Map<number, Socket>();
@@ -53,7 +53,7 @@ export class TcpSocketsStandIn {
     if (this.system === 'ios' && (options.connectTimeout ?? 1000) < 1000) {
       return failSoon('', 'Attempt to connect to host timed out');
     }
-    if (this.system === 'android' && options.interface && !this.wifiJoined) {
+    if (this.system === 'android' && options.interface && !this.hasInterface(options.interface)) {
       return failSoon(`Interface ${options.interface} unreachable`, '');
     }
     if (!this.mayReach(host))

@@ -32,7 +32,7 @@ export async function pausedApp() {
     dialTcp: ({ host, port }) => at(port, host).dial,
     usb: usbService(usb),
     network: {
-      read: async () => ({ available: phone.online, address: null, needsWifi: () => false }),
+      read: async () => ({ available: phone.online, address: null, interfaceFor: () => null }),
       onChange: subscribe(listeners.network),
     },
     lifecycle: {

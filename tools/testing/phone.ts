@@ -15,13 +15,15 @@ import { SimulatedUsb } from '../standIns/usbSerial';
 const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
 const appStateListeners = new Set();
 const MOMENT_MS = 20;
+const netInfo = new NetInfoStandIn(Platform.OS, emit);
 
 /** The native side of a phone. The libraries' own JavaScript runs on top of it. */
 export const phone = {
   sockets: null,
   usb: null,
   keepAwake: null,
-  netInfo: new NetInfoStandIn(Platform.OS, emit),
+  netInfo,
+  ethernet: Platform.OS === 'android' ? netInfo : null,
   /** What the share sheet was given. */
   shared: [],
   databaseFile: () => join(expoSqlite.defaultDatabaseDirectory, 'modbus.db'),
@@ -56,6 +58,7 @@ export const phone = {
   /** As after a fresh install. */
   wipe() {
     phone.sockets = NativeModules.TcpSockets = new TcpSocketsStandIn(Platform.OS, emit);
+    phone.sockets.hasInterface = (name) => Boolean(phone.netInfo.networks[name]);
     phone.usb = Platform.OS === 'android' ? new SimulatedUsb(systemClock) : null;
     if (phone.usb) phone.usb.showPrompt = phone.showSystemSheet;
     phone.keepAwake = new KeepAwakeStandIn();

@@ -14,6 +14,9 @@ jest.mock('../../src/services/usbSerialModule', () => ({
     return jest.requireActual('./phone').phone.usb;
   },
 }));
+jest.mock('../../src/services/ethernetModule', () => ({
+  ethernetModule: jest.requireActual('./phone').phone.ethernet,
+}));
 jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
   __esModule: true,
   get default() {

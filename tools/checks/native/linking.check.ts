@@ -7,16 +7,21 @@ import { read } from './project';
 const android = expoModules('android');
 const apple = expoModules('apple');
 
-test('the USB module is linked on Android, by a class that exists', () => {
-  const [project] = android.find(({ packageName }) => packageName === 'usb-serial')?.projects ?? [];
-  const [entry] = project?.modules ?? [];
-  assert.ok(project && entry, 'Autolinking does not find modules/usb-serial.');
-  const source = read(project.sourceDir, 'src/main/java', `${entry.classifier.replaceAll('.', '/')}.kt`);
-  assert.match(source, /^class UsbSerialModule : Module\(\)/m);
-});
+for (const [folder, className] of [
+  ['usb-serial', 'UsbSerialModule'],
+  ['ethernet', 'EthernetModule'],
+]) {
+  test(`modules/${folder} is linked on Android, by a class that exists`, () => {
+    const [project] = android.find(({ packageName }) => packageName === folder)?.projects ?? [];
+    const [entry] = project?.modules ?? [];
+    assert.ok(project && entry, 'Autolinking does not find it.');
+    const source = read(project.sourceDir, 'src/main/java', `${entry.classifier.replaceAll('.', '/')}.kt`);
+    assert.ok(source.includes(`class ${className} : Module()`));
+  });
+}
 
 test('each local module is left out of the other platform', () => {
-  assert.ok(!apple.some(({ packageName }) => packageName === 'usb-serial'));
+  assert.ok(!apple.some(({ packageName }) => packageName === 'usb-serial' || packageName === 'ethernet'));
   assert.ok(!android.some(({ packageName }) => packageName === 'backup-exclusion'));
 });
 
