@@ -25,9 +25,6 @@ jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.requireActual('./phone').phone.share }));
 
-// React Native has it; its Jest preset does not.
-globalThis.requestIdleCallback = (callback) => setImmediate(callback);
-
 // Nothing has a size without a native layout.
 jest.mock(
   'react-native-safe-area-context',

@@ -9,9 +9,6 @@ style.textContent =
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
 document.head.append(style);
 
-// Safari has no idle callbacks.
-window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
-
 // A browser has no system text size. The screenshots set this one, and then resize the page.
 const previewText = { fontScale: 1 };
 Dimensions.addEventListener('change', (sizes) => Object.assign(sizes.window, previewText));
