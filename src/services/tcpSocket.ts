@@ -2,6 +2,7 @@ import TcpSocket from 'react-native-tcp-socket';
 
 import { type ByteLink, type Dial, type LinkEvents, socketFault } from '../modbus/link/link';
 import type { TcpTarget } from '../types/model';
+import { fromBase64, toBase64 } from './base64';
 import type { InterfaceName } from './network';
 
 type Options = Parameters<typeof TcpSocket.createConnection>[0];
@@ -25,15 +26,15 @@ function openSocket(options: Options, events: LinkEvents): ByteLink {
     socket.setNoDelay(true);
     events.opened();
   });
-  socket.on('data', (data) => {
-    if (!over && typeof data !== 'string')
-      events.data(new Uint8Array(data.buffer, data.byteOffset, data.length));
+  socket.setEncoding('base64');
+  socket.on('data', (text) => {
+    if (!over) events.data(fromBase64(text as string));
   });
   socket.connect(options);
 
   return {
     write(bytes) {
-      if (!over) socket.write(bytes);
+      if (!over) socket.writeBase64(toBase64(bytes));
     },
     close(abort) {
       if (over) return;
