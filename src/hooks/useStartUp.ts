@@ -8,6 +8,7 @@ import { MONO_FONT } from '../constants/metrics';
 import { type Jobs, startJobs } from '../jobs';
 import { openServices } from '../services';
 import { errorText } from '../services/errorText';
+import { oncePerRuntime } from '../services/runtime';
 
 export type StartUp =
   | { status: 'loading' }
@@ -17,6 +18,15 @@ export type StartUp =
 const LOADING: StartUp = { status: 'loading' };
 
 void SplashScreen.preventAutoHideAsync();
+
+/**
+ * Android mounts the app again on a change of font size or language. Polls and logs go on through
+ * that, and a database opened a second time would be closed when the first handle is collected.
+ */
+async function runningJobs(): Promise<Jobs> {
+  const services = await oncePerRuntime('services', openServices);
+  return oncePerRuntime('jobs', () => startJobs(services));
+}
 
 /** Holds the splash screen until the fonts and the database are in. */
 export function useStartUp(): StartUp {
@@ -28,13 +38,11 @@ export function useStartUp(): StartUp {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const starting = openServices().then(startJobs);
-    starting.then(
+    runningJobs().then(
       (jobs) => setStartUp({ status: 'ready', jobs }),
       (error: unknown) =>
         setStartUp({ status: 'failed', message: errorText(error), retry: () => setAttempt(attempt + 1) }),
     );
-    return () => void starting.then((jobs) => jobs.dispose()).catch(() => undefined);
   }, [attempt]);
 
   const shown = fontsLoaded || fontError ? startUp : LOADING;
