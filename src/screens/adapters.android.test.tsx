@@ -1,16 +1,10 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import { user } from '../../tools/testing/appUser';
 import { pressBack } from '../../tools/testing/backButton';
 import { phone } from '../../tools/testing/phone';
 
 async function unplugWhilePolling() {
   await user.launch();
-  await user.tap('Add RTU');
-  await user.sees('CH340 (simulated)');
-  await user.fill({ Name: 'Drive', 'Baud rate': 19200, 'Default slave ID': 7 });
-  await user.save();
-  fireEvent.press(await user.sees('Drive'));
+  await user.addRtu();
   await user.addBlock(0, 1);
   await user.toggle('Polling');
   await user.seesIn('U7.HR0', '1234');
