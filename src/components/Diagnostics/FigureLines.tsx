@@ -12,16 +12,13 @@ import { isOngoing, type Part, type UnitReport } from '../../values/diagnostics/
 import { Icon } from '../ui/Icon';
 import { layout, text } from '../ui/textStyles';
 
+/** A line each, so that no row changes its height as the digits grow. */
 function Numbers({ figures }: { figures: Figures }): ReactNode {
-  return (
-    <View style={styles.numbers}>
-      {figureTexts(figures).map((words, index) => (
-        <Text key={index} style={[text.monoDetail, layout.shrink]}>
-          {words}
-        </Text>
-      ))}
-    </View>
-  );
+  return figureTexts(figures).map((words, index) => (
+    <Text key={index} style={text.monoDetail}>
+      {words}
+    </Text>
+  ));
 }
 
 function TroubleNote({ trouble }: { trouble: Trouble }): ReactNode {
@@ -107,5 +104,4 @@ const styles = StyleSheet.create({
   part: { paddingLeft: space.side + space.medium },
   failing: { backgroundColor: colors.failureBackground },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
-  numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.side },
 });

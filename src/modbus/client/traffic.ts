@@ -46,8 +46,6 @@ export class Traffic {
   private isInFlight = false;
   private sentAt = 0;
   private heardAt = -1;
-  /** The request that an unanswered check held back ends next, with this failure. The two are one error. */
-  private checkFailure: Failure | null = null;
 
   /** `onChange` hears of every frame but a reply, whose request is about to end. */
   constructor(
@@ -118,10 +116,7 @@ export class Traffic {
   }
 
   private failed(unit: UnitTraffic, tally: Tally, request: Request, { failure, sent }: Failed): void {
-    const wasHeldBack = !sent && failure === this.checkFailure;
-    this.checkFailure = request.isCheck ? failure : null;
     if (failure.kind === 'cancelled') return;
-    if (wasHeldBack) return unit.heldBack(tally, failure);
     if (sent && (failure.kind === 'exception' || failure.kind === 'echo')) this.replied(tally);
     // Any answer to a check read serves its purpose.
     if (request.isCheck && isRefusal(failure)) return unit.succeeded(tally);

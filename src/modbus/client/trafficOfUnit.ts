@@ -72,13 +72,6 @@ export class UnitTraffic {
     tally.unitAnswers = this.answers;
   }
 
-  /** A request that was not sent because its check failed shows the check's trouble. */
-  heldBack(tally: Tally, failure: Failure): void {
-    const { trouble } = this.checks;
-    if (trouble?.failure === failure) tally.trouble = { ...trouble };
-    tally.unitAnswers = this.answers;
-  }
-
   answeredLate(tally: Tally): void {
     this.lateAtRequest = this.answers + this.misses;
     // Checks and writes are rare, so the one before says nothing about the next.

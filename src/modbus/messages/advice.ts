@@ -89,8 +89,7 @@ function adviseOnTransaction(expected: number, got: number): string {
 }
 
 /** One line on what to try next. */
-export function adviseOn(failure: Failure, known: Evidence | boolean = {}): string {
-  const evidence = typeof known === 'boolean' ? { answersLate: known } : known;
+export function adviseOn(failure: Failure, evidence: Evidence = {}): string {
   switch (failure.kind) {
     case 'exception':
       return (

@@ -24,8 +24,9 @@ export function troubleText({ failure, at, recoveredAt }: Trouble): string {
 }
 
 export function adviceText(trouble: Trouble, target: Target): string {
-  const advice = adviseOn(trouble.failure, { ...trouble.evidence, isSerial: framingOf(target) === 'rtu' });
-  return isOngoing(trouble) ? advice : `If it happens again: ${advice}`;
+  const evidence = { ...trouble.evidence, isSerial: framingOf(target) === 'rtu' };
+  if (isOngoing(trouble)) return adviseOn(trouble.failure, evidence);
+  return `If it happens again: ${adviseOn(trouble.failure, { ...evidence, hasAnswered: true })}`;
 }
 
 /** "Unit 2, Coils 0–7: Exception 02 Illegal data address, at 09:41:00". */
