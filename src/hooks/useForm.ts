@@ -6,7 +6,7 @@ export interface FieldBinding<Value> {
   value: Value;
   error: string | undefined;
   /** How many submits were refused. At each, the first field with an error scrolls into view. */
-  refusals?: number;
+  refusals: number;
   onChange(value: Value): void;
 }
 

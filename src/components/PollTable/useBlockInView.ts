@@ -10,8 +10,8 @@ type Table = FlashListRef<Block | Row>;
 function showHeading(table: Table, index: number): void {
   const { startIndex, endIndex } = table.computeVisibleIndices();
   // The first block comes with the head, which scrolls on a short screen.
-  if (index === 0) table.scrollToTop();
-  else if (index <= startIndex || index >= endIndex) void table.scrollToIndex({ index });
+  if (index === 0) table.scrollToTop({ animated: false });
+  else if (index <= startIndex || index >= endIndex) void table.scrollToIndex({ index, animated: false });
 }
 
 /** Scrolls to a block that was added, or that `follow` was told is about to move. */

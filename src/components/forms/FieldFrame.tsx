@@ -23,7 +23,7 @@ export function FieldNote({ error, hint }: NoteProps): ReactNode {
 interface Props extends NoteProps {
   label: string;
   focused?: boolean;
-  refusals?: number;
+  refusals: number;
   children: ReactNode;
 }
 
