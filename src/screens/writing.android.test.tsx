@@ -120,11 +120,7 @@ describe('the Write sheet', () => {
 
   test('offers Retry when USB permission is denied, and asks for a new confirmation', async () => {
     await user.launch();
-    await user.tap('Add RTU');
-    await user.sees('CH340 (simulated)');
-    await user.fill({ Name: 'Drive', 'Baud rate': 19200, 'Default slave ID': 7 });
-    await user.save();
-    fireEvent.press(await user.sees('Drive'));
+    await user.addRtu();
     await user.addBlock(0, 1);
     phone.usb.answers.push(false);
     await user.longPressRow('U7.HR0');
