@@ -1,22 +1,25 @@
-import { EventEmitter } from 'node:events';
-
 import { expoSqlite } from '../expoSqlite';
 import { TcpSocketsStandIn } from '../tcpSockets';
 
 // What the socket and SQLite libraries import from `react-native` and `expo`.
 
-const events = new EventEmitter().setMaxListeners(0).on('error', () => undefined);
+type Listener = (event: unknown) => void;
 
-export const nativeSockets = new TcpSocketsStandIn('android', (name, event) => events.emit(name, event));
+const listeners: Partial<Record<string, Set<Listener>>> = {};
+
+// React Native's emitter also copies its set of listeners for each event.
+export const nativeSockets = new TcpSocketsStandIn('android', (name, event) => {
+  for (const listener of Array.from(listeners[name] ?? [])) listener(event);
+});
 
 export const NativeModules = { TcpSockets: nativeSockets };
 export const Platform = { OS: 'android' };
 export const Image = {};
 
 export class NativeEventEmitter {
-  addListener(name: string, listener: (event: unknown) => void): { remove(): void } {
-    events.on(name, listener);
-    return { remove: () => events.off(name, listener) };
+  addListener(name: string, listener: Listener): { remove(): void } {
+    const named = (listeners[name] ??= new Set()).add(listener);
+    return { remove: () => named.delete(listener) };
   }
 }
 
