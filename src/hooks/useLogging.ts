@@ -3,14 +3,16 @@ import { useJobs } from './useJobs';
 
 export function useLogging(connectionId: string): { isLogging: boolean; toggle(): void } {
   const { catalog, services } = useJobs();
-  const isPolling = usePoll(connectionId, (poll) => poll.status === 'polling');
+  const status = usePoll(connectionId, (poll) => poll.status);
   const isLogging = usePoll(connectionId, (poll) => poll.log !== null);
   return {
     isLogging,
     toggle() {
-      if (isLogging) catalog.session(connectionId).log.end();
-      else if (isPolling) catalog.session(connectionId).startLog();
-      else services.notify('info', 'Start polling first: a log records what is polled');
+      if (isLogging) return catalog.session(connectionId).log.stop();
+      if (status === 'stopped')
+        return services.notify('info', 'Start polling first: a log records what is polled');
+      catalog.session(connectionId).startLog();
+      if (status === 'paused') services.notify('info', 'Polling is paused: the log fills once it resumes');
     },
   };
 }

@@ -55,6 +55,7 @@ export function useLogs(connectionId: string): Logs {
       setProgress(null);
     },
     async remove(log) {
+      setSessions((listed) => listed && listed.filter(({ id }) => id !== log.id));
       await attempt('delete the log', () => archive.remove(log));
       await refresh();
     },

@@ -4,14 +4,19 @@ import { serialQueue } from '../../services/serialQueue';
 import type { ConnectionSettings, Connection } from '../../types/model';
 import { copyOf, type ConnectionEdit, newConnection } from '../../values/connections/connectionEdits';
 import type { JobContext } from '../context';
+import { Sweeper } from '../logging/sweeper';
 import { Session } from '../polling/session';
 
 /** The saved connections. An edit goes to the database, then to the running session, then to the store. */
 export class Catalog {
+  readonly sweeper: Sweeper;
+
   private readonly sessions = new Map<string, Session>();
   private readonly enqueue = serialQueue();
 
-  constructor(private readonly context: JobContext) {}
+  constructor(private readonly context: JobContext) {
+    this.sweeper = new Sweeper(context);
+  }
 
   session(id: string): Session {
     const session = this.sessions.get(id) ?? new Session(this.context, this.get(id));
@@ -31,19 +36,23 @@ export class Catalog {
     return this.enqueue(() => this.save(edit(this.get(id))));
   }
 
-  remove(id: string): Promise<void> {
+  /** The connection leaves the list at once, and other edits go on. Resolves when the sweep has ended. */
+  async remove(id: string): Promise<void> {
     const { services, store } = this.context;
-    return this.enqueue(async () => {
+    await this.enqueue(async () => {
+      this.sessions.get(id)?.log.end('info', 'the connection was deleted');
       this.sessions.get(id)?.stop();
+      services.files.remove(id);
       await services.connections.remove(id);
       this.sessions.get(id)?.dispose();
       this.sessions.delete(id);
       store.dispatch(connectionRemoved(id));
-      services.files.remove(id);
     });
+    await this.sweeper.run();
   }
 
   dispose(): void {
+    this.sweeper.dispose();
     for (const session of this.sessions.values()) session.dispose();
     this.sessions.clear();
   }

@@ -121,7 +121,11 @@ test('deleting a polling connection deletes its blocks, registers, logs and expo
   expect(['connections', 'blocks', 'registers', 'log_sessions', 'log_rows'].map(countRows)).toEqual([
     1, 1, 1, 0, 0,
   ]);
-  expect([exportedFolders(), phone.sockets.openCount, toasts]).toEqual([[], 0, []]);
+  expect([exportedFolders(), phone.sockets.openCount, toasts]).toEqual([
+    [],
+    0,
+    ['Logging stopped: the connection was deleted'],
+  ]);
 });
 
 test('a failed save changes nothing', async () => {
@@ -249,7 +253,7 @@ describe('a log', () => {
 
   test('takes its export with it when deleted, and old exports go at the next start', async () => {
     const { id, session, poll } = await logging([range(0, 2)], 2);
-    session.log.end();
+    session.log.stop();
     session.startLog();
     const logs = await jobs.archive.list(id);
     for (const log of logs) await jobs.archive.share(log, NEVER_CANCELLED);

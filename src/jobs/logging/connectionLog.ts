@@ -1,10 +1,16 @@
+import { type AdapterFailure, describeFailure } from '../../modbus/messages/failure';
 import type { Poll } from '../../reducers/polls';
+import type { ToastKind } from '../../services/toast';
 import type { Block, Connection } from '../../types/model';
 import { sameTarget } from '../../values/connections/describeTarget';
+import { rescaledRegister } from '../../values/logs/rescaling';
+import { countText } from '../../values/numbers/counts';
 import { durationText } from '../../values/numbers/durations';
 import type { Sample } from '../../values/registers/sample';
 import type { JobContext } from '../context';
 import { LogRecorder } from './logRecorder';
+
+const stoppedText = (cause: string): string => `Logging stopped: ${cause}`;
 
 /** Starts and ends one connection's logs, as the user, the poll and edits call for. */
 export class ConnectionLog {
@@ -23,23 +29,21 @@ export class ConnectionLog {
 
   start(): void {
     if (this.recorder) return;
-    const recorder: LogRecorder = new LogRecorder(this.context.services, this.connection.id, (cause) => {
-      // A save can fail after its log has ended, which the user must hear of all the same.
-      if (this.recorder === recorder) this.end(cause);
-      else this.context.services.notify('error', cause);
-    });
-    this.recorder = recorder;
-    this.publish({ logEnd: null });
+    // A log that starts during a pause has missed only the rest of it.
+    this.pausedAt = this.context.services.clock.wall();
+    this.openLog();
   }
 
-  /** With a cause if the user did not ask for it. */
-  end(cause?: string): void {
+  /** For Stop logging. */
+  stop(): void {
     if (!this.recorder) return;
-    const { clock, notify } = this.context.services;
-    this.recorder.end();
-    this.recorder = null;
-    this.publish({ logEnd: cause ? { cause, at: clock.wall() } : null });
-    if (cause) notify('error', cause);
+    this.close('success', `Logging stopped after ${countText(this.recorder.rowCount, 'row')}`, null);
+  }
+
+  /** For every other end. Its cause stays in view until the next log starts. */
+  end(kind: ToastKind, cause: string): void {
+    const message = stoppedText(cause);
+    this.close(kind, message, { cause: message, at: this.context.services.clock.wall() });
   }
 
   record(block: Block, sample: Sample): void {
@@ -51,14 +55,22 @@ export class ConnectionLog {
   }
 
   connectionChanged(connection: Connection): void {
-    // A log names units and addresses only, so it cannot tell two devices apart.
-    if (!sameTarget(connection.target, this.connection.target))
-      this.end('Logging stopped: the connection now points at another device');
+    const previous = this.connection;
     this.connection = connection;
+    // A log names units and addresses only, so it cannot tell two devices apart.
+    if (!sameTarget(connection.target, previous.target))
+      this.end('error', 'the connection now points at another device');
+    if (!this.recorder) return;
+    const register = rescaledRegister(this.recorder.blocks, previous.blocks, connection.blocks);
+    if (!register) return;
+    this.recorder.end();
+    this.openLog();
+    this.context.services.notify('info', `New log started: the mode, formula or unit of ${register} changed`);
   }
 
-  pollStopped(): void {
-    this.end();
+  pollStopped(stoppedBy: AdapterFailure | null = null): void {
+    if (stoppedBy) this.end('error', describeFailure(stoppedBy));
+    else this.end('info', 'polling was stopped');
   }
 
   pollPaused(): void {
@@ -69,5 +81,23 @@ export class ConnectionLog {
     const { clock, notify } = this.context.services;
     if (this.recorder)
       notify('info', `Logging resumed after a gap of ${durationText(clock.wall() - this.pausedAt)}`);
+  }
+
+  private openLog(): void {
+    const recorder: LogRecorder = new LogRecorder(this.context.services, this.connection.id, (cause) => {
+      // A save can fail after its log has ended, which the user must hear of all the same.
+      if (this.recorder === recorder) this.end('error', cause);
+      else this.context.services.notify('error', stoppedText(cause));
+    });
+    this.recorder = recorder;
+    this.publish({ logEnd: null });
+  }
+
+  private close(kind: ToastKind, message: string, logEnd: Poll['logEnd']): void {
+    if (!this.recorder) return;
+    this.recorder.end();
+    this.recorder = null;
+    this.publish({ logEnd });
+    this.context.services.notify(kind, message);
   }
 }

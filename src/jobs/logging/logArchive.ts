@@ -24,12 +24,15 @@ export class LogArchive {
     return this.context.services.logs.list(connectionId);
   }
 
+  /** The log leaves the list at once. Resolves when the sweep has ended. */
   async remove({ id, connectionId }: LogSession): Promise<void> {
     const { services, store } = this.context;
     if (selectPoll(store.getState(), connectionId).log?.id === id)
-      this.catalog.session(connectionId).log.end();
-    await services.logs.remove(id);
+      this.catalog.session(connectionId).log.end('info', 'the log was deleted');
+    // The export goes first, which makes room on a full disk.
     services.files.remove(connectionId, id);
+    await services.logs.remove(id);
+    await this.catalog.sweeper.run();
   }
 
   /** Writes the CSV a page at a time, then opens the share sheet. An open log gives its rows so far. */

@@ -7,14 +7,17 @@ import { CSV_HEAD, utf8Length } from '../../values/logs/csv';
 import { appendLogRows } from '../../values/logs/logRows';
 import type { Sample } from '../../values/registers/sample';
 
-const LOG_FULL = 'Logging stopped: the log is full at 500,000 rows';
+const LOG_FULL = 'the log is full at 500,000 rows';
+const OVERRUN = 'storage cannot keep up with so many rows a second';
 
-/** Bounds the text that goes to SQLite at once, however large a cycle is. */
-const MAX_BATCH_ROWS = 5000;
+/** Hands a large cycle to storage in parts. */
+const MAX_HELD_ROWS = 1000;
 
 /** One log session, from its start to its end. */
 export class LogRecorder {
   readonly id = newId();
+  /** Every version of a block that has rows in this log. */
+  readonly blocks = new Set<Block>();
   rowCount = 0;
 
   private rows: LogRow[] = [];
@@ -33,11 +36,13 @@ export class LogRecorder {
   }
 
   record(block: Block, sample: Sample): void {
+    this.blocks.add(block);
     const before = this.rows.length;
     this.byteCount += appendLogRows(this.rows, block, sample, MAX_LOG_ROWS - this.rowCount);
     this.rowCount += this.rows.length - before;
     if (this.rowCount === MAX_LOG_ROWS) this.onEnd(LOG_FULL);
-    else if (this.rows.length >= MAX_BATCH_ROWS) this.flush();
+    else if (this.services.logs.isOverrun(this.id)) this.onEnd(OVERRUN);
+    else if (this.rows.length >= MAX_HELD_ROWS) this.flush();
   }
 
   flush(): void {
@@ -56,7 +61,7 @@ export class LogRecorder {
     work.catch((error: unknown) => {
       if (this.failed) return;
       this.failed = true;
-      this.onEnd(`Logging stopped: the log cannot be saved (${errorText(error)})`);
+      this.onEnd(`the log cannot be saved (${errorText(error)})`);
     });
   }
 }

@@ -7,6 +7,7 @@ export interface ConnectionStorage {
   load(): Promise<Connection[]>;
   /** Writes what differs from `previous`, all of it or none. */
   save(connection: Connection, previous: Connection | undefined): Promise<void>;
+  /** Only marks it as deleted. The logs' `sweep` erases it after its logs. */
   remove(id: string): Promise<void>;
 }
 
@@ -27,7 +28,7 @@ async function load(db: SQLiteDatabase): Promise<Connection[]> {
     `SELECT id, name, type, host, port, adapter_id AS adapterId, baud, data_bits AS dataBits, parity,
        stop_bits AS stopBits, timeout_ms AS timeoutMs, settle_ms AS settleMs, gap_ms AS gapMs,
        default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt
-     FROM connections ORDER BY rowid`,
+     FROM connections WHERE NOT deleted ORDER BY rowid`,
   );
   const blockRecords = await db.getAllAsync<BlockRecord>(
     `SELECT id, connection_id AS connectionId, unit_id AS unitId, function_code AS functionCode,
@@ -131,9 +132,6 @@ export function connectionStorage(database: Database): ConnectionStorage {
         await saveConnection(db, connection);
         await saveBlocks(db, connection, previous?.blocks ?? []);
       }),
-    remove: (id) =>
-      database.run(async (db) => {
-        await db.runAsync('DELETE FROM connections WHERE id = ?', id);
-      }),
+    remove: (id) => database.execute('UPDATE connections SET deleted = 1 WHERE id = ?', id),
   };
 }

@@ -6,6 +6,9 @@ import { MIGRATIONS } from './migrations';
 
 const DATABASE_NAME = 'modbus.db';
 
+/** Until the write-ahead log has been copied into the file, a full disk gives nothing back. So it stays short. */
+const CHECKPOINT_PAGES = 200;
+
 /**
  * One connection behind one queue. The library's transactions take in any query that runs beside
  * them, and its exclusive ones use a second connection on which deletes do not cascade.
@@ -14,6 +17,13 @@ export interface Database {
   run<T>(work: (db: SQLiteDatabase) => Promise<T>): Promise<T>;
   execute(sql: string, ...values: (string | number)[]): Promise<void>;
   transaction(work: (db: SQLiteDatabase) => Promise<void>): Promise<void>;
+  /** Gives the space of erased rows and of the write-ahead log back to the phone. */
+  releaseSpace(): Promise<void>;
+}
+
+/** On a full disk this can fail, which loses nothing. */
+function releaseSpace(db: SQLiteDatabase): Promise<void> {
+  return db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
 }
 
 async function inTransaction(db: SQLiteDatabase, work: () => Promise<void>): Promise<void> {
@@ -35,9 +45,11 @@ async function prepare(db: SQLiteDatabase): Promise<void> {
   if (version > MIGRATIONS.length) {
     throw new Error('It was saved by a newer version of this app. Update the app to open it.');
   }
-  // Auto-vacuum gives a deleted log's space back to the phone.
+  // Auto-vacuum lets the file shrink. Setting it is a write, which a full disk would refuse at each start.
+  if (version === 0) await db.execAsync('PRAGMA auto_vacuum = FULL');
   await db.execAsync(
-    'PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON',
+    `PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES};
+     PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON`,
   );
   for (let step = version; step < MIGRATIONS.length; step++) {
     await inTransaction(db, () => db.execAsync(`${MIGRATIONS[step]} PRAGMA user_version = ${step + 1}`));
@@ -60,5 +72,6 @@ export async function openDatabase(): Promise<Database> {
     run: (work) => enqueue(() => work(db)),
     execute: (sql, ...values) => enqueue(async () => void (await db.runAsync(sql, values))),
     transaction: (work) => enqueue(() => inTransaction(db, () => work(db))),
+    releaseSpace: () => enqueue(() => releaseSpace(db)),
   };
 }

@@ -1,5 +1,8 @@
 import type { LogRow, LogSession } from '../../types/model';
+import { serialQueue } from '../serialQueue';
 import type { Database } from './database';
+import { LogBacklog } from './logBacklog';
+import { sweep } from './sweep';
 
 export interface LogPage {
   rows: LogRow[];
@@ -10,18 +13,27 @@ export interface LogPage {
 export interface LogStorage {
   create(session: LogSession): Promise<void>;
   append(id: string, rows: LogRow[], byteCount: number, at: number): Promise<void>;
+  /** Whether this log's rows come faster than they can be saved. */
+  isOverrun(id: string): boolean;
   end(id: string, at: number): Promise<void>;
   /** Ends the logs that were open when the app was killed. */
   endAbandoned(): Promise<void>;
   /** Newest first. */
   list(connectionId: string): Promise<LogSession[]>;
   page(id: string, afterId: number, size: number): Promise<LogPage>;
+  /** Only marks it as deleted. */
   remove(id: string): Promise<void>;
+  /** Erases one batch of what is marked as deleted. Gives the rows left, or null when all is gone. */
+  sweep(): Promise<number | null>;
 }
 
 /** Rows cross to and from SQLite as one JSON text, which costs far less than a value at a time. */
 export function logStorage(database: Database): LogStorage {
-  const { execute } = database;
+  // Logs queue among themselves first, so that any other save finds one batch ahead of it at most.
+  const inTurn = serialQueue();
+  const execute: Database['execute'] = (...query) => inTurn(() => database.execute(...query));
+  const run: Database['run'] = (work) => inTurn(() => database.run(work));
+  const backlog = new LogBacklog(database, inTurn);
   return {
     create: ({ id, connectionId, startedAt, byteCount }) =>
       execute(
@@ -33,33 +45,21 @@ export function logStorage(database: Database): LogStorage {
         startedAt,
         byteCount,
       ),
-    append: (id, rows, byteCount, at) =>
-      database.transaction(async (db) => {
-        await db.runAsync(
-          `INSERT INTO log_rows (session_id, timestamp, register, alias, raw, value, error)
-           SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
-           FROM json_each(?)`,
-          id,
-          JSON.stringify(rows),
-        );
-        await db.runAsync(
-          'UPDATE log_sessions SET row_count = row_count + ?, byte_count = byte_count + ?, written_at = ? WHERE id = ?',
-          [rows.length, byteCount, at, id],
-        );
-      }),
+    append: (id, rows, byteCount, at) => backlog.add({ id, rows, byteCount, at }),
+    isOverrun: (id) => backlog.isOverrun(id),
     end: (id, at) => execute('UPDATE log_sessions SET ended_at = ? WHERE id = ?', at, id),
     endAbandoned: () => execute('UPDATE log_sessions SET ended_at = written_at WHERE ended_at IS NULL'),
     list: (connectionId) =>
-      database.run((db) =>
+      run((db) =>
         db.getAllAsync<LogSession>(
           `SELECT id, connection_id AS connectionId, started_at AS startedAt, ended_at AS endedAt,
              row_count AS rowCount, byte_count AS byteCount
-           FROM log_sessions WHERE connection_id = ? ORDER BY rowid DESC`,
+           FROM log_sessions WHERE connection_id = ? AND NOT deleted ORDER BY rowid DESC`,
           connectionId,
         ),
       ),
     page: (id, afterId, size) =>
-      database.run(async (db) => {
+      run(async (db) => {
         const page = await db.getFirstAsync<{ json: string; lastId: number | null }>(
           `SELECT json_group_array(json_array(timestamp, register, alias, raw, value, error) ORDER BY id) AS json,
              max(id) AS lastId
@@ -68,6 +68,7 @@ export function logStorage(database: Database): LogStorage {
         );
         return { rows: JSON.parse(page?.json ?? '[]') as LogRow[], lastId: page?.lastId ?? afterId };
       }),
-    remove: (id) => execute('DELETE FROM log_sessions WHERE id = ?', id),
+    remove: (id) => execute('UPDATE log_sessions SET deleted = 1 WHERE id = ?', id),
+    sweep: () => inTurn(() => sweep(database)),
   };
 }

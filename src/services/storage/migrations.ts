@@ -1,6 +1,6 @@
 /**
  * Step N takes a database from format N to format N + 1, recorded in `user_version`.
- * A released step is never edited: add a new one.
+ * A released step is never edited: add a new one. No step may rewrite `log_rows`: the disk may be nearly full.
  */
 export const MIGRATIONS: readonly string[] = [
   `CREATE TABLE connections (
@@ -69,5 +69,7 @@ export const MIGRATIONS: readonly string[] = [
   );
   INSERT INTO last_statuses SELECT id, last_status FROM connections;
   ALTER TABLE connections DROP COLUMN last_status;
-  CREATE TABLE preferences (name TEXT PRIMARY KEY, json TEXT NOT NULL);`,
+  CREATE TABLE preferences (name TEXT PRIMARY KEY, json TEXT NOT NULL);
+  ALTER TABLE connections ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE log_sessions ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;`,
 ];

@@ -18,24 +18,33 @@ interface Column {
   fixedBytes: number;
 }
 
-const columnsByBlock = new WeakMap<Block, Column[]>();
+const EMPTY_LINE_BYTES = utf8Length(csvLines([['', '', '', '', '', '']]));
 
-function columnsOf(block: Block): Column[] {
-  const columns =
-    columnsByBlock.get(block) ??
-    rowsOf(block).flatMap((row) =>
-      Array.from({ length: row.width }, (_, partner): Column => {
-        const key = registerKey(block, row.address + partner);
-        const alias = block.registers[row.address + partner]?.alias ?? '';
-        const fixedBytes = utf8Length(csvLines([['', key, alias, '', '', '']]));
-        return { key, alias, row: partner === 0 && row.mode ? row : null, fixedBytes };
-      }),
-    );
-  columnsByBlock.set(block, columns);
+/** Only these two fields can need quotes, or more than a byte a character. Measuring them is slow. */
+function freeTextBytes(alias: string, error: string): number {
+  return alias || error ? utf8Length(csvLines([['', '', alias, '', '', error]])) - EMPTY_LINE_BYTES : 0;
+}
+
+function layOutColumns(block: Block): Column[] {
+  const columns: Column[] = [];
+  for (const row of rowsOf(block)) {
+    for (let partner = 0; partner < row.width; partner++) {
+      const key = registerKey(block, row.address + partner);
+      const alias = partner === 0 ? row.alias : '';
+      const fixedBytes = EMPTY_LINE_BYTES + key.length + freeTextBytes(alias, '');
+      columns.push({ key, alias, row: partner === 0 && row.mode ? row : null, fixedBytes });
+    }
+  }
   return columns;
 }
 
-const EMPTY_LINE_BYTES = utf8Length(csvLines([['', '', '', '', '', '']]));
+const columnsByBlock = new WeakMap<Block, Column[]>();
+
+function columnsOf(block: Block): Column[] {
+  const columns = columnsByBlock.get(block) ?? layOutColumns(block);
+  columnsByBlock.set(block, columns);
+  return columns;
+}
 
 /** Appends a row for each of the block's first `limit` addresses, and returns their size as CSV. */
 export function appendLogRows(
@@ -46,7 +55,7 @@ export function appendLogRows(
 ): number {
   const timestamp = format(at, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
   const error = failure ? describeFailure(failure) : '';
-  const errorBytes = error ? utf8Length(csvLines([['', '', '', '', '', error]])) - EMPTY_LINE_BYTES : 0;
+  const errorBytes = freeTextBytes('', error);
   const columns = columnsOf(block);
   let bytes = 0;
   for (let offset = 0; offset < columns.length && offset < limit; offset++) {
