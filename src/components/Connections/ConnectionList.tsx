@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -11,11 +10,13 @@ import type { Connection, Target } from '../../types/model';
 import { describeTarget } from '../../values/connections/describeTarget';
 import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
 import { useQuestion } from '../dialogs/useQuestion';
+import { SweepStatus } from '../LogExport/SweepStatus';
 import { Action, type ActionProps } from '../ui/Action';
 import { SectionBand } from '../ui/Bands';
 import { BottomBar } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
 import { TARGET_ICONS } from '../ui/Icon';
+import { List } from '../ui/List';
 import { ListRow, RowButton } from '../ui/ListRow';
 import { layout } from '../ui/textStyles';
 import { ConnectionStatus } from './ConnectionStatus';
@@ -67,6 +68,7 @@ export function ConnectionList(): ReactNode {
   if (connections.length === 0) {
     return (
       <ScrollView>
+        <SweepStatus />
         <EmptyState
           icon="lan-disconnect"
           title="No connections yet"
@@ -79,7 +81,8 @@ export function ConnectionList(): ReactNode {
   }
   return (
     <View style={layout.fill}>
-      <FlashList
+      <SweepStatus />
+      <List
         data={connections}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={<SectionBand title={`Saved connections: ${connections.length}`} />}

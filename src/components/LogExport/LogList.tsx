@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
@@ -13,9 +12,11 @@ import { Action } from '../ui/Action';
 import { SectionBand } from '../ui/Bands';
 import { BottomSpace } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { ListRow, RowButton } from '../ui/ListRow';
 import { Progress } from '../ui/Progress';
 import { layout, text } from '../ui/textStyles';
+import { SweepStatus } from './SweepStatus';
 
 const NO_LOGS = (
   <EmptyState
@@ -39,7 +40,8 @@ export function LogList({ connectionId }: { connectionId: string }): ReactNode {
 
   return (
     <View style={layout.fill}>
-      <FlashList
+      <SweepStatus />
+      <List
         data={sessions}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={

@@ -42,7 +42,11 @@ export class LogArchive {
     if (!log) throw new Error(LOG_DELETED);
     const { rowCount } = log;
     const name = selectConnection(this.context.store.getState(), connectionId)?.name ?? '';
-    const file = files.create(log, exportName(name, log.startedAt));
+    const file = files.begin({
+      folder: [connectionId, id],
+      name: exportName(name, log.startedAt),
+      byteCount: log.byteCount,
+    });
     let complete = false;
     try {
       await file.append(CSV_HEAD);
