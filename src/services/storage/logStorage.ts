@@ -35,8 +35,9 @@ export function logStorage(database: Database): LogStorage {
   const run: Database['run'] = (work) => inTurn(() => database.run(work));
   const backlog = new LogBacklog(database, inTurn);
   return {
+    // Goes ahead of the waiting batches, as the log's first rows may join one.
     create: ({ id, connectionId, startedAt, byteCount }) =>
-      execute(
+      database.execute(
         `INSERT INTO log_sessions (id, connection_id, started_at, written_at, row_count, byte_count)
          VALUES (?, ?, ?, ?, 0, ?)`,
         id,

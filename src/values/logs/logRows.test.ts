@@ -14,11 +14,12 @@ function log(block, reading, limit = Infinity) {
   return rows;
 }
 
-test('a wide value stands in its first register’s row, and its partner logs the raw word', () => {
+test('a wide value stands in its first register’s row, and its partner logs the raw word alone', () => {
   const block = blockOf(
     { quantity: 4 },
     {
       0: { displayMode: 'float32-abcd', alias: 'Flow', unit: 'l/s' },
+      1: { alias: 'Folded away' },
       2: { displayMode: 'int16' },
       3: { formula: '1/x' },
     },
