@@ -66,6 +66,7 @@ export async function logging(blocks, rows) {
 
 beforeEach(async () => (simulator = await startSimulator()));
 afterEach(async () => {
-  await quit();
+  jobs?.dispose();
+  jobs = null;
   await simulator.stop();
 });

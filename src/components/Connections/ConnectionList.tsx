@@ -8,6 +8,7 @@ import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection, Target } from '../../types/model';
 import { describeTarget } from '../../values/connections/describeTarget';
+import { AboutAction } from '../About/AboutAction';
 import { type MenuItem, MenuSheet } from '../dialogs/MenuSheet';
 import { useQuestion } from '../dialogs/useQuestion';
 import { SweepStatus } from '../LogExport/SweepStatus';
@@ -75,6 +76,7 @@ export function ConnectionList(): ReactNode {
           advice="Add a device by its address, or scan to find one."
         >
           <AddActions look="filled" />
+          <AboutAction />
         </EmptyState>
       </ScrollView>
     );
@@ -106,6 +108,7 @@ export function ConnectionList(): ReactNode {
       />
       <BottomBar>
         <AddActions stacked />
+        <AboutAction stacked />
       </BottomBar>
       {menuFor && (
         <MenuSheet title={menuFor.name} items={menuItems(menuFor)} onClose={() => setMenuFor(null)} />
