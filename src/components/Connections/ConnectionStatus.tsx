@@ -37,7 +37,7 @@ export function ConnectionStatus({ connection }: { connection: Connection }): Re
   const { label, icon, color } =
     stoppedBy && !isReplugged ? { ...LOOKS.error, label: describeFailure(stoppedBy) } : LOOKS[health];
   return (
-    <View style={styles.status}>
+    <View>
       <View style={styles.line}>
         <Icon name={icon} size={16} color={color} />
         <Text style={[text.detail, layout.shrink, { color }]}>{label}</Text>
@@ -48,8 +48,4 @@ export function ConnectionStatus({ connection }: { connection: Connection }): Re
   );
 }
 
-const styles = StyleSheet.create({
-  // A long cause wraps, and leaves the name its room.
-  status: { maxWidth: '35%' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
-});
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: space.tight } });
