@@ -48,6 +48,8 @@ export async function startJobs(services: Services): Promise<Jobs> {
   };
   await conditions.checkNetwork();
   const catalog = new Catalog(context);
+  // Takes up a delete that the last run left unfinished.
+  void catalog.sweeper.run();
   const scanner = new Scanner(context);
   return {
     ...context,
