@@ -1,7 +1,7 @@
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { feedState } from '../../reducers/feedState';
-import { changeInterval } from '../../values/connections/connectionEdits';
+import { changeInterval, changeSettings } from '../../values/connections/connectionEdits';
 
 let app;
 let tcp;
@@ -130,6 +130,20 @@ test('a flapping device causes no save while it is polled, and one at Stop', asy
   meter.session.stop();
   expect([saves, saveConnection.mock.calls]).toEqual([['ok'], []]);
 });
+
+test.each([
+  ['in-use', 'ok'],
+  ['removed', 'error'],
+])(
+  'an adapter that is %s leaves the status %s, and is forgotten with the target',
+  async (problem, status) => {
+    const meter = await polling(1, 100);
+    meter.session.stop({ kind: 'adapter', problem });
+    expect([meter.poll().lastStatus, meter.poll().stoppedBy.problem]).toEqual([status, problem]);
+    await meter.edit(changeSettings(tcpSettings(2), false));
+    expect([meter.poll().lastStatus, meter.poll().stoppedBy]).toEqual(['never', null]);
+  },
+);
 
 test('a stopped poll updates the store no more', async () => {
   const meter = await polling(2, 100);

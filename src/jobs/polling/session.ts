@@ -71,7 +71,7 @@ export class Session {
     this.starts++;
     this.stopLoop();
     this.client.cancel(STOPPED);
-    this.log.pollStopped();
+    this.log.pollStopped(stoppedBy);
     this.endWork?.();
     this.setStatus('stopped', stoppedBy);
     if (stoppedBy && stoppedBy.problem !== 'in-use') this.lastStatus.show('error');
@@ -122,6 +122,7 @@ export class Session {
     this.lastStatus.show('never');
     this.lastStatus.save();
     this.resetCounters();
+    this.sink.flush({ stoppedBy: null });
     if (this.status === 'polling') this.runLoop();
   }
 
