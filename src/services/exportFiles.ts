@@ -1,7 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { LogSession } from '../types/model';
 import { sizeText } from '../values/numbers/counts';
 
 export interface ExportPlan {
@@ -20,7 +19,6 @@ export interface ExportFile {
 }
 
 export interface ExportFiles {
-  create(log: LogSession, name: string): ExportFile;
   begin(plan: ExportPlan): ExportFile;
   /** Removes a folder with all that is under it, or without ids, every export. */
   remove(...folder: string[]): void;
@@ -34,8 +32,6 @@ function directoryAt(folder: readonly string[]): Directory {
 }
 
 export const exportFiles: ExportFiles = {
-  create: ({ connectionId, id, byteCount }, name) =>
-    exportFiles.begin({ folder: [connectionId, id], name, byteCount }),
   begin({ folder, name, byteCount }) {
     const file = new File(directoryAt(folder), name);
     file.create({ intermediates: true, overwrite: true });

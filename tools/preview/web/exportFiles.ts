@@ -4,9 +4,6 @@ const urls = new Map<string, string>();
 
 /** The share sheet is a download. */
 export const exportFiles: ExportFiles = {
-  create({ connectionId, id, byteCount }, name) {
-    return this.begin({ folder: [connectionId, id], name, byteCount });
-  },
   begin({ folder, name }) {
     const parts: Blob[] = [];
     return {

@@ -13,9 +13,6 @@ import { SimulatedUsb } from '../usbSerial';
 
 function exportFilesIn(folder: string): ExportFiles {
   return {
-    create({ connectionId, id, byteCount }, name) {
-      return this.begin({ folder: [connectionId, id], name, byteCount });
-    },
     begin({ folder: ids, name }) {
       const file = join(folder, ...ids, name);
       mkdirSync(join(file, '..'), { recursive: true });
