@@ -24,7 +24,7 @@ export class FakeTransport implements ModbusTransport {
     if (this.end) throw new Error('A transport carries one request at a time');
     this.isOpen = true;
     this.requests.push({ at: this.clock.now(), pdu });
-    this.listener.frame('sent', pdu);
+    this.listener.frame('sent', pdu, this.clock.now());
     const fault = this.script.shift() ?? { delayMs: this.delayMs };
     const delayMs = fault === 'drop' ? Infinity : 'delayMs' in fault ? fault.delayMs : this.delayMs;
     const reply =

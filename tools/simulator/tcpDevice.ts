@@ -30,6 +30,14 @@ export class TcpDevice {
   /** Asked once the script has run out. */
   chooseFault: (request: SeenRequest) => TcpFault | null = () => null;
   onRequest: (request: SeenRequest) => void = () => undefined;
+  /** Null is a unit that never answers. */
+  deviceAt: (unitId: number) => SimulatedDevice | null = () => this.device;
+  /** Each unit answers in its own time, on the newest socket and under the newest id. */
+  isGateway = false;
+  /** Accepts a socket and closes it at once. */
+  hangsUp = false;
+  /** Requests with a higher id are ignored. */
+  maxId = Infinity;
   chunkSize = Infinity;
   lateMs = 1500;
   exceptionCode = 6;
@@ -39,45 +47,59 @@ export class TcpDevice {
   connectionCount = 0;
   openCount = 0;
 
+  private newest: { id: number; outbox: Outbox | null } = { id: 0, outbox: null };
+  private readonly slaves = new Map<SimulatedDevice, Outbox>();
+
   constructor(private readonly clock: Clock) {}
 
   accept(wire: Wire): Peer {
     const outbox = new Outbox(this.clock, wire.write, () => this.chunkSize);
     let input = NO_BYTES;
     let deaf = false;
-    let stamping = false;
-    let newestId = 0;
+    let stamping = this.isGateway;
+    let buffered: Exchange | null = null;
     const stop = (hangUp?: () => void): void => {
       deaf = true;
       outbox.clear();
+      if (this.newest.outbox === outbox) this.newest.outbox = null;
       idle.cancel();
       hangUp?.();
     };
     const idle = new Alarm(this.clock, () => stop(wire.end));
     this.connectionCount++;
     this.openCount++;
+    if (this.hangsUp) stop(wire.end);
 
     const answer = (request: SeenRequest): void => {
       const { id, unitId } = request;
-      newestId = id;
+      this.newest = { id, outbox };
       this.requestCount++;
       this.onRequest(request);
       idle.set(this.clock.now() + this.idleMs);
-      const pdu = this.device.handle(request.pdu);
+      const device = this.deviceAt(unitId);
+      if (!device || id > this.maxId) return;
+      const pdu = device.handle(request.pdu);
       const exchange: Exchange = {
         id,
         unitId,
         pdu,
         lateMs: this.lateMs,
         exceptionCode: this.exceptionCode,
-        frame: (changes) => mbapFrame({ id: stamping ? newestId : id, unitId, pdu, ...changes }),
+        frame: (changes) => mbapFrame({ id: stamping ? this.newest.id : id, unitId, pdu, ...changes }),
         stampCurrentId: () => void (stamping = true),
+        buffer: () => void (buffered = exchange),
         freeze: () => stop(),
         close: () => stop(wire.end),
         reset: () => stop(wire.reset),
       };
+      if (buffered) {
+        outbox.play([buffered.frame()]);
+        return exchange.buffer();
+      }
       const fault = this.script.length > 0 ? this.script.shift() : this.chooseFault(request);
-      outbox.play(fault ? TCP_FAULTS[fault](exchange) : [exchange.frame]);
+      (this.isGateway ? this.outboxOf(device) : outbox).play(
+        fault ? TCP_FAULTS[fault](exchange) : [exchange.frame],
+      );
     };
 
     return {
@@ -95,5 +117,12 @@ export class TcpDevice {
         this.openCount--;
       },
     };
+  }
+
+  private outboxOf(slave: SimulatedDevice): Outbox {
+    const passOn = (bytes: Uint8Array): void => this.newest.outbox?.play([bytes]);
+    const outbox = this.slaves.get(slave) ?? new Outbox(this.clock, passOn, () => Infinity);
+    this.slaves.set(slave, outbox);
+    return outbox;
   }
 }

@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createClient } from '../../src/modbus/client/createClient';
+import { PollLoop } from '../../src/modbus/client/pollLoop';
 import { Traffic } from '../../src/modbus/client/traffic';
 import { systemClock } from '../../src/modbus/link/clock';
 import { describeFailure } from '../../src/modbus/messages/failure';
+import { wordAt } from '../../src/modbus/pdu/bytes';
 import { usbService } from '../../src/services/usb';
 import { dialNodeSocket } from '../node/links';
+import { Converter } from '../simulator/converter';
 import { startSimulator } from '../simulator/server';
 import { TcpDevice } from '../simulator/tcpDevice';
 import { SIMULATED_ADAPTER, SimulatedUsb } from '../standIns/usbSerial';
@@ -14,12 +17,15 @@ import { PausedClock } from './pausedClock';
 
 export const TIMEOUT_MS = 600;
 
+const shown = (outcome) => (outcome.ok ? [...outcome.cells] : describeFailure(outcome.failure));
+
 /** A client wired to `peer`, a simulated device whose holding registers 100 to 199 hold 1000 + address. */
-function rig({ clock, peer, dial, line, unitId: defaultUnitId = 1, timing, stop }) {
+function rig({ clock, peer, dial, line, framing, unitId: defaultUnitId = 1, timing, stop }) {
   const traffic = new Traffic(clock);
   const client = createClient({
     dial,
     line,
+    framing,
     clock,
     traffic,
     timing: () => ({ timeoutMs: TIMEOUT_MS, settleMs: 0, gapMs: 0, ...timing }),
@@ -34,12 +40,46 @@ function rig({ clock, peer, dial, line, unitId: defaultUnitId = 1, timing, stop 
     client,
     traffic,
     until,
+    unitId: defaultUnitId,
     wait: (ms) => clock.advance?.(ms) ?? sleep(ms),
     /** The values, or the message. */
     async read(startAddress, quantity = 2, functionCode = 3, unitId = defaultUnitId) {
-      const outcome = await until(client.read({ unitId: unitId, functionCode, startAddress, quantity }));
-      return outcome.ok ? [...outcome.cells] : describeFailure(outcome.failure);
+      const outcome = await until(client.read({ unitId, functionCode, startAddress, quantity }));
+      return shown(outcome);
     },
+    /** Polls `[start, quantity, unit]` blocks. Gives each cycle's rows and length, and ERR so far. */
+    async poll(ranges, count, intervalMs = 100) {
+      const blocks = ranges.map(([startAddress, quantity = 2, unitId = defaultUnitId]) => ({
+        unitId,
+        functionCode: 3,
+        startAddress,
+        quantity,
+      }));
+      const cycles = [];
+      let rows = [];
+      const loop = new PollLoop({
+        client,
+        clock,
+        blocks: () => blocks,
+        intervalMs: () => intervalMs,
+        onReading: (block, outcome) => (rows[blocks.indexOf(block)] = shown(outcome)),
+        onCycle({ busyMs }) {
+          if (cycles.push({ rows, busyMs, err: traffic.counters().err }) === count) loop.stop();
+          rows = [];
+        },
+      });
+      await until(loop.run());
+      return cycles;
+    },
+    /** Each frame sent, as "check 1:3:100:1": its kind, unit, function code, start and quantity. */
+    sent: () =>
+      traffic
+        .frames()
+        .filter(({ kind }) => kind === 'sent' || kind === 'check')
+        .map(({ kind, bytes: frame }) => {
+          const at = framing === 'rtu' ? 0 : 6;
+          return `${kind} ${frame[at]}:${frame[at + 1]}:${wordAt(frame, at + 2)}:${wordAt(frame, at + 4)}`;
+        }),
     write: (functionCode, startAddress, values) =>
       until(client.write({ unitId: defaultUnitId, functionCode, startAddress, values })),
     counts() {
@@ -57,7 +97,7 @@ export function memoryRig(timing = {}) {
   const clock = new PausedClock();
   const peer = new TcpDevice(clock);
   const network = new MemoryNetwork(clock, peer);
-  return { ...rig({ clock, peer, dial: network.dial, timing }), network };
+  return { ...rig({ clock, peer, dial: (events) => network.dial(events), timing }), network };
 }
 
 export async function socketRig() {
@@ -82,8 +122,27 @@ export async function rtuRig({ echoes = false, baud = 19200, ...timing } = {}) {
   await usb.requestPermission(SIMULATED_ADAPTER.id);
   const line = { ...RTU_TARGET, baud };
   return {
-    ...rig({ clock, peer: usb.bus, dial: usbService(usb).dial(line), line, unitId: usb.bus.unitId, timing }),
+    ...rig({
+      clock,
+      peer: usb.bus,
+      dial: usbService(usb).dial(line),
+      line,
+      framing: 'rtu',
+      unitId: usb.bus.unitId,
+      timing,
+    }),
     usb,
+  };
+}
+
+export function converterRig(timing = {}) {
+  const clock = new PausedClock();
+  const converter = new Converter(clock);
+  const network = new MemoryNetwork(clock, converter);
+  const { bus } = converter;
+  return {
+    ...rig({ clock, peer: bus, dial: network.dial, framing: 'rtu', unitId: bus.unitId, timing }),
+    network,
   };
 }
 

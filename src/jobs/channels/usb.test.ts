@@ -16,8 +16,8 @@ beforeEach(async () => {
 });
 
 describe('over USB', () => {
-  const connectDrive = () =>
-    app.connect(tcpSettings(0, { target: RTU_TARGET }), [range(0, 1, { unitId: 7 })]);
+  const connectDrive = (target = RTU_TARGET) =>
+    app.connect(tcpSettings(0, { target }), [range(0, 1, { unitId: 7 })]);
   const stateOf = (drive) => [drive.poll().status, drive.poll().stoppedBy?.problem];
 
   test('denied permission stops the poll, and Retry starts it, with or without a network', async () => {
@@ -54,8 +54,8 @@ describe('over USB', () => {
     expect([...stateOf(drive), app.usb.line]).toEqual(['stopped', undefined, null]);
   });
 
-  test('a second poll on the adapter is refused and leaves the first alone', async () => {
-    const [first, second] = [await connectDrive(), await connectDrive()];
+  test('a second poll with other line settings is refused and leaves the first alone', async () => {
+    const [first, second] = [await connectDrive(), await connectDrive({ ...RTU_TARGET, baud: 9600 })];
     await startPolling(first);
     await startPolling(second);
     expect([stateOf(second), stateOf(first), first.counts()[2]]).toEqual([

@@ -1,7 +1,7 @@
 import type { ReadRange } from '../../types/model';
-import type { Failed, ModbusTransport, Response } from '../link/transport';
-import { matchLength } from '../pdu/bytes';
+import { cancelled, type Failed, type ModbusTransport, type Response } from '../link/transport';
 import { type Cells, decodeRead, encodeRead, encodeWrite, isWrite, type WriteRequest } from '../pdu/pdu';
+import { ADAPTER_IN_USE } from './channelHandle';
 import type { Traffic } from './traffic';
 import { type WriteOutcome, writeOutcomeOf } from './writeOutcome';
 
@@ -12,14 +12,14 @@ interface Job {
   pdu: Uint8Array;
   /** Taken back from the transport to let a write pass. */
   yielded: boolean;
+  /** Sent once more, after a socket that had died unnoticed. */
+  repeated: boolean;
   cancelled: boolean;
   onSent?(): void;
   finish(response: Response): void;
 }
 
-const WRONG_ECHO: Failed = { ok: false, failure: { kind: 'echo' }, sent: true };
-
-/** Queues reads and writes for one transport, counts how each ends, and closes the link when idle. */
+/** Queues reads and writes for one transport, counts how each ends, and lets go of the link when idle. */
 export class ModbusClient {
   private writes: Job[] = [];
   private reads: Job[] = [];
@@ -49,6 +49,7 @@ export class ModbusClient {
         unitId: range.unitId,
         pdu: encodeRead(range),
         yielded: false,
+        repeated: false,
         cancelled: false,
         finish,
       });
@@ -65,6 +66,7 @@ export class ModbusClient {
         pdu: encodeWrite(write),
         onSent,
         yielded: false,
+        repeated: false,
         cancelled: false,
         finish,
       });
@@ -111,14 +113,13 @@ export class ModbusClient {
     }
   }
 
-  private readonly onResponse = (answer: Response): void => {
+  private readonly onResponse = (response: Response): void => {
     const job = this.current as Job;
     this.current = null;
-    const writing = isWrite(job.pdu[0]);
-    const wrongEcho = writing && answer.ok && matchLength(job.pdu, 0, answer.pdu) < answer.pdu.length;
-    const response = wrongEcho ? WRONG_ECHO : answer;
-    this.traffic.ended(job, response);
-    if (!response.ok && !writing && !job.cancelled && deservesAnotherTurn(job, response)) {
+    // A taken adapter is no fault of this device.
+    if (response.ok || (!response.ofCheck && response !== ADAPTER_IN_USE)) this.traffic.ended(job, response);
+    if (!response.ok && deservesAnotherTurn(job, response)) {
+      job.repeated ||= response.failure.kind === 'closed';
       job.yielded = false;
       this.reads.unshift(job);
     } else {
@@ -128,11 +129,13 @@ export class ModbusClient {
   };
 }
 
-/** The second try of a stale socket's read runs on a new socket, so there is never a third. */
-function deservesAnotherTurn(read: Job, { failure }: Failed): boolean {
-  return failure.kind === 'closed' ? failure.stale : failure.kind === 'cancelled' && read.yielded;
+function deservesAnotherTurn(job: Job, { failure }: Failed): boolean {
+  if (job.cancelled || isWrite(job.pdu[0])) return false;
+  return failure.kind === 'closed'
+    ? failure.stale && !job.repeated
+    : failure.kind === 'cancelled' && job.yielded;
 }
 
 function cancelAll(jobs: Job[], reason: string): void {
-  for (const job of jobs) job.finish({ ok: false, failure: { kind: 'cancelled', reason }, sent: false });
+  for (const job of jobs) job.finish(cancelled(reason, false));
 }

@@ -1,15 +1,17 @@
 import type { Timing } from '../../types/model';
-import type { LineSettings } from '../framing/rtu';
 import type { Clock } from '../link/clock';
-import type { Dial } from '../link/link';
-import { LinkTransport } from '../link/linkTransport';
+import type { Route } from '../link/route';
 import type { AdapterFailure } from '../messages/failure';
+import { Channel } from './channel';
+import { ChannelHandle } from './channelHandle';
 import { ModbusClient } from './client';
 import type { Traffic } from './traffic';
 
-export interface ClientOptions {
-  dial: Dial;
-  line?: LineSettings;
+export interface ClientOptions extends Omit<Route, 'framing'> {
+  /** MBAP unless given. */
+  framing?: Route['framing'];
+  /** The channel to share. Without one, the client has the link to itself. */
+  channel?: Channel;
   clock: Clock;
   traffic: Traffic;
   timing(): Timing;
@@ -17,24 +19,22 @@ export interface ClientOptions {
 }
 
 /** Puts together the stack that the app, the headless poller and the benchmarks all run. */
-export function createClient({
-  dial,
-  line,
-  clock,
-  traffic,
-  timing,
-  onAdapterLost,
-}: ClientOptions): ModbusClient {
-  const transport = new LinkTransport({
-    dial,
-    line,
-    clock,
+export function createClient(options: ClientOptions): ModbusClient {
+  const { dial, line, framing = 'mbap', clock, traffic, timing, onAdapterLost } = options;
+  const route = { dial, line, framing };
+  const channel = options.channel ?? new Channel(route, clock);
+  const handle = new ChannelHandle({
+    route,
+    channel: () => channel,
     pacing: timing,
+    isProbing: false,
     listener: {
-      frame: (kind, bytes) => traffic.frame(kind, bytes),
+      frame: traffic.frame.bind(traffic),
       opened: (again) => traffic.opened(again),
       lost: (failure) => onAdapterLost?.(failure),
+      checked: (check, response) => traffic.ended(check, response),
+      answeredLate: (request) => traffic.answeredLate(request),
     },
   });
-  return new ModbusClient(transport, traffic, () => timing().timeoutMs);
+  return new ModbusClient(handle, traffic, () => timing().timeoutMs);
 }

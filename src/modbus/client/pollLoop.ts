@@ -1,7 +1,7 @@
 import type { ReadRange } from '../../types/model';
 import { Alarm, type Clock } from '../link/clock';
-import type { Failed } from '../link/transport';
 import type { ModbusClient, ReadOutcome } from './client';
+import { CyclePlan } from './cyclePlan';
 
 export interface CycleTiming {
   /** From the first request to the last reply. */
@@ -28,6 +28,7 @@ export class PollLoop<Block extends ReadRange> {
   private startedAt = 0;
   private resume: (() => void) | null = null;
   private readonly urgent: Block[] = [];
+  private readonly plan = new CyclePlan();
   private readonly alarm: Alarm;
 
   constructor(private readonly options: PollOptions<Block>) {
@@ -36,19 +37,19 @@ export class PollLoop<Block extends ReadRange> {
 
   async run(): Promise<void> {
     const { client, clock, blocks, intervalMs, onReading, onCycle } = this.options;
+    const { plan } = this;
     const release = client.hold();
     let previousStart: number | null = null;
     this.startedAt = this.slotAt = clock.now();
     try {
       while (!this.stopped) {
-        let noLink: Failed | null = null;
-        for (const block of blocks()) {
+        for (const block of plan.begin(blocks())) {
           if (this.urgent.length > 0) await this.readUrgent();
           if (this.stopped) return;
-          // One failed connect stands for the whole cycle.
-          const outcome: ReadOutcome = noLink ?? (await client.read(block));
+          const excuse = plan.excuse(block);
+          const outcome = excuse ?? (await client.read(block));
           if (this.stopped) return;
-          if (!outcome.ok && !outcome.sent) noLink = outcome;
+          if (!excuse) plan.note(block, outcome);
           onReading(block, outcome, false);
         }
         const { startedAt } = this;
@@ -98,6 +99,7 @@ export class PollLoop<Block extends ReadRange> {
     while (this.urgent.length > 0 && !this.stopped) {
       const block = this.urgent.shift() as Block;
       const outcome = await this.options.client.read(block);
+      if (outcome.ok) this.plan.note(block, outcome);
       if (!this.stopped) this.options.onReading(block, outcome, true);
     }
   }

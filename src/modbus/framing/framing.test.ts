@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { mbapFrame } from '../../../tools/simulator/tcpFaults';
 import { SEEDED } from '../../../tools/testing/fixtures';
-import { bytes, RTU_TARGET, upTo } from '../../../tools/testing/rigs';
+import { bytes, upTo } from '../../../tools/testing/rigs';
 import { joinBytes, wordAt } from '../pdu/bytes';
 import { MbapFraming } from './mbap';
 import { rtuFrame, RtuFraming } from './rtu';
@@ -13,10 +13,12 @@ const REPLY_PDU = bytes('03 04 12 34 56 78');
 function parser(create) {
   const ends = [];
   const framing = create({
-    reply: (_, pdu) => ends.push(pdu),
-    failure: (_, failure) => ends.push(failure),
+    reply: (_, at, pdu) => ends.push(pdu) > 0,
+    exception: (_, at, code) => ends.push({ kind: 'exception', code }) > 0,
+    overheard() {},
+    rejected: (_, failure) => ends.push(failure),
     late() {},
-    noise() {},
+    note() {},
     isOverdue: () => false,
   });
   const feed = (stream, chunkSize, afterChunk = () => {}) => {
@@ -29,7 +31,7 @@ function parser(create) {
 }
 
 const mbap = (sink) => new MbapFraming(sink);
-const rtu = (sink) => new RtuFraming(sink, RTU_TARGET);
+const rtu = (sink) => new RtuFraming(sink);
 
 test('transaction ids rise by one and wrap, skipping 0', () => {
   const { framing } = parser(mbap);
@@ -119,7 +121,7 @@ describe.each([
           framing.encode(REQUEST);
           feed(frame, size);
           framing.expire();
-          expect(ends).toEqual([{ kind: expect.stringMatching(/crc|garbled/) }]);
+          expect(ends).toEqual([{ kind: expect.stringMatching(/crc|garbled|cut-off/) }]);
         }),
         SEEDED,
       );

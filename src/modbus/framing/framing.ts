@@ -10,28 +10,30 @@ export interface Request {
 
 /** Where a parser reports. `at` is the position of a frame's unit byte. */
 export interface FrameSink {
-  reply(frame: Uint8Array, pdu: Uint8Array): void;
-  failure(frame: Uint8Array, failure: Failure): void;
-  late(frame: Uint8Array, at: number): void;
-  noise(kind: 'skipped' | 'echo', bytes: Uint8Array): void;
-  /** Whether this could be the reply to a request that has timed out. */
+  /** A frame fits the awaited request. False: it is an earlier one's, so the wait goes on. */
+  reply(frame: Uint8Array, at: number, pdu: Uint8Array): boolean;
+  exception(frame: Uint8Array, at: number, code: number): boolean;
+  /** The awaited request ends without an answer. */
+  rejected(frame: Uint8Array, failure: Failure): void;
+  /** `ownId` is null unless the frame has an earlier request's id. True if its reply was still owed. */
+  late(frame: Uint8Array, at: number, ownId: number | null): boolean;
+  /** Another master has sent this. */
+  overheard(request: Request): void;
+  note(kind: 'skipped' | 'echo' | 'rejected', bytes: Uint8Array): void;
+  /** Whether this could be the reply to an unanswered request. */
   isOverdue(bytes: Uint8Array, at: number): boolean;
 }
 
-/** Wraps requests and finds their replies in a byte stream. It does no I/O and keeps no time. */
+/** Wraps requests and finds their replies in a byte stream. It knows no link and keeps no time. */
 export interface Framing {
-  /** A socket can hold undelivered data or die unnoticed; a serial line cannot. */
-  readonly overSocket: boolean;
-  /** The quiet that the line needs before a request. */
-  readonly silenceMs: number;
+  /** The transaction id of the latest request, or 0 where frames have none. */
+  readonly id: number;
   /** Part of a frame has come, so whatever follows would be read as its rest. */
   readonly midFrame: boolean;
   /** A frame of unknown size has come, so nothing on this link can be trusted any more. */
   readonly outOfStep: boolean;
-  /** The awaited reply seems to have come, damaged. */
-  readonly sawDamagedReply: boolean;
-  /** The time that a request and its reply spend on the wire. */
-  wireMs(pdu: Uint8Array): number;
+  /** Set while the awaited reply seems to have come, damaged. */
+  readonly damage: Failure | null;
   /** Returns the frame to send, and awaits its reply from now on. */
   encode(request: Request): Uint8Array;
   push(bytes: Uint8Array): void;
@@ -39,10 +41,12 @@ export interface Framing {
   expire(): void;
   /** Forgets the stream, as its link is gone. */
   reset(): void;
+  /** Counts from 1 again, since old servers ignore ids above 255. */
+  restartIds(): void;
 }
 
 /** Units that mean "the device itself" on TCP, which many devices put in every reply. */
-function isAnyUnit(unitId: number): boolean {
+export function isAnyUnit(unitId: number): boolean {
   return unitId === 0 || unitId === 255;
 }
 

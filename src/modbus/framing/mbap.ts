@@ -5,18 +5,19 @@ import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from 
 
 export const MBAP_UNIT_AT = 6;
 const HEADER_SIZE = 7;
+const ID_SIZE = 2;
 /** Transaction id and protocol. */
 const PREFIX_SIZE = 4;
 /** Header, function code and byte count: enough to judge a frame, and all of an exception. */
 const HEAD_SIZE = 9;
 const MAX_FRAME_SIZE = 260;
 const LAST_ID = 0xffff;
-/** A frame with one of the latest ids is a duplicate of a reply, not a mismatch. */
-const RECENT_IDS = 64;
+/** A frame with one of the latest ids is late or a second copy, not a mismatch. */
+const RECENT_IDS = 4096;
 
 /** The frame's size if its length, function code and byte count agree, or else 0. */
 function consistentSize(data: Uint8Array, at: number): number {
-  const pduSize = announcedPduSize(data[at + 7], data[at + 8]);
+  const pduSize = announcedPduSize(data, at + HEADER_SIZE);
   const excess = wordAt(data, at + 4) - (pduSize + 1);
   // Devices in the field miscount an exception's length by one, either way.
   const agrees = excess === 0 || (pduSize === EXCEPTION_PDU_SIZE && Math.abs(excess) === 1);
@@ -26,21 +27,25 @@ function consistentSize(data: Uint8Array, at: number): number {
 function judgeFrame(request: Request, data: Uint8Array, at: number): Failure | null {
   const verdict = judgeHead(request, data, at + MBAP_UNIT_AT, true);
   if (verdict) return verdict;
-  const expected = announcedPduSize(data[at + 7], data[at + 8]) + 1;
+  const expected = announcedPduSize(data, at + HEADER_SIZE) + 1;
   const got = wordAt(data, at + 4);
   return got === expected ? null : { kind: 'length', field: 'MBAP length', expected, got };
 }
 
 export class MbapFraming implements Framing {
-  readonly overSocket = true;
-  readonly silenceMs = 0;
-  readonly sawDamagedReply = false;
+  readonly damage = null;
+  id = 0;
   outOfStep = false;
 
-  private id = 0;
   private sentCount = 0;
   private awaited: Request | null = null;
-  private readonly unansweredIds = new Set<number>();
+  /** A frame came under a wrong id. It is reported only if the right one never does. */
+  private mismatch: Failure | null = null;
+  /** The last request ended in a mismatch, so an earlier id is more likely wrong again than late. */
+  private idsAreOff = false;
+  /** Once a device has sent a frame, other bytes from it are heartbeats and not its answer. */
+  private speaksModbus = false;
+  private heard = false;
   /** Never more than one frame. */
   private rest = NO_BYTES;
   /** What is still to come of a frame that has been rejected. */
@@ -56,14 +61,12 @@ export class MbapFraming implements Framing {
     return this.toDiscard > 0 || (this.rest.length >= PREFIX_SIZE && this.wasSent(wordAt(this.rest, 0)));
   }
 
-  wireMs(): number {
-    return 0;
-  }
-
   encode(request: Request): Uint8Array {
     this.id = (this.id % LAST_ID) + 1;
     this.sentCount++;
     this.awaited = request;
+    this.mismatch = null;
+    this.heard = false;
     const frame = new Uint8Array(HEADER_SIZE + request.pdu.length);
     frame[0] = this.id >> 8;
     frame[1] = this.id;
@@ -74,6 +77,7 @@ export class MbapFraming implements Framing {
   }
 
   push(chunk: Uint8Array): void {
+    this.heard = true;
     const data = this.rest.length > 0 ? joinBytes(this.rest, chunk) : chunk;
     let at = Math.min(this.toDiscard, data.length);
     this.toDiscard -= at;
@@ -87,68 +91,79 @@ export class MbapFraming implements Framing {
         at++;
         continue;
       }
-      if (at > noiseFrom) this.sink.noise('skipped', data.slice(noiseFrom, at));
+      if (at > noiseFrom) this.sink.note('skipped', data.slice(noiseFrom, at));
+      this.speaksModbus = true;
       const taken = request ? this.takeAwaited(request, data, at, size) : this.takeOther(data, at, size);
       noiseFrom = at += taken;
       if (taken === 0) break;
     }
-    if (at > noiseFrom) this.sink.noise('skipped', data.slice(noiseFrom, at));
+    if (at > noiseFrom) this.sink.note('skipped', data.slice(noiseFrom, at));
     this.rest = at === data.length ? NO_BYTES : data.slice(at);
   }
 
   expire(): void {
-    if (this.awaited) this.unansweredIds.add(this.id);
+    const { awaited, rest, mismatch } = this;
+    if (!awaited) return;
     this.awaited = null;
+    this.idsAreOff = mismatch !== null;
+    if (rest.length >= ID_SIZE && wordAt(rest, 0) === this.id) this.sink.rejected(rest, { kind: 'cut-off' });
+    else if (mismatch) this.sink.rejected(NO_BYTES, mismatch);
+    else if (this.heard && !this.speaksModbus) this.sink.rejected(rest, { kind: 'not-modbus' });
   }
 
   reset(): void {
-    this.expire();
+    this.awaited = null;
     this.rest = NO_BYTES;
     this.toDiscard = 0;
     this.outOfStep = false;
+  }
+
+  restartIds(): void {
+    this.id = this.sentCount = 0;
   }
 
   /** Returns how many bytes it took: none if it must wait for more. */
   private takeAwaited(request: Request, data: Uint8Array, at: number, size: number): number {
     const verdict = judgeFrame(request, data, at);
     const available = data.length - at;
-    if (!verdict) {
+    this.idsAreOff = false;
+    if (verdict?.kind === 'exception') {
+      if (this.sink.exception(data.slice(at, at + HEAD_SIZE), MBAP_UNIT_AT, verdict.code))
+        this.awaited = null;
+      return HEAD_SIZE;
+    }
+    // Some gateways put the current id on a late serial reply.
+    if (!verdict || (size > 0 && this.sink.isOverdue(data, at + MBAP_UNIT_AT))) {
       if (available < size) return 0;
       const frame = data.slice(at, at + size);
-      this.awaited = null;
-      this.sink.reply(frame, frame.subarray(HEADER_SIZE));
+      if (verdict) this.sink.late(frame, MBAP_UNIT_AT, null);
+      else if (this.sink.reply(frame, MBAP_UNIT_AT, frame.subarray(HEADER_SIZE))) this.awaited = null;
       return size;
     }
-    // A gateway has put the current id on a late serial reply.
-    if (!isAnswer(verdict) && size > 0 && this.sink.isOverdue(data, at + MBAP_UNIT_AT)) {
-      return this.takeOther(data, at, size);
-    }
-    const extent = isAnswer(verdict) ? HEAD_SIZE : size;
     this.awaited = null;
-    this.outOfStep = extent === 0;
-    this.toDiscard = Math.max(0, extent - available);
-    this.sink.failure(data.slice(at, at + (extent || MAX_FRAME_SIZE)), verdict);
-    return this.outOfStep ? available : Math.min(extent, available);
+    this.outOfStep = size === 0;
+    this.toDiscard = Math.max(0, size - available);
+    this.sink.rejected(data.slice(at, at + (size || MAX_FRAME_SIZE)), verdict);
+    return this.outOfStep ? available : Math.min(size, available);
   }
 
   private takeOther(data: Uint8Array, at: number, size: number): number {
     if (data.length - at < size) return 0;
+    const { awaited } = this;
     const frame = data.slice(at, at + size);
     const id = wordAt(frame, 0);
-    if (this.wasSent(id)) {
-      this.unansweredIds.delete(id);
-      this.sink.late(frame, MBAP_UNIT_AT);
-    } else if (this.awaited) {
-      this.expire();
-      this.sink.failure(frame, { kind: 'transaction', expected: this.id, got: id });
+    const fits = awaited !== null && isAnswer(judgeFrame(awaited, frame, 0));
+    if (this.wasSent(id) && !(fits && this.idsAreOff)) {
+      if (this.sink.late(frame, MBAP_UNIT_AT, id) || !fits) return size;
     } else {
-      this.sink.noise('skipped', frame);
+      this.sink.note(awaited ? 'rejected' : 'skipped', frame);
     }
+    this.mismatch = { kind: 'transaction', expected: this.id, got: id };
     return size;
   }
 
   private wasSent(id: number): boolean {
     const age = (this.id - id + LAST_ID) % LAST_ID;
-    return id !== 0 && (age < Math.min(this.sentCount, RECENT_IDS) || this.unansweredIds.has(id));
+    return id !== 0 && age < Math.min(this.sentCount, RECENT_IDS);
   }
 }

@@ -5,10 +5,13 @@ describe.each([false, true])('with echo %s, at every chunk size', (echoes) => {
     [null, [1100, 1101], [2, 2, 0]],
     ['stray-bytes', [1100, 1101], [2, 2, 0]],
     ['other-slave-first', [1100, 1101], [2, 2, 0]],
-    ['bad-crc', 'CRC error', [2, 1, 1]],
-    ['truncated', 'Timeout: garbled reply', [2, 1, 1]],
-    ['late', 'Timeout: no reply', [2, 1, 1]],
-    ['wrong-unit', 'Wrong unit: asked unit 7, unit 8 answered', [2, 1, 1]],
+    ['bad-crc', 'CRC error', [3, 2, 1]],
+    ['swapped-crc', 'CRC error: its two bytes are swapped', [3, 2, 1]],
+    ['truncated', 'Timeout: the reply was cut off', [3, 2, 1]],
+    ['noise', 'Timeout: garbled reply', [3, 2, 1]],
+    ['late', 'Timeout: no reply', [3, 2, 1]],
+    ['wrong-unit', 'Wrong unit: asked unit 7, unit 8 answered', [3, 2, 1]],
+    ['other-master', 'Another master is on the bus', [3, 2, 1]],
   ])('%s', async (fault, outcome, counts) => {
     for (const chunkSize of upTo(11)) {
       const rig = await rtuRig({ echoes });

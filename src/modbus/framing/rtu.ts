@@ -1,11 +1,10 @@
-import type { RtuTarget } from '../../types/model';
 import type { Failure } from '../messages/failure';
-import { joinBytes, matchLength, NO_BYTES } from '../pdu/bytes';
-import { announcedPduSize, expectedPduSize } from '../pdu/pdu';
+import { joinBytes, matchLength, NO_BYTES, wordAt } from '../pdu/bytes';
+import { announcedPduSize, requestPduSize } from '../pdu/pdu';
 import { crc16 } from './crc';
 import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from './framing';
 
-export type LineSettings = Pick<RtuTarget, 'baud' | 'dataBits' | 'parity' | 'stopBits'>;
+export type { LineSettings } from '../link/serialLine';
 
 /** The unit byte and the CRC. */
 const OVERHEAD = 3;
@@ -13,7 +12,6 @@ const OVERHEAD = 3;
 const HEAD_SIZE = 3;
 /** An echo and a reply, each of the largest size. */
 const MAX_BUFFERED = 512;
-const FIXED_SILENCE = { aboveBaud: 19200, ms: 1.75 };
 
 export function rtuFrame(unitId: number, pdu: Uint8Array): Uint8Array {
   const frame = new Uint8Array(pdu.length + OVERHEAD);
@@ -25,7 +23,7 @@ export function rtuFrame(unitId: number, pdu: Uint8Array): Uint8Array {
   return frame;
 }
 
-interface Exchange {
+interface Awaited {
   request: Request;
   frame: Uint8Array;
   /** The request has come back once. */
@@ -36,47 +34,48 @@ interface Exchange {
 }
 
 /** FC05 and FC06 are answered with the request itself, just as an echo is. */
-function replyEqualsRequest({ request }: Exchange): boolean {
+function replyEqualsRequest({ request }: Awaited): boolean {
   return request.pdu[0] === 5 || request.pdu[0] === 6;
+}
+
+/** `at` itself if no frame starts there. */
+function frameEnd(at: number, pduSize: number): number {
+  return pduSize === 0 ? at : at + pduSize + OVERHEAD;
+}
+
+function isWhole(input: Uint8Array, at: number, end: number): boolean {
+  return end > at && end <= input.length && crc16(input, at, end) === 0;
+}
+
+function damageOf(input: Uint8Array, at: number, end: number): Failure {
+  return { kind: crc16(input, at, end - 2) === wordAt(input, end - 2) ? 'swapped-crc' : 'crc' };
 }
 
 /** Finds frames by computed length and CRC, since USB adapters hide the silences between them. */
 export class RtuFraming implements Framing {
-  readonly overSocket = false;
+  readonly id = 0;
   readonly midFrame = false;
   readonly outOfStep = false;
-  readonly silenceMs: number;
-  sawDamagedReply = false;
+  damage: Failure | null = null;
 
-  private readonly characterMs: number;
-  private exchange: Exchange | null = null;
+  private exchange: Awaited | null = null;
   private input = NO_BYTES;
+  /** The input holds the start of the awaited reply. */
+  private hasBegun = false;
   /** Null until an exchange has shown it. */
   private adapterEchoes: boolean | null = null;
 
-  constructor(
-    private readonly sink: FrameSink,
-    line: LineSettings,
-  ) {
-    const bits = 1 + line.dataBits + (line.parity === 'N' ? 0 : 1) + line.stopBits;
-    // The standard reckons with 11 bits a character, so a shorter one earns no shorter silence.
-    this.characterMs = (Math.max(bits, 11) * 1000) / line.baud;
-    this.silenceMs = line.baud > FIXED_SILENCE.aboveBaud ? FIXED_SILENCE.ms : 3.5 * this.characterMs;
-  }
+  constructor(private readonly sink: FrameSink) {}
 
   get bufferedBytes(): number {
     return this.input.length;
-  }
-
-  wireMs(pdu: Uint8Array): number {
-    return (pdu.length + expectedPduSize(pdu) + 2 * OVERHEAD) * this.characterMs;
   }
 
   encode(request: Request): Uint8Array {
     this.skip(this.input.length);
     const frame = rtuFrame(request.unitId, request.pdu);
     this.exchange = { request, frame, echoed: false, strayBytes: 0, wrongUnit: null };
-    this.sawDamagedReply = false;
+    this.damage = null;
     return frame;
   }
 
@@ -90,14 +89,15 @@ export class RtuFraming implements Framing {
     while (this.takeFrame(true));
     const { exchange, input } = this;
     if (!exchange) return;
-    this.exchange = null;
-    if (this.sawDamagedReply) this.sink.failure(this.take(0, input.length), { kind: 'crc' });
-    else if (exchange.wrongUnit) this.sink.failure(NO_BYTES, exchange.wrongUnit);
-    else if (input.length >= HEAD_SIZE) this.sink.failure(input, { kind: 'garbled' });
+    if (this.damage) this.sink.rejected(this.take(0, input.length), this.damage);
+    else if (this.hasBegun) this.sink.rejected(input, { kind: 'cut-off' });
+    else if (exchange.wrongUnit) this.sink.rejected(NO_BYTES, exchange.wrongUnit);
+    else if (input.length >= HEAD_SIZE) this.sink.rejected(input, { kind: 'garbled' });
     else if (exchange.echoed && replyEqualsRequest(exchange) && this.adapterEchoes === null) {
       // No second copy came, so the one that did is taken as the reply.
-      this.sink.reply(exchange.frame, exchange.request.pdu);
+      this.sink.reply(exchange.frame, 0, exchange.request.pdu);
     }
+    this.exchange = null;
   }
 
   reset(): void {
@@ -105,10 +105,13 @@ export class RtuFraming implements Framing {
     this.input = NO_BYTES;
   }
 
+  restartIds(): void {}
+
   /** Takes the first whole frame. Unless `final`, it never looks inside one that is still arriving. */
   private takeFrame(final: boolean): boolean {
     const { input, exchange } = this;
-    this.sawDamagedReply = false;
+    this.damage = null;
+    this.hasBegun = false;
     for (let at = 0; at < input.length; at++) {
       if (exchange && this.mayEcho(exchange)) {
         const matched = matchLength(input, at, exchange.frame);
@@ -117,46 +120,72 @@ export class RtuFraming implements Framing {
         if (!final && at + matched === input.length && this.adapterEchoes !== false) return false;
       }
       if (input.length - at < HEAD_SIZE) return false;
-      const pduSize = announcedPduSize(input[at + 1], input[at + 2]);
-      if (pduSize === 0) continue;
-      const end = at + pduSize + OVERHEAD;
+      const replyEnd = frameEnd(at, announcedPduSize(input, at + 1));
+      if (isWhole(input, at, replyEnd)) return this.deliver(this.take(at, replyEnd));
       const awaited = exchange !== null && isAnswer(judgeHead(exchange.request, input, at, false));
-      if (end > input.length) {
-        if (final || !(awaited || this.sink.isOverdue(input, at))) continue;
-        return false;
-      }
-      if (crc16(input, at, end) === 0) return this.deliver(this.take(at, end));
-      this.sawDamagedReply ||= awaited;
+      const isArriving = replyEnd > input.length;
+      if (isArriving && !final && (awaited || this.sink.isOverdue(input, at))) return false;
+      const requestEnd = frameEnd(at, requestPduSize(input, at + 1));
+      if (isWhole(input, at, requestEnd)) return this.overhear(this.take(at, requestEnd));
+      if (!awaited) continue;
+      if (isArriving) this.hasBegun = true;
+      else this.damage ??= damageOf(input, at, replyEnd);
     }
     return false;
   }
 
-  private mayEcho(exchange: Exchange): boolean {
+  private mayEcho(exchange: Awaited): boolean {
     return !exchange.echoed && !(replyEqualsRequest(exchange) && this.adapterEchoes === false);
   }
 
-  private takeEcho(exchange: Exchange, at: number): true {
+  private takeEcho(exchange: Awaited, at: number): true {
+    const frame = this.take(at, at + exchange.frame.length);
+    if (this.adapterEchoes === false) {
+      // Another master has asked the same, unless the adapter has changed, which the next exchange shows.
+      this.adapterEchoes = null;
+      return this.overhear(frame);
+    }
     exchange.echoed = true;
     if (!replyEqualsRequest(exchange)) this.adapterEchoes = true;
-    this.sink.noise('echo', this.take(at, at + exchange.frame.length));
+    this.sink.note('echo', frame);
+    return true;
+  }
+
+  /** The reply to another master's request could pass for ours. */
+  private overhear(frame: Uint8Array): true {
+    this.sink.overheard({ unitId: frame[0], pdu: frame.subarray(1, -2) });
+    if (frame[0] === this.exchange?.request.unitId) {
+      this.exchange = null;
+      this.sink.rejected(frame, { kind: 'other-master' });
+    } else {
+      this.sink.note('skipped', frame);
+    }
     return true;
   }
 
   private deliver(frame: Uint8Array): true {
-    const { exchange } = this;
+    const { exchange, sink } = this;
     const verdict = exchange && judgeHead(exchange.request, frame, 0, false);
-    const overdue = !isAnswer(verdict) && this.sink.isOverdue(frame, 0);
-    if (!exchange || overdue || verdict?.kind === 'unit') {
-      if (exchange && !overdue) exchange.wrongUnit = verdict;
-      this.sink.late(frame, 0);
-      return true;
+    if (!exchange || (!isAnswer(verdict) && sink.isOverdue(frame, 0))) {
+      sink.late(frame, 0, null);
+    } else if (!verdict) {
+      if (sink.reply(frame, 0, frame.subarray(1, -2))) this.conclude(exchange);
+    } else if (verdict.kind === 'exception') {
+      if (sink.exception(frame, 0, verdict.code)) this.conclude(exchange);
+    } else if (verdict.kind === 'unit') {
+      exchange.wrongUnit = verdict;
+      sink.late(frame, 0, null);
+    } else {
+      sink.rejected(frame, verdict);
+      this.conclude(exchange);
     }
+    return true;
+  }
+
+  private conclude(exchange: Awaited): void {
     // As many stray bytes as the request has could be its echo, damaged.
     if (exchange.echoed || exchange.strayBytes < exchange.frame.length) this.adapterEchoes = exchange.echoed;
     this.exchange = null;
-    if (verdict) this.sink.failure(frame, verdict);
-    else this.sink.reply(frame, frame.subarray(1, -2));
-    return true;
   }
 
   private take(from: number, to: number): Uint8Array {
@@ -169,7 +198,7 @@ export class RtuFraming implements Framing {
   private skip(count: number): void {
     if (count <= 0) return;
     if (this.exchange) this.exchange.strayBytes += count;
-    this.sink.noise('skipped', this.input.slice(0, count));
+    this.sink.note('skipped', this.input.slice(0, count));
     this.input = this.input.subarray(count);
   }
 }

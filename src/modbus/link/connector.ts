@@ -1,9 +1,12 @@
 import { Alarm, type Clock } from './clock';
-import type { ByteLink, Dial, LinkFault } from './link';
+import { type ByteLink, type LinkFault, socketFault } from './link';
+import type { Route } from './route';
 
-const RETRY_MS = 200;
+export const RETRY_MS = 200;
 
 export interface ConnectorEvents {
+  /** The link has opened. Returns how long the device needs to settle. */
+  opened(): number;
   ready(): void;
   data(bytes: Uint8Array): void;
   /** Connecting has been given up. */
@@ -14,29 +17,38 @@ export interface ConnectorEvents {
 
 export interface ConnectPlan {
   timeoutMs: number;
-  settleMs: number;
   retry: boolean;
 }
 
-/** Gets a link ready: dials until the timeout has passed, then lets the device settle. */
+/** Gets a link ready: dials until the timeout has passed, then lets the device settle. It never throws. */
 export class Connector {
   private state: 'closed' | 'dialling' | 'resting' | 'settling' | 'ready' = 'closed';
   private link: ByteLink | null = null;
-  private plan: ConnectPlan = { timeoutMs: 0, settleMs: 0, retry: false };
+  private plan: ConnectPlan = { timeoutMs: 0, retry: false };
   private giveUpAt = 0;
   private lastFault: LinkFault | null = null;
   private readonly alarm: Alarm;
 
   constructor(
-    private readonly dial: Dial,
+    private readonly route: Route,
     private readonly clock: Clock,
     private readonly events: ConnectorEvents,
   ) {
     this.alarm = new Alarm(clock, () => this.onAlarm());
   }
 
-  get readyLink(): ByteLink | null {
-    return this.state === 'ready' ? this.link : null;
+  get isReady(): boolean {
+    return this.state === 'ready';
+  }
+
+  /** Returns the fault, if the link threw. */
+  write(bytes: Uint8Array): LinkFault | null {
+    try {
+      this.link?.write(bytes);
+      return null;
+    } catch (error) {
+      return this.faultOf(error);
+    }
   }
 
   open(plan: ConnectPlan): void {
@@ -48,7 +60,11 @@ export class Connector {
   }
 
   close(abort: boolean): void {
-    this.link?.close(abort);
+    try {
+      this.link?.close(abort);
+    } catch {
+      // A link that cannot even close is of no more use either way.
+    }
     this.link = null;
     this.state = 'closed';
     this.alarm.cancel();
@@ -57,16 +73,26 @@ export class Connector {
   private attempt(): void {
     this.state = 'dialling';
     this.alarm.set(this.giveUpAt);
-    this.link = this.dial(
-      { opened: () => this.onOpened(), data: this.events.data, closed: (fault) => this.onClosed(fault) },
-      this.plan.timeoutMs,
-    );
+    try {
+      this.link = this.route.dial(
+        { opened: () => this.onOpened(), data: this.events.data, closed: (fault) => this.onClosed(fault) },
+        this.plan.timeoutMs,
+      );
+    } catch (error) {
+      this.onClosed(this.faultOf(error));
+    }
+  }
+
+  private faultOf(error: unknown): LinkFault {
+    const detail = String(error);
+    return this.route.line ? { kind: 'adapter', problem: 'failed', detail } : socketFault(detail);
   }
 
   private onOpened(): void {
-    if (this.plan.settleMs === 0) return this.becomeReady();
+    const settleMs = this.events.opened();
+    if (settleMs === 0) return this.becomeReady();
     this.state = 'settling';
-    this.alarm.set(this.clock.now() + this.plan.settleMs);
+    this.alarm.set(this.clock.now() + settleMs);
   }
 
   private becomeReady(): void {

@@ -1,10 +1,11 @@
-import { memoryRig, rtuRig, socketRig, TIMEOUT_MS, upTo } from '../../../tools/testing/rigs';
+import { converterRig, memoryRig, rtuRig, socketRig, TIMEOUT_MS, upTo } from '../../../tools/testing/rigs';
 import { describeWrite } from '../client/writeOutcome';
 
 describe.each([
   ['TCP in memory', memoryRig],
   ['TCP on a socket', socketRig],
   ['RTU', rtuRig],
+  ['RTU over a socket', converterRig],
   ['RTU with an echoing adapter', () => rtuRig({ echoes: true })],
 ])('%s', (_, makeRig) => {
   let rig;
@@ -41,17 +42,17 @@ describe.each([
     rig.peer.script.push('drop');
     expect(await rig.read(100)).toBe('Timeout: no reply');
     expect(await rig.read(100)).toEqual([1100, 1101]);
-    expect(rig.counts()).toEqual([2, 1, 1]);
+    expect(rig.counts()).toEqual([3, 2, 1]);
   });
 
   test.each([
-    ['the same size', 2],
-    ['another size', 1],
-  ])('never gives a late reply to a request of %s', async (_, quantity) => {
+    ['the same size', 2, [3, 2, 1]],
+    ['another size', 1, [2, 1, 1]],
+  ])('never gives a late reply to a request of %s', async (_, quantity, counts) => {
     rig.peer.script.push('late');
     expect(await rig.read(100)).toBe('Timeout: no reply');
     expect(await rig.read(150, quantity)).toEqual([1150, 1151].slice(0, quantity));
-    expect(rig.counts()).toEqual([2, 1, 1]);
+    expect(rig.counts()).toEqual(counts);
     expect(rig.traffic.counters().lateFrames).toBe(1);
   });
 
@@ -63,7 +64,7 @@ describe.each([
     rig.peer.script.push(fault);
     expect(await rig.read(100)).toMatch(message);
     expect(await rig.read(150)).toEqual([1150, 1151]);
-    expect(rig.counts()).toEqual([2, 1, 1]);
+    expect(rig.counts()).toEqual([3, 2, 1]);
   });
 
   test.each([

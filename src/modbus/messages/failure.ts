@@ -26,10 +26,27 @@ export type Failure =
   | { kind: 'closed'; stale: boolean }
   | { kind: 'transaction' | 'unit' | 'function'; expected: number; got: number }
   | { kind: 'length'; field: 'byte count' | 'MBAP length'; expected: number; got: number }
-  | { kind: 'crc' | 'swapped-crc' | 'garbled' | 'cut-off' | 'not-modbus' | 'other-master' | 'echo' }
+  | { kind: 'crc' | 'swapped-crc' | 'garbled' | 'cut-off' | 'other-master' | 'echo' }
+  /** `flood`: the bytes did not stop, so the socket was dropped. */
+  | { kind: 'not-modbus'; flood?: boolean }
   | { kind: 'cancelled'; reason: string };
 
 export const TIMEOUT: Failure = { kind: 'timeout' };
+
+const ACKNOWLEDGE = 0x05;
+export const GATEWAY_NO_PATH = 0x0a;
+const GATEWAY_EXCEPTIONS = [GATEWAY_NO_PATH, 0x0b];
+/** Exceptions that are not the unit's last word on a request, and so settle nothing. */
+export const INTERIM_EXCEPTIONS = [ACKNOWLEDGE, ...GATEWAY_EXCEPTIONS];
+
+/** The gateway is there, and the unit behind it is not. */
+export function isGatewayException(failure: Failure): boolean {
+  return failure.kind === 'exception' && GATEWAY_EXCEPTIONS.includes(failure.code);
+}
+
+export function isFinalException(failure: Failure): boolean {
+  return failure.kind === 'exception' && !INTERIM_EXCEPTIONS.includes(failure.code);
+}
 
 const EXCEPTION_NAMES: Partial<Record<number, string>> = {
   0x01: 'Illegal function',

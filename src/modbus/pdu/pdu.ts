@@ -119,8 +119,22 @@ export function expectedPduSize(request: Uint8Array): number {
   return isRead(request[0]) ? 2 + byteCountOf(request[0], wordAt(request, 3)) : WRITE_REPLY_PDU_SIZE;
 }
 
-/** The size that a reply's first two bytes announce, or 0 if they start no reply. */
-export function announcedPduSize(code: number, byteCount: number): number {
+/** Whether the replies to two requests have the same function code and size. */
+export function repliesLookAlike(a: Uint8Array, b: Uint8Array): boolean {
+  return a[0] === b[0] && expectedPduSize(a) === expectedPduSize(b);
+}
+
+/** The size of the request that starts at `at`, or 0 if none does or its size is not in yet. */
+export function requestPduSize(bytes: Uint8Array, at: number): number {
+  const code = bytes[at];
+  if (code === 15 || code === 16) return at + 5 < bytes.length ? 6 + bytes[at + 5] : 0;
+  return isRead(code) || isWrite(code) ? 5 : 0;
+}
+
+/** The size that the reply starting at `at` announces, or 0 if none starts there. */
+export function announcedPduSize(bytes: Uint8Array, at: number): number {
+  const code = bytes[at];
+  const byteCount = bytes[at + 1];
   if (isRead(code)) return byteCount > 0 && byteCount <= MAX_BYTE_COUNT ? 2 + byteCount : 0;
   if (isWrite(code)) return WRITE_REPLY_PDU_SIZE;
   return isRead(code - EXCEPTION_FLAG) || isWrite(code - EXCEPTION_FLAG) ? EXCEPTION_PDU_SIZE : 0;

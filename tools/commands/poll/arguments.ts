@@ -2,8 +2,7 @@ import { statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { ADDRESS, BAUD, MAX_BLOCKS, POLL_MS, TIMEOUT_MS, WAIT_MS } from '../../../src/constants/limits';
-import type { LineSettings } from '../../../src/modbus/framing/rtu';
-import type { Dial } from '../../../src/modbus/link/link';
+import type { Route } from '../../../src/modbus/link/route';
 import { isRead, isWrite, writeProblem, type WriteRequest } from '../../../src/modbus/pdu/pdu';
 import type { Block, ModeId, Target, Timing } from '../../../src/types/model';
 import { parseFormula } from '../../../src/values/formula/formulaParser';
@@ -20,8 +19,7 @@ export const USAGE = `Usage: npm run -s poll -- TARGET [--block UNIT:FC:START:QU
 TARGET is HOST:PORT, or the path of a terminal that is already set up, for RTU.`;
 
 export interface PollArguments {
-  dial: Dial;
-  line?: LineSettings;
+  route: Route;
   timing: Timing;
   blocks: Block[];
   writes: WriteRequest[];
@@ -75,13 +73,17 @@ function parseWrite(text: string, type: Target['type']): WriteRequest {
   return write;
 }
 
-function parseTarget(text: string, baud: number): Pick<PollArguments, 'dial' | 'line'> {
+function parseTarget(text: string, baud: number): Route {
   if (/^\.{0,2}\//.test(text)) {
     if (!statSync(text).isCharacterDevice()) throw new Error(`${text} is not a terminal`);
-    return { dial: dialTerminal(text), line: { baud, dataBits: 8, parity: 'N', stopBits: 1 } };
+    return {
+      dial: dialTerminal(text),
+      line: { baud, dataBits: 8, parity: 'N', stopBits: 1 },
+      framing: 'rtu',
+    };
   }
   const { host, port } = required('TARGET', parseEndpoint(text));
-  return { dial: dialNodeSocket(host, port ?? MODBUS_PORT) };
+  return { dial: dialNodeSocket(host, port ?? MODBUS_PORT), framing: 'mbap' };
 }
 
 export function parsePollArguments(argv: string[]): PollArguments {
@@ -112,10 +114,10 @@ export function parsePollArguments(argv: string[]): PollArguments {
   if (!mode) throw new Error(`--mode: one of ${MODE_LIST.map(({ id }) => id).join(', ')}`);
   required('--formula', parseFormula(values.formula));
 
-  const target = parseTarget(positionals[0], integerArgument('--baud', values.baud, BAUD));
-  const type = target.line ? 'rtu' : 'tcp';
+  const route = parseTarget(positionals[0], integerArgument('--baud', values.baud, BAUD));
+  const type = route.line ? 'rtu' : 'tcp';
   return {
-    ...target,
+    route,
     timing: {
       timeoutMs: integerArgument('--timeout', values.timeout, TIMEOUT_MS),
       settleMs: integerArgument('--settle', values.settle, WAIT_MS),

@@ -34,11 +34,11 @@ function readingFields(block: Block, outcome: ReadOutcome, showValues: boolean):
 
 async function main(): Promise<void> {
   if (process.argv.includes('--help')) return console.log(USAGE);
-  const { dial, line, timing, blocks, writes, cycles, intervalMs, showValues } = parsePollArguments(
+  const { route, timing, blocks, writes, cycles, intervalMs, showValues } = parsePollArguments(
     process.argv.slice(2),
   );
   const traffic = new Traffic(systemClock);
-  const client = createClient({ dial, line, clock: systemClock, traffic, timing: () => timing });
+  const client = createClient({ ...route, clock: systemClock, traffic, timing: () => timing });
   const release = client.hold();
 
   for (const [index, write] of writes.entries()) {

@@ -1,0 +1,62 @@
+import type { Pacing } from '../link/carrier';
+import type { Route } from '../link/route';
+import type { ModbusTransport, Response, TransportListener } from '../link/transport';
+import type { Channel, Member } from './channel';
+
+export interface HandleOptions {
+  route: Route;
+  /** Asked each time that the handle opens, as an idle channel may be dropped. */
+  channel(): Channel;
+  listener: TransportListener;
+  pacing(): Pacing;
+  isProbing: boolean;
+}
+
+export const ADAPTER_IN_USE: Response = {
+  ok: false,
+  failure: { kind: 'adapter', problem: 'in-use' },
+  sent: false,
+};
+
+const DEAF: TransportListener = { frame() {}, opened() {}, lost() {} };
+
+/** One user's hold on a channel, from its first request until `close`. */
+export class ChannelHandle implements ModbusTransport, Member {
+  readonly route: Route;
+  readonly isProbing: boolean;
+  readonly pacing: () => Pacing;
+  listener = DEAF;
+  private channel: Channel | null = null;
+
+  constructor(private readonly options: HandleOptions) {
+    this.route = options.route;
+    this.isProbing = options.isProbing;
+    this.pacing = options.pacing;
+  }
+
+  request(unitId: number, pdu: Uint8Array, timeoutMs: number, onSent?: () => void): Promise<Response> {
+    return new Promise((resolve) => {
+      const channel = this.channel ?? this.open();
+      if (!channel) return resolve(ADAPTER_IN_USE);
+      channel.submit({ unitId, pdu, isCheck: false, user: this, timeoutMs, sent: false, onSent, resolve });
+    });
+  }
+
+  withdraw(reason: string): void {
+    this.channel?.withdraw(this, reason);
+  }
+
+  close(reason: string): void {
+    const { channel } = this;
+    this.channel = null;
+    this.listener = DEAF;
+    channel?.leave(this, reason);
+  }
+
+  private open(): Channel | null {
+    const channel = this.options.channel();
+    if (!channel.join(this)) return null;
+    this.listener = this.options.listener;
+    return (this.channel = channel);
+  }
+}

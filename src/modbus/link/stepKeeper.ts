@@ -1,0 +1,178 @@
+import type { Request } from '../framing/framing';
+import { type AdapterFailure, isFinalException, TIMEOUT } from '../messages/failure';
+import { isRead, isWrite } from '../pdu/pdu';
+import { Carrier, DROPPED, type Pacing } from './carrier';
+import { chooseCheck } from './checkRead';
+import { Alarm, type Clock } from './clock';
+import type { Exchange } from './exchange';
+import { DOUBTFUL, ReplySorter } from './replySorter';
+import type { Route } from './route';
+import type { Response } from './transport';
+import { Unanswered } from './unanswered';
+import { UnitHabits } from './unitHabits';
+
+const MAX_QUIET_MS = 10_000;
+/** More than a full record takes to settle. Only a line that keeps making new doubt gets this far. */
+const MAX_STEPS = 80;
+
+export interface StepKeeperOptions {
+  clock: Clock;
+  pacing(): Pacing;
+  /** The link is free again. `response` is null if the request had been released. */
+  finished(response: Response | null): void;
+  adapterLost(failure: AdapterFailure): void;
+}
+
+/** Gets a request a reply that is surely its own, sending check reads first where it must. */
+export class StepKeeper {
+  carrier: Carrier;
+
+  private readonly record = new Unanswered();
+  private readonly sorter = new ReplySorter(this.record, (request) => this.onLate(request));
+  private readonly units: Partial<Record<number, UnitHabits>> = {};
+  private readonly quiet: Alarm;
+  private request: Exchange | null = null;
+  private steps = 0;
+  /** Set once the request has got a doubtful reply: how long its own could still take. */
+  private quietMs = 0;
+  private giveUpAt = Infinity;
+
+  constructor(
+    route: Route,
+    private readonly options: StepKeeperOptions,
+  ) {
+    this.carrier = this.carrierFor(route);
+    this.quiet = new Alarm(options.clock, () => this.onQuiet());
+  }
+
+  get hasUnanswered(): boolean {
+    return this.record.size > 0;
+  }
+
+  /** Between requests. The record stays, as the same devices may answer. */
+  reroute(route: Route): void {
+    this.carrier.close('Other settings');
+    this.carrier = this.carrierFor(route);
+  }
+
+  run(request: Exchange): void {
+    this.request = request;
+    this.steps = this.quietMs = 0;
+    this.giveUpAt = Infinity;
+    this.step(request);
+  }
+
+  /** Lets go of the request. What is on the wire keeps the link until it has ended. */
+  release(): void {
+    this.request = null;
+    this.quiet.cancel();
+    this.carrier.takeBack();
+  }
+
+  private carrierFor(route: Route): Carrier {
+    return new Carrier({
+      ...this.options,
+      route,
+      sorter: this.sorter,
+      ended: (exchange, response) => this.onEnded(exchange, response),
+    });
+  }
+
+  private habitsOf({ unitId }: Request): UnitHabits {
+    return (this.units[unitId] ??= new UnitHabits());
+  }
+
+  private step(request: Exchange, isAwake: boolean = false): void {
+    const { record, carrier } = this;
+    if (record.size === 0 || request.user.isProbing || !record.hasLookalike(request))
+      return carrier.carry(request);
+    if (++this.steps > MAX_STEPS) return this.finish({ ok: false, failure: TIMEOUT, sent: request.sent });
+
+    const { unitId, pdu, user, timeoutMs } = request;
+    const habits = this.habitsOf(request);
+    if (habits.isWorthChecking || isWrite(pdu[0])) {
+      const { answered, twinFirst } = habits;
+      const check = chooseCheck({ pdu, answered, twinFirst, isAwake, owed: record.owedBy(unitId) });
+      carrier.carry({ unitId, pdu: check, isCheck: true, user, timeoutMs, sent: false });
+    } else if (habits.ignoresChecks && this.quietMs > 0) {
+      this.quiet.set(this.options.clock.now() + this.quietMs);
+    } else {
+      carrier.carry(request);
+    }
+  }
+
+  private onEnded(exchange: Exchange, response: Response): void {
+    const { request } = this;
+    if (request && !response.ok && response.failure === DROPPED && this.mayRedial(request)) {
+      if (response.sent) this.learnFrom(exchange, response);
+      return this.step(request);
+    }
+    if (response.ok || response.sent) {
+      this.learnFrom(exchange, response);
+      if (exchange.isCheck) exchange.user.listener.checked?.(exchange, response);
+    }
+    if (!request) return this.finish(null);
+    if (exchange.isCheck) return this.afterCheck(request, response);
+    if (response !== DOUBTFUL) return this.finish(response);
+    // The margin covers a unit whose delay varies a little.
+    this.quietMs = Math.min((this.sorter.doubtMs ?? 0) + request.timeoutMs / 2, MAX_QUIET_MS);
+    this.step(request);
+  }
+
+  private afterCheck(request: Exchange, response: Response): void {
+    if (response.ok || isFinalException(response.failure)) this.step(request, true);
+    else if (response.sent && this.quietMs > 0 && this.habitsOf(request).ignoresChecks) this.step(request);
+    else this.finish({ ...response, sent: request.sent, ofCheck: response.sent });
+  }
+
+  private learnFrom(exchange: Exchange, response: Response): void {
+    if (exchange.user.isProbing || !isRead(exchange.pdu[0])) return;
+    const habits = this.habitsOf(exchange);
+    if (response.ok) return exchange.isCheck ? habits.answeredCheck() : habits.gaveValues(exchange.pdu);
+    const { failure } = response;
+    if (!exchange.isCheck) {
+      habits.wasAsked(response === DOUBTFUL);
+    } else if (isFinalException(failure)) {
+      habits.answeredCheck();
+      // Exceptions differ by function code alone.
+      if (this.sorter.doubtMs !== null) habits.twinFirst = !habits.twinFirst;
+    } else if (failure.kind !== 'cancelled') {
+      habits.missedCheck();
+    }
+    // A unit that sends twice the bytes answers half a range as the whole should have been.
+    if (failure.kind === 'length' && failure.got === 2 * failure.expected) habits.twinFirst = true;
+  }
+
+  /** A device that accepts and closes is not reached, so it is tried until one timeout has passed. */
+  private mayRedial({ user, pdu, sent, timeoutMs }: Exchange): boolean {
+    const now = this.options.clock.now();
+    this.giveUpAt = Math.min(this.giveUpAt, this.carrier.askedAt + timeoutMs);
+    return now < this.giveUpAt && !user.isProbing && !(sent && isWrite(pdu[0]));
+  }
+
+  private onLate(answered: Request): void {
+    if (answered.isCheck) this.habitsOf(answered).answeredCheck();
+    const { request } = this;
+    if (!this.quiet.isSet || request?.unitId !== answered.unitId) return;
+    this.quiet.set(this.sorter.now + (this.needsQuiet(request) ? this.quietMs : 0));
+  }
+
+  private needsQuiet(request: Exchange): boolean {
+    return this.habitsOf(request).ignoresChecks && this.record.hasLookalike(request);
+  }
+
+  private onQuiet(): void {
+    const request = this.request as Exchange;
+    if (this.needsQuiet(request)) {
+      this.record.writeOff(request.unitId);
+      this.carrier.renewSocket();
+    }
+    this.quietMs = 0;
+    this.step(request);
+  }
+
+  private finish(response: Response | null): void {
+    this.request = null;
+    this.options.finished(response);
+  }
+}
