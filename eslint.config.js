@@ -48,6 +48,16 @@ module.exports = [
     },
   },
   {
+    files: ['src/components/**', 'src/screens/**'],
+    ignores: ['src/components/ui/List.tsx', ...TESTS],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use ui/List.' },
+      ],
+    },
+  },
+  {
     files: ['src/modbus/**', 'src/values/**', 'src/maps/**'],
     ignores: TESTS,
     rules: {
