@@ -8,10 +8,10 @@ test('the scrolled Poll Table has rows from its top edge to its bottom', async (
   await user.launch();
   await user.addTcp(port);
   await user.addBlock(0, 125);
-  // The block's header stands before register 0.
+  // The block's header comes first, so this leaves the last 8 points of register 60 in view.
   fireEvent.scroll(await screen.findByTestId('registers'), {
     nativeEvent: {
-      contentOffset: { x: 0, y: 61 * ROW_HEIGHT },
+      contentOffset: { x: 0, y: 62 * ROW_HEIGHT - 8 },
       contentSize: { width: 390, height: 126 * ROW_HEIGHT },
       layoutMeasurement: { width: 390, height: LIST_HEIGHT },
     },
