@@ -66,7 +66,8 @@ test.each(['close', 'reset'])('a %s during a request ends it once', async (fault
   const { read, traffic } = connect();
   simulator.tcp.script.push(fault);
   expect([await read(), await read()]).toEqual(['Connection closed', 1234]);
-  expect(traffic.counters()).toMatchObject({ tx: 2, rx: 1, err: 1 });
+  // A check read follows the close.
+  expect(traffic.counters()).toMatchObject({ tx: 3, rx: 2, err: 1 });
 });
 
 test('a first connect that fails under the local-network prompt is tried again', async () => {

@@ -1,5 +1,5 @@
-import type { LineSettings } from '../../src/modbus/framing/rtu';
 import type { Clock } from '../../src/modbus/link/clock';
+import type { LineSettings } from '../../src/modbus/link/serialLine';
 import type { UsbSerialEvents, UsbSerialModule } from '../../src/services/usbSerialModule';
 import type { Parity, UsbAdapter } from '../../src/types/model';
 import { Outbox } from '../simulator/outbox';
