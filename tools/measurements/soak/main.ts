@@ -13,7 +13,7 @@ import { User } from '../../preview/user';
 import { startSimulator } from '../../simulator/server';
 import { busyBlocks, INTERVAL_MS } from '../../simulator/workloads';
 import { median } from '../bench/figures';
-import { type Tally, TroubledDevice } from './troubledDevice';
+import { BLOCK_SIZE, type Tally, TroubledDevice } from './troubledDevice';
 import { hashSamples, pageMegabytes, rowsInLog, valuesOnScreen } from './witness';
 
 const MINUTES_BETWEEN_LOGS = 10;
@@ -66,7 +66,7 @@ async function soak(user: User, port: number, device: TroubledDevice, minutes: n
   const jobs = await jobsInPage(user.page);
   await user.addTcp('Meter', port);
   await user.setInterval(INTERVAL_MS);
-  await replaceBlocks(jobs, busyBlocks(8, 125));
+  await replaceBlocks(jobs, busyBlocks(8, BLOCK_SIZE));
   const seenHashes = await hashSamples(jobs);
   await user.toggle('Polling');
   await endure(user, device, minutes);

@@ -7,6 +7,7 @@ import type { TcpFault } from '../../simulator/tcpFaults';
 
 const REQUESTS_BETWEEN_FAULTS = 397;
 const DOWN_MS = 2500;
+export const BLOCK_SIZE = 125;
 
 /** Left out are the faults that make the device deaf, as it could not count what it misses. */
 const FAULTS: Record<'values' | 'exception' | 'error', TcpFault[]> = {
@@ -42,7 +43,8 @@ export class TroubledDevice {
     const handle = tcp.device.handle.bind(tcp.device);
     let reply: Uint8Array;
     tcp.device.handle = (pdu) => (reply = handle(pdu));
-    tcp.chooseFault = ({ pdu }) => this.choose(wordAt(pdu, 1), reply);
+    tcp.chooseFault = ({ pdu }) =>
+      wordAt(pdu, 3) === BLOCK_SIZE ? this.choose(wordAt(pdu, 1), reply) : this.answerCheckRead();
   }
 
   /** Resolves when a request has come that will get no answer, so that none is on its way. */
@@ -61,6 +63,12 @@ export class TroubledDevice {
 
   stop(): Promise<void> {
     return this.simulator.stop();
+  }
+
+  private answerCheckRead(): null {
+    this.tally.tx++;
+    this.tally.rx++;
+    return null;
   }
 
   private choose(start: number, reply: Uint8Array): TcpFault | null {
