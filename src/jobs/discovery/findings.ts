@@ -1,6 +1,6 @@
 import { TIMEOUT_MS } from '../../constants/limits';
 import { MBAP_UNIT_AT } from '../../modbus/framing/mbap';
-import type { Failure } from '../../modbus/messages/failure';
+import { type Failure, isGatewayException } from '../../modbus/messages/failure';
 import { wordAt } from '../../modbus/pdu/bytes';
 import { encodeRead, EXCEPTION_FLAG } from '../../modbus/pdu/pdu';
 import type { Flaw } from '../../reducers/scans';
@@ -17,7 +17,6 @@ export interface Finding {
 
 export const PROBE: Uint8Array = encodeRead({ unitId: 0, functionCode: 3, startAddress: 0, quantity: 1 });
 
-const GATEWAY_EXCEPTIONS = [0x0a, 0x0b];
 const TIMEOUT_STEP_MS = 1000;
 const TIMEOUT_MARGIN = 1.5;
 
@@ -45,7 +44,7 @@ const VERDICTS: Record<Target['type'], Partial<Record<Failure['kind'], Finding['
 export function judge(type: Target['type'], failure: Failure | null): Pick<Finding, 'verdict' | 'flaw'> {
   if (!failure) return { verdict: 'answered', flaw: null };
   if (failure.kind === 'exception') {
-    const isAbsent = type === 'tcp' && GATEWAY_EXCEPTIONS.includes(failure.code);
+    const isAbsent = type === 'tcp' && isGatewayException(failure);
     return { verdict: isAbsent ? 'absent' : 'answered', flaw: null };
   }
   return {
