@@ -85,6 +85,24 @@ test('values of a slow but healthy line stay live, and are overdue one timeout a
   expect(meter.current()).toBe(0);
 });
 
+test.each([0, 200])(
+  'beside a dead unit, the values of another stay live, with a gap of %d ms',
+  async (gapMs) => {
+    const blocks = [1, 1, 1, 2, 2, 2].map((unitId, index) => range(index * 20, 4, { unitId }));
+    const meter = await app.connect(tcpSettings(1, { gapMs }), blocks);
+    tcp.chooseFault = ({ unitId }) => (unitId === 2 ? 'drop' : null);
+    await meter.session.start();
+    await app.clock.advance(15_000);
+    const seen = everStale(meter);
+    await app.clock.advance(30_000);
+    expect([seen.stale, meter.feed(0).failure, meter.feed(3).failure?.kind]).toEqual([
+      false,
+      null,
+      'timeout',
+    ]);
+  },
+);
+
 test('an age ticks between cycles, whatever the wall clock does', async () => {
   const meter = await polling(1, 60_000);
   freeze();

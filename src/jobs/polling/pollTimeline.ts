@@ -1,9 +1,10 @@
 import type { Clock } from '../../modbus/link/clock';
+import { isFinalException } from '../../modbus/messages/failure';
 import type { Freshness } from '../../reducers/feed';
 import type { Connection } from '../../types/model';
 import type { Sample } from '../../values/registers/sample';
 
-/** A dead unit adds one timeout to each cycle. Without some slack, the values of the others would flicker. */
+/** A dead unit adds a gap and a timeout to each cycle. Without some slack, other values would flicker. */
 const CYCLE_JITTER_MS = 100;
 
 /** When one connection's samples were taken, and how soon the next ones are due. */
@@ -41,17 +42,15 @@ export class PollTimeline {
 
   noteReading(blockId: string, failure: Sample['failure']): void {
     const now = this.now();
-    // The codes from 0A on are a gateway's, whose unit did not answer.
-    const answered = !failure || (failure.kind === 'exception' && failure.code < 0x0a);
-    if (answered) this.answerMs.set(blockId, now - this.readingFrom);
+    if (!failure || isFinalException(failure)) this.answerMs.set(blockId, now - this.readingFrom);
     this.readingFrom = now;
   }
 
   freshness(): Freshness {
-    const { pollMs, timeoutMs } = this.connection();
+    const { pollMs, timeoutMs, gapMs } = this.connection();
     return {
       now: this.now(),
-      overdueMs: Math.max(pollMs, this.healthyCycleMs() + CYCLE_JITTER_MS) + timeoutMs,
+      overdueMs: Math.max(pollMs, this.healthyCycleMs() + gapMs + CYCLE_JITTER_MS) + timeoutMs,
     };
   }
 
