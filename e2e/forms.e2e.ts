@@ -4,6 +4,7 @@ import { SMALL_PHONE } from '../tools/preview/user';
 import { check } from './check';
 
 const ONE = { start: 0, quantity: 1 };
+const SIX = { start: 1000, quantity: 6 };
 
 function checkSmall(name, block, steps) {
   check(`on a small phone, ${name}`, block, async (user, simulator) => {
@@ -51,7 +52,7 @@ checkSmall('each refused Save scrolls to the first error', null, async (user) =>
   await user.seesWhole(user.page.getByRole('alert'));
 });
 
-checkSmall('Review scrolls to the first error', { start: 1000, quantity: 6 }, async (user) => {
+checkSmall('Review scrolls to the first error', SIX, async (user) => {
   await user.longPress(user.byId('U1.HR1000'));
   for (let address = 1001; address < 1006; address++) {
     await user.tap('Next register');
@@ -88,16 +89,19 @@ checkSmall('a new or moved block comes into view', { start: 1000, quantity: 60 }
   }
 });
 
-checkSmall('a toast leaves a tall sheet its title, and its buttons in place', ONE, async (user) => {
+checkSmall('a toast leaves a tall sheet its title, and its buttons in place', SIX, async (user) => {
   await user.toggle('Polling');
-  await user.reviewWrite('U1.HR0', '5');
-  const before = await user.text('Confirm write').boundingBox();
+  await user.longPress(user.byId('U1.HR1000'));
+  for (let added = 0; added < 3; added++) await user.tap('Next register');
+  const title = user.page.getByRole('dialog').getByRole('heading');
+  await title.scrollIntoViewIfNeeded();
+  const before = await user.text('Review').boundingBox();
   // Stands for any message that comes while the sheet is open.
   await user.text('Start logging').dispatchEvent('click');
   // Hovering waits until the toast has slid in.
   await user.text(/^Start polling first/).hover();
-  await user.seesWhole(user.text('Send this write?'));
-  assert.deepEqual(await user.text('Confirm write').boundingBox(), before);
+  await user.seesWhole(title);
+  assert.deepEqual(await user.text('Review').boundingBox(), before);
 });
 
 checkSmall('a long name keeps its end, and the baud list is whole', null, async (user) => {
