@@ -1,8 +1,9 @@
-import { writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { version } from '../../package.json';
 import { user } from '../../tools/testing/appUser';
 import { phone } from '../../tools/testing/phone';
 
@@ -27,4 +28,18 @@ test('a database that cannot be opened gives a message in place of a blank page'
   writeFileSync(phone.databaseFile(), 'not a database, '.repeat(100));
   await user.launch('The app cannot start');
   expect(await user.sees(/left as it is/)).toBeTruthy();
+});
+
+test('a start that failed succeeds on Try again once the cause has gone', async () => {
+  writeFileSync(phone.databaseFile(), 'not a database, '.repeat(100));
+  await user.launch('The app cannot start');
+  rmSync(phone.databaseFile());
+  await user.tap('Try again');
+  expect(await user.sees('No connections yet')).toBeTruthy();
+});
+
+test('About gives the version of the package', async () => {
+  await user.launch();
+  await user.tap('About');
+  expect(await user.sees(`Version ${version}`)).toBeTruthy();
 });

@@ -23,6 +23,10 @@ jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
     return jest.requireActual('./phone').phone.keepAwake;
   },
 }));
+// A build embeds app.json.
+jest.mock('../../node_modules/expo-constants/build/ExponentConstants', () => ({
+  manifest: jest.requireActual('../../app.json').expo,
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.requireActual('./phone').phone.share }));
 
 // Nothing has a size without a native layout.
