@@ -5,7 +5,8 @@ import { colors } from '../../constants/colors';
 import { MONO_FONT, space } from '../../constants/metrics';
 import type { CapturedFrame } from '../../modbus/client/trafficFrames';
 import type { FrameKind } from '../../modbus/link/transport';
-import { frameHex, type FramingName } from '../../modbus/messages/frameText';
+import type { FramingName } from '../../modbus/link/route';
+import { frameHex } from '../../modbus/messages/frameText';
 import { frameHeading } from '../../values/diagnostics/frameHeading';
 
 const INK: Record<FrameKind, string> = {

@@ -1,9 +1,9 @@
 import type { Request } from '../framing/framing';
 import type { Clock } from '../link/clock';
 import type { Failed, FrameKind, Response } from '../link/transport';
-import { causeOf, type Failure } from '../messages/failure';
+import { causeOf, type Failure, isFinalException } from '../messages/failure';
 import { type CapturedFrame, FrameRing } from './trafficFrames';
-import { isRefusal, UnitTraffic } from './trafficOfUnit';
+import { UnitTraffic } from './trafficOfUnit';
 import { addReply, type Figures, NO_FIGURES, type Tally, type Trouble } from './trafficTally';
 
 export interface Counters extends Figures {
@@ -119,7 +119,7 @@ export class Traffic {
     if (failure.kind === 'cancelled') return;
     if (sent && (failure.kind === 'exception' || failure.kind === 'echo')) this.replied(tally);
     // Any answer to a check read serves its purpose.
-    if (request.isCheck && isRefusal(failure)) return unit.succeeded(tally);
+    if (request.isCheck && isFinalException(failure)) return unit.succeeded(tally);
 
     const { counts } = this;
     const cause = causeOf(failure);

@@ -1,13 +1,16 @@
 import { MAX_BLOCKS } from '../../constants/limits';
 import type { Request } from '../framing/framing';
 import type { Clock } from '../link/clock';
-import type { Failure } from '../messages/failure';
+import { type Failure, isFinalException, isGatewayException } from '../messages/failure';
 import { addFigures, newTally, type Tally, type Trouble } from './trafficTally';
 
 /** Room for every block, and for the ranges of edits and single reads beside them. */
 export const MAX_RANGES = 4 * MAX_BLOCKS;
-/** For how many of the unit's requests a late reply explains a silence. */
-const LATE_EVIDENCE_REQUESTS = 3;
+/**
+ * A late reply explains silences until the unit has answered, or missed, this many requests. Misses
+ * get longer, since reopening a silent socket loses the late replies that were on their way.
+ */
+const LATE_EVIDENCE = { answers: 3, misses: 6 };
 
 /** 29 bits, so that a map takes it as a small integer. */
 export function rangeKey(functionCode: number, startAddress: number, quantity: number): number {
@@ -16,9 +19,7 @@ export function rangeKey(functionCode: number, startAddress: number, quantity: n
 
 /** A gateway's 0A and 0B are replies, but not the unit's. */
 function isSilence(failure: Failure): boolean {
-  return failure.kind === 'exception'
-    ? failure.code === 0x0a || failure.code === 0x0b
-    : failure.kind === 'timeout';
+  return failure.kind === 'timeout' || isGatewayException(failure);
 }
 
 /** What one unit was asked and how it answered. Each request counts in exactly one tally. */
@@ -34,7 +35,8 @@ export class UnitTraffic {
 
   private answers = 0;
   private misses = 0;
-  private lateAtRequest = -Infinity;
+  private lateUntil = { answers: 0, misses: 0 };
+  private wrongId: number | undefined;
 
   constructor(private readonly clock: Clock) {}
 
@@ -52,17 +54,19 @@ export class UnitTraffic {
   }
 
   failed(tally: Tally, functionCode: number, failure: Failure, at: number): void {
-    const { answers } = this;
+    const { answers, misses, lateUntil } = this;
     const evidence = {
       functionCode,
+      earlierWrongId: this.wrongId,
       hasAnswered: answers > 0,
       answersOthers: tally.trouble?.recoveredAt === null && answers > tally.unitAnswers,
       // One slow block among many quick ones is judged by its own last reply.
       answersLate:
-        answers + this.misses - this.lateAtRequest < LATE_EVIDENCE_REQUESTS || tally.tx - tally.lateAtTx <= 1,
+        (answers < lateUntil.answers && misses < lateUntil.misses) || tally.tx - tally.lateAtTx <= 1,
     };
     tally.trouble = { failure, evidence, at, recoveredAt: null };
-    if (isRefusal(failure)) {
+    if (failure.kind === 'transaction') this.wrongId = failure.got;
+    if (isFinalException(failure)) {
       this.answers++;
       this.endSilence();
     } else {
@@ -73,7 +77,10 @@ export class UnitTraffic {
   }
 
   answeredLate(tally: Tally): void {
-    this.lateAtRequest = this.answers + this.misses;
+    this.lateUntil = {
+      answers: this.answers + LATE_EVIDENCE.answers,
+      misses: this.misses + LATE_EVIDENCE.misses,
+    };
     // Checks and writes are rare, so the one before says nothing about the next.
     if (tally !== this.checks && tally !== this.writes) tally.lateAtTx = tally.tx;
     if (tally.trouble) tally.trouble.evidence.answersLate = true;
@@ -98,9 +105,4 @@ export class UnitTraffic {
     this.silence = null;
     if (this.checks.trouble) this.checks.trouble.recoveredAt ??= this.clock.wall();
   }
-}
-
-/** An exception that the unit itself sent. */
-export function isRefusal(failure: Failure): boolean {
-  return failure.kind === 'exception' && !isSilence(failure);
 }

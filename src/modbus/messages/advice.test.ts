@@ -25,6 +25,7 @@ test.each([
   ['id 0', id(1, 0), {}, /id 0/, /previous/],
   ['the previous id', id(8, 7), {}, /previous request/, /id 0/],
   ['the previous id across the wrap', id(1, 0xffff), {}, /previous request/, /id 0/],
+  ['the previous id on a new socket', id(1, 0), { earlierWrongId: 2 }, /previous request/, /id 0/],
   ['a byte-swapped id', id(0x0102, 0x0201), {}, /swapped/, /previous/],
   ['exception 01 on a coil write', ILLEGAL_FUNCTION, { functionCode: 5 }, /with FC15/, /FC16|FC03/],
   ['exception 01 on a register write', ILLEGAL_FUNCTION, { functionCode: 6 }, /with FC16/, /FC15/],

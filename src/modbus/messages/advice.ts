@@ -12,6 +12,8 @@ export interface Evidence {
   answersLate?: boolean;
   /** The same request failed before, and the unit has answered another in between. */
   answersOthers?: boolean;
+  /** The unit's last wrong transaction id before this failure. */
+  earlierWrongId?: number;
 }
 
 const BY_LACKING_FUNCTION: Partial<Record<number, string>> = {
@@ -76,9 +78,11 @@ function adviseOnSilence({ isSerial, hasAnswered, answersLate, answersOthers }: 
     : 'Check the unit ID. Some devices also need a wait after connecting, or a gap between requests.';
 }
 
-function adviseOnTransaction(expected: number, got: number): string {
+function adviseOnTransaction(expected: number, got: number, { earlierWrongId }: Evidence): string {
   const needsMending = 'If every reply does, look for a Modbus TCP mode or newer firmware.';
-  if (got === 0) return `The reply carries id 0 in place of the request’s. ${needsMending}`;
+  // Ids start again at 1 on a reopened socket, where 0 is also the id before.
+  if (got === 0 && (expected > 1 || !earlierWrongId))
+    return `The reply carries id 0 in place of the request’s. ${needsMending}`;
   if ((got % 0xffff) + 1 === expected) {
     return 'The reply carries the previous request’s id. Restart the device, and switch off a gateway’s reply buffer.';
   }
@@ -108,7 +112,7 @@ export function adviseOn(failure: Failure, evidence: Evidence = {}): string {
     case 'closed':
       return 'Another client may have taken the connection, or the device may need a gap between requests.';
     case 'transaction':
-      return adviseOnTransaction(failure.expected, failure.got);
+      return adviseOnTransaction(failure.expected, failure.got, evidence);
     case 'unit':
     case 'function':
       return 'This reply belongs to another request. Check the unit ID, and look for a second master.';

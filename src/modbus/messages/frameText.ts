@@ -1,15 +1,9 @@
-import type { Target } from '../../types/model';
 import type { CapturedFrame } from '../client/trafficFrames';
 import { MBAP_UNIT_AT } from '../framing/mbap';
+import type { FramingName } from '../link/route';
 import { hex, wordAt } from '../pdu/bytes';
 import { codeLabel, EXCEPTION_FLAG, isRead } from '../pdu/pdu';
 import { describeException } from './failure';
-
-export type FramingName = 'mbap' | 'rtu';
-
-export function framingOf(target: Target): FramingName {
-  return target.type === 'tcp' ? 'mbap' : 'rtu';
-}
 
 export function isOutgoing({ kind }: CapturedFrame): boolean {
   return kind === 'sent' || kind === 'check';

@@ -1,7 +1,7 @@
 import type { Trouble } from '../../modbus/client/trafficTally';
+import { framingOf } from '../../modbus/link/route';
 import { adviseOn } from '../../modbus/messages/advice';
 import { describeFailure } from '../../modbus/messages/failure';
-import { framingOf } from '../../modbus/messages/frameText';
 import type { Target } from '../../types/model';
 import { unitWord } from '../connections/describeTarget';
 import { timeText } from '../numbers/durations';

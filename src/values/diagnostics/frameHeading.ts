@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 
 import type { CapturedFrame } from '../../modbus/client/trafficFrames';
-import { describeFrame, type FramingName, isOutgoing } from '../../modbus/messages/frameText';
+import type { FramingName } from '../../modbus/link/route';
+import { describeFrame, isOutgoing } from '../../modbus/messages/frameText';
 
 /** A frame's time, direction and meaning. */
 export function frameHeading(frame: CapturedFrame, framing: FramingName): string {

@@ -73,7 +73,12 @@ function findingOf(unitId: number, silence: Trouble | null | undefined, parts: P
   if (silence && !silence.evidence.answersOthers && failing.some(({ trouble }) => trouble === silence)) {
     return { unitId, trouble: silence, parts: [] };
   }
-  if (failing.length > 0) return { unitId, trouble: failing[0].trouble, parts: failing };
+  if (failing.length > 0)
+    return {
+      unitId,
+      trouble: failing[0].trouble,
+      parts: failing.filter(({ what }) => what !== 'Check reads'),
+    };
   const latest = troubled.reduce((a, b) => (changedAt(b.trouble) > changedAt(a.trouble) ? b : a));
   return { unitId, trouble: latest.trouble, parts: latest.what === 'Writes' ? [latest] : [] };
 }
