@@ -57,7 +57,7 @@ export class TcpDevice {
     let input = NO_BYTES;
     let deaf = false;
     let stamping = this.isGateway;
-    let buffered: Exchange | null = null;
+    let pushOut: (() => void) | null = null;
     const stop = (hangUp?: () => void): void => {
       deaf = true;
       outbox.clear();
@@ -79,6 +79,7 @@ export class TcpDevice {
       const device = this.deviceAt(unitId);
       if (!device || id > this.maxId) return;
       const pdu = device.handle(request.pdu);
+      const queue = this.isGateway ? this.outboxOf(device) : outbox;
       const exchange: Exchange = {
         id,
         unitId,
@@ -87,19 +88,20 @@ export class TcpDevice {
         exceptionCode: this.exceptionCode,
         frame: (changes) => mbapFrame({ id: stamping ? this.newest.id : id, unitId, pdu, ...changes }),
         stampCurrentId: () => void (stamping = true),
-        buffer: () => void (buffered = exchange),
+        buffer() {
+          pushOut = () => queue.play([exchange.frame]);
+          return [];
+        },
         freeze: () => stop(),
         close: () => stop(wire.end),
         reset: () => stop(wire.reset),
       };
-      if (buffered) {
-        outbox.play([buffered.frame()]);
-        return exchange.buffer();
+      if (pushOut) {
+        pushOut();
+        return void exchange.buffer();
       }
       const fault = this.script.length > 0 ? this.script.shift() : this.chooseFault(request);
-      (this.isGateway ? this.outboxOf(device) : outbox).play(
-        fault ? TCP_FAULTS[fault](exchange) : [exchange.frame],
-      );
+      queue.play(fault ? TCP_FAULTS[fault](exchange) : [exchange.frame]);
     };
 
     return {

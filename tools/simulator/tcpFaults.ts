@@ -22,7 +22,7 @@ export interface Exchange {
   /** From now on, replies carry the id of the newest request, as a simple gateway's do. */
   stampCurrentId(): void;
   /** From now on, this socket holds each reply until the next request pushes it out. */
-  buffer(): void;
+  buffer(): Step[];
   freeze(): void;
   close(): void;
   reset(): void;
@@ -58,8 +58,8 @@ export const TCP_FAULTS = {
     x.lateMs,
     x.frame,
   ],
-  'gateway-buffering': (x) => [x.stampCurrentId, x.buffer],
-  buffering: (x) => [x.buffer],
+  'gateway-buffering': (x) => [x.stampCurrentId, ...x.buffer()],
+  buffering: (x) => x.buffer(),
   drop: () => [],
   freeze: (x) => [x.freeze],
   truncated: (x) => [x.frame().subarray(0, -1)],
@@ -71,8 +71,8 @@ export const TCP_FAULTS = {
     x.frame({ id: x.id ^ 0x8000, pdu: altered(x.pdu, 2, (byte) => ~byte) }),
     x.frame,
   ],
-  'unit-zero': (x) => [x.frame({ unitId: 0 })],
-  'unit-255': (x) => [x.frame({ unitId: 255 })],
+  'unit-zero': (x) => [() => x.frame({ unitId: 0 })],
+  'unit-255': (x) => [() => x.frame({ unitId: 255 })],
   'wrong-unit': (x) => [x.frame({ unitId: (x.unitId % 247) + 1 })],
   'wrong-function': (x) => [x.frame({ pdu: altered(x.pdu, 0, (code) => (code === 4 ? 3 : 4)) })],
   'wrong-echo': (x) => [

@@ -149,3 +149,19 @@ export function converterRig(timing = {}) {
 export const bytes = (text) => Uint8Array.from(text.trim().split(/\s+/), (pair) => parseInt(pair, 16));
 
 export const upTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
+
+export function gatewayRig(timing) {
+  const rig = memoryRig(timing);
+  rig.peer.isGateway = true;
+  return rig;
+}
+
+/** Every value shown is its own block's, and the last cycle is whole and quick. */
+export function expectRecovery(cycles, rows) {
+  const wrong = cycles.flatMap((cycle) =>
+    cycle.rows.filter((row, at) => Array.isArray(row) && row.join() !== rows[at].join()),
+  );
+  expect(wrong).toEqual([]);
+  expect(cycles.at(-1).rows).toEqual(rows);
+  expect(cycles.at(-1).busyMs).toBeLessThan(100);
+}

@@ -28,6 +28,7 @@ const COMMON_FAULTS = ['late', 'late', 'drop'];
 function witnessed({ clock }, { below, oneOf }, timeoutMs, { peer, target, faults, unitIds }) {
   const reads = [];
   let latest = {};
+  let behindUntil = 0;
   const link = { target, unitIds, isTroubled: true, writes: [] };
   const [first, second] = [new SimulatedDevice(), new SimulatedDevice()];
   for (const device of [first, second]) {
@@ -55,7 +56,9 @@ function witnessed({ clock }, { below, oneOf }, timeoutMs, { peer, target, fault
       below(2) ? faults : [...COMMON_FAULTS, ...faults.filter((name) => name.startsWith('gateway'))],
     );
     if (fault === 'flood') peer.chunkSize = Infinity;
-    return fault;
+    if (fault === 'late') behindUntil = Math.max(behindUntil, clock.now() + 2 * timeoutMs) + peer.lateMs;
+    // Behind a late reply, the simulator would answer the other master out of order.
+    return fault === 'other-master' && clock.now() < behindUntil ? null : fault;
   };
 
   /** Whether the device gave `word` for that register, in answer to the newest request at the time `at`. */

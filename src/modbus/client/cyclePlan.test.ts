@@ -57,3 +57,16 @@ test('a unit that answers one block, if only with an exception, is asked for all
   expect(rig.sent().filter((frame) => frame === 'sent 1:3:20000:1')).toHaveLength(2);
   expect(rig.counts()[2]).toBe(6);
 });
+
+test.each([[[1]], [[2]], [[1, 2]]])(
+  'a gateway that hangs up on the dead units %j still gives the last one',
+  async (dead) => {
+    const rig = memoryRig();
+    const blocks = blocksOf(3, 2);
+    rig.peer.chooseFault = ({ unitId }) => (dead.includes(unitId) ? 'close' : null);
+    const cycles = await rig.poll(blocks, 12);
+    expect(cycles.slice(-4).map(({ rows }) => rows.slice(4))).toEqual(
+      Array(4).fill(blocks.slice(4).map(valuesOf)),
+    );
+  },
+);

@@ -19,6 +19,10 @@ function isUnreached(failure: Failure): boolean {
   );
 }
 
+function isHangUp(failure: Failure): boolean {
+  return failure.kind === 'unreachable' && failure.problem === 'dropped';
+}
+
 function isSilence(failure: Failure): boolean {
   return ['timeout', 'garbled', 'not-modbus'].includes(failure.kind) || isGatewayException(failure);
 }
@@ -31,19 +35,17 @@ export class CyclePlan {
   private readonly heardIn: number[] = [];
   private cycle = 0;
   private noLink: Failed | null = null;
-  private readings = 0;
+  private hasHeardAny = false;
   private firstBlock = 0;
-  private droppedAtFirst = false;
 
   /** Returns the blocks in the order to take them. */
   begin<Block extends ReadRange>(blocks: readonly Block[]): readonly Block[] {
     if (this.missed.size > 0) this.findSilentUnits();
     if (this.silent.size > 0) this.giveTurns(blocks);
-    // It may be that block which makes the device hang up, and the others must get their chance.
-    this.firstBlock = this.droppedAtFirst ? this.firstBlock + 1 : 0;
-    this.droppedAtFirst = false;
+    // It may be the first block that makes the device hang up, and the others must get their chance.
+    this.firstBlock = this.noLink && isHangUp(this.noLink.failure) ? this.firstBlock + 1 : 0;
     this.noLink = null;
-    this.readings = 0;
+    this.hasHeardAny = false;
     this.cycle++;
     if (this.firstBlock === 0) return blocks;
     return blocks.map((_, index) => blocks[(index + this.firstBlock) % blocks.length]);
@@ -57,20 +59,20 @@ export class CyclePlan {
 
   /** Takes the outcome of a block that was not excused. */
   note({ unitId }: ReadRange, outcome: ReadOutcome): void {
-    this.readings++;
     if (outcome.ok) return this.heard(unitId);
     const { failure } = outcome;
     const cause: Failed = { ok: false, failure, sent: false };
     const unit = this.silent.get(unitId);
     if (unit && outcome.sent) unit.turn++;
-    if (isUnreached(failure)) {
+    if (unit) unit.cause = cause;
+    if (isHangUp(failure) && (unit || this.hasHeardAny)) {
+      // Some gateways hang up when a slave does not answer.
+      if (!unit) this.silent.set(unitId, { cause, turn: 0 });
+    } else if (isUnreached(failure)) {
       // One failed connect stands for the whole cycle.
       this.noLink = cause;
-      this.droppedAtFirst =
-        this.readings === 1 && failure.kind === 'unreachable' && failure.problem === 'dropped';
     } else if (isSilence(failure)) {
       this.missed.set(unitId, cause);
-      if (unit) unit.cause = cause;
     } else if (failure.kind !== 'closed' && failure.kind !== 'cancelled') {
       this.heard(unitId);
     }
@@ -78,6 +80,7 @@ export class CyclePlan {
 
   private heard(unitId: number): void {
     this.heardIn[unitId] = this.cycle;
+    this.hasHeardAny = true;
     this.silent.delete(unitId);
   }
 

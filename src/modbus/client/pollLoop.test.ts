@@ -104,3 +104,14 @@ test('stopping closes the link and leaves no timer', async () => {
   await running;
   expect([transport.isOpen, clock.timers.size]).toEqual([false, 0]);
 });
+
+test('a block asked for out of turn is read next, or at once between cycles, and moves no cycle', async () => {
+  const blocks = [range(1, 1), range(2, 1), range(3, 1)];
+  const { clock, loop, readings, starts } = polling({ blocks, intervalMs: 5000 });
+  loop.readNext(blocks[2]);
+  await clock.advance(1000);
+  loop.readNext(blocks[1]);
+  await clock.advance(4000);
+  expect(readings.map(([address]) => address)).toEqual([1, 3, 2, 3, 2]);
+  expect(starts()).toEqual([0, 1, 2, 3, 1000, 5000]);
+});

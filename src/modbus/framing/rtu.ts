@@ -4,8 +4,6 @@ import { announcedPduSize, requestPduSize } from '../pdu/pdu';
 import { crc16 } from './crc';
 import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from './framing';
 
-export type { LineSettings } from '../link/serialLine';
-
 /** The unit byte and the CRC. */
 const OVERHEAD = 3;
 /** Unit, function code and byte count. */

@@ -47,12 +47,17 @@ function parseBlock(
   const [unitId, code, startAddress, quantity] = fourParts(name, text);
   const functionCode = integerArgument(name, code, BYTE);
   if (!isRead(functionCode)) throw new Error(`${name}: the function code is 1, 2, 3 or 4`);
-  const checked = checkBlock({ unitId, functionCode, startAddress, quantity, displayMode }, type);
+  // One mode serves all blocks, so it may be wider than some of them.
+  const checked = checkBlock(
+    { unitId, functionCode, startAddress, quantity, displayMode: DEFAULT_MODE },
+    type,
+  );
   if (!checked.ok) throw new Error(`${name}: ${Object.entries(checked.errors)[0].join(': ')}`);
   const block = checked.value;
   const addresses = Array.from({ length: formula ? block.quantity : 0 }, (_, i) => block.startAddress + i);
   return {
     ...block,
+    displayMode,
     registers: Object.fromEntries(addresses.map((at) => [at, { ...BLANK_REGISTER, formula }])),
   };
 }

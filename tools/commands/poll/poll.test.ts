@@ -64,14 +64,14 @@ test.each([
 });
 
 test('the simulator command plays its faults in turn on every Nth request', async () => {
-  const options = '--port 0 --every 2 --fault exception --fault wrong-unit --exception 0x0B --chunk 3';
+  const options = '--port 0 --every 2 --fault exception --fault wrong-unit --exception 0x0A --chunk 3';
   const { child, nextLine } = startProgram('tools/simulator/main.ts', ...options.split(' '));
   try {
     const port = (await nextLine()).split(':')[1];
     const lines = await outcomes('--block 1:3:0:1 --cycles 4 --interval 0 --timeout 10000', port);
     expect(lines.slice(0, 4).map(({ values, error }) => values ?? error)).toEqual([
       [1234],
-      'Exception 0B Gateway target device failed to respond',
+      'Exception 0A Gateway path unavailable',
       [1234],
       'Wrong unit: asked unit 1, unit 2 answered',
     ]);
