@@ -3,16 +3,14 @@ import { pausedApp } from '../../../tools/testing/pausedApp';
 import { RTU_TARGET } from '../../../tools/testing/rigs';
 
 let app;
-let meter;
 
-async function startPolling(connection = meter, ms = 250) {
+async function startPolling(connection, ms = 250) {
   await connection.session.start();
   await app.clock.advance(ms);
 }
 
 beforeEach(async () => {
   app = await pausedApp();
-  meter = await app.connect(tcpSettings(1), [range(0, 6), range(20, 1)]);
 });
 
 describe('over USB', () => {
