@@ -8,9 +8,9 @@ import { selectPoll } from '../../src/reducers/store';
 import { openServices } from '../../src/services';
 import { addBlock, changeInterval, changeRegister } from '../../src/values/connections/connectionEdits';
 import { startSimulator } from '../simulator/server';
-import { expoSqlite } from '../standIns/expoSqlite';
 import { tcpSettings } from './fixtures';
 import { phone } from './phone';
+import { sqlite } from './storedLogs';
 
 // The app's jobs on real SQLite files and a real socket, without the screens.
 
@@ -36,7 +36,6 @@ export async function launch() {
   jobs = await startJobs({ ...(await openServices()), notify: (_, text) => toasts.push(text) });
 }
 export const connections = () => jobs.store.getState().connections;
-export const sqlite = () => [...expoSqlite.connections].at(-1);
 export const countRows = (table) => sqlite().prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 export const exportedFolders = () =>
   new Directory(Paths.cache, 'exports').list().flatMap((connection) => connection.list());

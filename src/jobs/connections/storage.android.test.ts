@@ -18,10 +18,9 @@ import {
   NEVER_CANCELLED,
   REGISTER,
   sharedRecords,
-  sqlite,
   toasts,
 } from '../../../tools/testing/storedApp';
-import { storeLog, walBytes } from '../../../tools/testing/storedLogs';
+import { sqlite, storeLog, walBytes } from '../../../tools/testing/storedLogs';
 import {
   addBlock,
   changeBlock,
@@ -133,8 +132,8 @@ test('that database needs next to no room to open, however long its logs, and no
   storeLog(released, connectionId, 50_000);
   released.close();
   await launch();
-  expect(walBytes(sqlite())).toBeLessThan(100_000);
+  expect(walBytes()).toBeLessThan(100_000);
   expect((await jobs.archive.list(connectionId))[0].rowCount).toBe(50_000);
   await launch();
-  expect(walBytes(sqlite())).toBe(0);
+  expect(walBytes()).toBe(0);
 });

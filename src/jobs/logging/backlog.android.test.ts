@@ -1,5 +1,6 @@
 import { blockOf, tcpSettings } from '../../../tools/testing/fixtures';
-import { countRows, jobs, launch, sqlite, toasts } from '../../../tools/testing/storedApp';
+import { countRows, jobs, launch, toasts } from '../../../tools/testing/storedApp';
+import { sqlite } from '../../../tools/testing/storedLogs';
 import { MAX_WAITING_ROWS } from '../../services/storage/logBacklog';
 import { changeInterval } from '../../values/connections/connectionEdits';
 

@@ -33,7 +33,7 @@ test('a log that ends with its poll says so', async () => {
 
 test('a log whose adapter is removed says so', async () => {
   const run = await logging(tcpSettings(0, { target: RTU_TARGET }));
-  run.app.usb.detach();
+  run.app.usb.unplug();
   await run.app.clock.advance(100);
   expectEnd(run, 'Adapter removed');
 });

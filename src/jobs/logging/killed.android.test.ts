@@ -15,10 +15,9 @@ import {
   quit,
   sharedRecords,
   simulator,
-  sqlite,
   until,
 } from '../../../tools/testing/storedApp';
-import { storeLog } from '../../../tools/testing/storedLogs';
+import { sqlite, storeLog } from '../../../tools/testing/storedLogs';
 
 const PROGRAM = join(BUILD_FOLDER, 'loggingPhone.js');
 

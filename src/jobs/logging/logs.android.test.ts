@@ -12,10 +12,10 @@ import {
   NEVER_CANCELLED,
   REGISTER,
   sharedRecords,
-  sqlite,
   toasts,
   until,
 } from '../../../tools/testing/storedApp';
+import { sqlite } from '../../../tools/testing/storedLogs';
 import { changeRegister, removeBlock } from '../../values/connections/connectionEdits';
 
 describe('a log', () => {

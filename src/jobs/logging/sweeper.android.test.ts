@@ -1,14 +1,6 @@
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
-import {
-  connections,
-  countRows,
-  jobs,
-  launch,
-  logging,
-  sqlite,
-  toasts,
-} from '../../../tools/testing/storedApp';
-import { diskBytes, storeLog, walBytes } from '../../../tools/testing/storedLogs';
+import { connections, countRows, jobs, launch, logging, toasts } from '../../../tools/testing/storedApp';
+import { diskBytes, sqlite, storeLog, walBytes } from '../../../tools/testing/storedLogs';
 import { SWEEP_ROWS } from '../../services/storage/sweep';
 import { changeInterval } from '../../values/connections/connectionEdits';
 
@@ -42,21 +34,21 @@ function tightDisk(rows) {
 beforeEach(launch);
 
 test('deleting a connection takes under 2 MB of room, and gives all of its space back', async () => {
-  const empty = diskBytes(sqlite());
+  const empty = diskBytes();
   const id = await connectionWithLogs(100_000, 100_000);
   const kept = await connectionWithLogs(100_000);
-  const before = diskBytes(sqlite());
+  const before = diskBytes();
   const peak = { disk: 0, wal: 0 };
   onCommit((commit) => {
     commit();
-    peak.disk = Math.max(peak.disk, diskBytes(sqlite()));
-    peak.wal = Math.max(peak.wal, walBytes(sqlite()));
+    peak.disk = Math.max(peak.disk, diskBytes());
+    peak.wal = Math.max(peak.wal, walBytes());
   });
   await jobs.catalog.remove(id);
 
   expect(Math.max(peak.disk - before, peak.wal)).toBeLessThan(2e6);
-  expect(walBytes(sqlite())).toBe(0);
-  expect(diskBytes(sqlite())).toBeLessThan(before / 3 + 2 * empty);
+  expect(walBytes()).toBe(0);
+  expect(diskBytes()).toBeLessThan(before / 3 + 2 * empty);
   expect([countRows('log_rows'), (await jobs.archive.list(kept)).length]).toEqual([100_000, 1]);
 });
 
