@@ -49,7 +49,7 @@ async function prepare(db: SQLiteDatabase): Promise<void> {
   if (version === 0) await db.execAsync('PRAGMA auto_vacuum = FULL');
   await db.execAsync(
     `PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES};
-     PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON`,
+     PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = ON`,
   );
   for (let step = version; step < MIGRATIONS.length; step++) {
     await inTransaction(db, () => db.execAsync(`${MIGRATIONS[step]} PRAGMA user_version = ${step + 1}`));

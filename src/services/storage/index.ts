@@ -1,5 +1,6 @@
 import { type ConnectionStorage, connectionStorage } from './connectionStorage';
 import { openDatabase } from './database';
+import { openLogInbox } from './logBacklog';
 import { type LogStorage, logStorage } from './logStorage';
 import { type PreferenceStorage, preferenceStorage } from './preferenceStorage';
 import { type StatusStorage, statusStorage } from './statusStorage';
@@ -13,6 +14,7 @@ export interface StorageServices {
 
 export async function openStorage(): Promise<StorageServices> {
   const database = await openDatabase();
+  await openLogInbox(database);
   return {
     connections: connectionStorage(database),
     statuses: statusStorage(database),

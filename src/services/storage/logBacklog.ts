@@ -6,7 +6,7 @@ import type { Database } from './database';
 const MAX_BATCH_BYTES = 400_000;
 
 /** Bounds the memory of waiting rows, and what a kill can lose. */
-export const MAX_WAITING_ROWS = 100_000;
+export const MAX_WAITING_ROWS = 50_000;
 
 interface Part {
   id: string;
@@ -22,30 +22,33 @@ interface Batch {
 }
 
 /**
- * Two statements however many logs there are, as each waits for a turn of the JavaScript thread.
- * The join drops the rows of a log that was erased while they waited.
+ * Makes saving a batch one statement. Each call to SQLite waits for a turn of the JavaScript thread, and
+ * a transaction of several would fall behind a busy poll. Rows of a log that has been erased are dropped.
  */
+export function openLogInbox(database: Database): Promise<void> {
+  return database.run((db) =>
+    db.execAsync(
+      `CREATE TEMP VIEW IF NOT EXISTS log_inbox (log_id, lines, line_count, bytes, at) AS SELECT 0, 0, 0, 0, 0;
+       CREATE TEMP TRIGGER IF NOT EXISTS log_arrival INSTEAD OF INSERT ON log_inbox
+       WHEN EXISTS (SELECT 1 FROM log_sessions WHERE id = new.log_id)
+       BEGIN
+         INSERT INTO log_rows (session_id, timestamp, register, alias, raw, value, error)
+         SELECT new.log_id, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+         FROM json_each(new.lines);
+         UPDATE log_sessions
+         SET row_count = row_count + new.line_count, byte_count = byte_count + new.bytes, written_at = new.at
+         WHERE id = new.log_id;
+       END`,
+    ),
+  );
+}
+
 function save(database: Database, parts: Part[]): Promise<void> {
-  return database.transaction(async (db) => {
-    await db.runAsync(
-      `INSERT INTO log_rows (session_id, timestamp, register, alias, raw, value, error)
-       SELECT log.id, line.value ->> 0, line.value ->> 1, line.value ->> 2, line.value ->> 3,
-         line.value ->> 4, line.value ->> 5
-       FROM json_each(?) AS part
-         CROSS JOIN log_sessions AS log ON log.id = part.value ->> 0
-         CROSS JOIN json_each(part.value, '$[1]') AS line`,
-      JSON.stringify(parts.map(({ id, rows }) => [id, rows])),
-    );
-    await db.runAsync(
-      `UPDATE log_sessions
-       SET row_count = row_count + added.row_total, byte_count = byte_count + added.bytes, written_at = added.at
-       FROM (SELECT value ->> 0 AS log_id, sum(value ->> 1) AS row_total, sum(value ->> 2) AS bytes,
-               max(value ->> 3) AS at
-             FROM json_each(?) GROUP BY log_id) AS added
-       WHERE id = added.log_id`,
-      JSON.stringify(parts.map(({ id, rows, byteCount, at }) => [id, rows.length, byteCount, at])),
-    );
-  });
+  return database.execute(
+    `INSERT INTO log_inbox
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    JSON.stringify(parts.map(({ id, rows, byteCount, at }) => [id, rows, rows.length, byteCount, at])),
+  );
 }
 
 /** The rows of all logs that wait for the database. Those that wait together are saved together. */
