@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { LIST_HEIGHT, ROW_HEIGHT } from '../../tools/standIns/listLayout';
@@ -26,7 +26,6 @@ test('under its fixed head, the scrolled Poll Table has rows from edge to edge',
   for (const top of [20, 40, 60, 80]) {
     scrollAlmostPast(top);
     const inView = Array.from({ length: ROWS_IN_VIEW }, (_, row) => `U1.HR${top + row}`);
-    await screen.findByTestId(inView.at(-1));
-    expect(inView.filter((key) => !screen.queryByTestId(key))).toEqual([]);
+    await waitFor(() => expect(inView.filter((key) => !screen.queryByTestId(key))).toEqual([]));
   }
 });

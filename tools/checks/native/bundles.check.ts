@@ -45,7 +45,7 @@ for (const platform of ['android', 'ios']) {
     const bytecode = join(folder, readdirSync(folder).find((name) => name.endsWith('.hbc')) ?? '');
     const { sources } = JSON.parse(readFileSync(`${bytecode}.map`, 'utf8')) as { sources: string[] };
     t.diagnostic(`${statSync(bytecode).size} bytes`);
-    assert.ok(sources.some((source) => source.endsWith('src/modbus/mbap.ts')));
+    assert.ok(sources.some((source) => source.endsWith('src/modbus/framing/mbap.ts')));
     assert.deepEqual(
       sources.filter((source) => source.includes('tools/') && !source.includes('node_modules')),
       [],
