@@ -44,7 +44,7 @@ export function ageFeed(feed: Feed, { now, overdueMs }: Freshness): Feed {
 
 /** When `ageFeed` is next needed, if no reading comes. Infinity for never. */
 export function nextAgeingAt(feeds: Feeds, { now, overdueMs }: Freshness): number {
-  // All ages tick together, so that 200 failing blocks cost one update a second.
+  // All ages tick together, so that any number of failing blocks cost one update a second.
   const tickAt = (Math.floor(now / AGE_STEP_MS) + 1) * AGE_STEP_MS;
   let soonest = Infinity;
   for (const feed of Object.values(feeds)) {

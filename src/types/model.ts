@@ -17,6 +17,8 @@ export interface TcpTarget {
   type: 'tcp';
   host: string;
   port: number;
+  /** For a serial converter in transparent mode. Without it, Modbus TCP. */
+  framing?: 'rtu';
 }
 
 export interface RtuTarget {
@@ -54,7 +56,22 @@ export interface ReadRange {
   quantity: number;
 }
 
-export interface RegisterSettings {
+export type ShowAs = 'names' | 'bits' | 'unsigned' | `text:${number}` | `text-swapped:${number}`;
+
+/** A setting that is not used is absent. */
+export interface Meaning {
+  /** For display only. */
+  decimals?: number;
+  showAs?: ShowAs;
+  /** Of values or of bits: `3=Starting;4=MPPT`. */
+  names?: string;
+  /** The address, in the same unit and table, of the power of ten. */
+  scaleRegister?: number;
+  /** The raw value that stands for no reading: `0x8000`. */
+  notAvailable?: string;
+}
+
+export interface RegisterSettings extends Meaning {
   alias: string;
   unit: string;
   displayMode: ModeId | null;
@@ -71,6 +88,14 @@ export interface Block extends BlockSettings {
   registers: Partial<Record<number, RegisterSettings>>;
 }
 
+export type NewBlock = Omit<Block, 'id'>;
+
+export interface UnitSettings {
+  name: string;
+  /** Its blocks are not polled. */
+  isOff: boolean;
+}
+
 /** What the user saved. A device is what answers it. */
 export interface Connection extends ConnectionSettings {
   id: string;
@@ -78,6 +103,13 @@ export interface Connection extends ConnectionSettings {
   createdAt: number;
   /** In polling order. */
   blocks: Block[];
+  /** By unit id. A unit that is on and has no name has no entry. */
+  units: Partial<Record<number, UnitSettings>>;
+}
+
+/** What a connection holds beside its settings, as an import brings it. */
+export interface ConnectionContents extends Partial<Pick<Connection, 'pollMs' | 'units'>> {
+  blocks: NewBlock[];
 }
 
 export interface LogSession {

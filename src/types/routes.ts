@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ConnectionSettings, Target } from './model';
+import type { ConnectionContents, ConnectionSettings, Target } from './model';
 
 interface OfConnection {
   connectionId: string;
@@ -8,13 +8,22 @@ interface OfConnection {
 
 export type Routes = {
   Connections: undefined;
-  /** With an id it edits that connection. A scan passes what it found as `known`. */
-  ConnectionEditor: { type: Target['type']; connectionId?: string; known?: Partial<ConnectionSettings> };
+  /** With an id it edits that connection. A scan or an import passes what it found as `known`. */
+  ConnectionEditor: {
+    type: Target['type'];
+    connectionId?: string;
+    known?: Partial<ConnectionSettings>;
+    contents?: ConnectionContents;
+  };
   PollTable: OfConnection;
   BlockEditor: OfConnection & { blockId?: string };
   RegisterDetail: OfConnection & { blockId: string; address: number };
   Diagnostics: OfConnection;
   LogExport: OfConnection;
+  /** With an id it adds blocks to that connection. */
+  MapImport: Partial<OfConnection>;
+  /** With a block it splits that block around its holes. */
+  Explore: OfConnection & { blockId?: string };
   TcpScan: undefined;
   RtuScan: undefined;
   About: undefined;

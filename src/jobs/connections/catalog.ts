@@ -1,7 +1,7 @@
 import { connectionRemoved, connectionSaved } from '../../reducers/connections';
 import { selectConnection } from '../../reducers/store';
 import { serialQueue } from '../../services/serialQueue';
-import type { ConnectionSettings, Connection } from '../../types/model';
+import type { Connection, ConnectionContents, ConnectionSettings } from '../../types/model';
 import { copyOf, type ConnectionEdit, newConnection } from '../../values/connections/connectionEdits';
 import type { JobContext } from '../context';
 import { Sweeper } from '../logging/sweeper';
@@ -24,8 +24,10 @@ export class Catalog {
     return session;
   }
 
-  add(settings: ConnectionSettings): Promise<Connection> {
-    return this.enqueue(() => this.save(newConnection(settings, this.context.services.clock.wall())));
+  add(settings: ConnectionSettings, contents?: ConnectionContents): Promise<Connection> {
+    return this.enqueue(() =>
+      this.save(newConnection(settings, this.context.services.clock.wall(), contents)),
+    );
   }
 
   duplicate(id: string): Promise<Connection> {

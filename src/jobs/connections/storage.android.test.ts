@@ -117,7 +117,10 @@ test('the database of release 1.0.0 opens whole', async () => {
     lastStatus: jobs.store.getState().polls[connection.id].lastStatus,
   });
   expect(connections().map(withStatus)).toEqual(
-    JSON.parse(readFileSync(join(FIXTURES, 'format-1.json'), 'utf8')),
+    JSON.parse(readFileSync(join(FIXTURES, 'format-1.json'), 'utf8')).map((saved) => ({
+      ...saved,
+      units: {},
+    })),
   );
   await jobs.archive.share((await jobs.archive.list(connections()[0].id))[0], NEVER_CANCELLED);
   expect(sharedRecords()).toEqual(

@@ -103,9 +103,9 @@ describe('polling', () => {
     expect(app.at(1).open).toBe(0);
   });
 
-  test('refuses a 201st block', async () => {
-    for (let count = 2; count < 200; count++) await meter.edit(addBlock(range(count, 1)));
-    await expect(meter.edit(addBlock(range(0, 1)))).rejects.toThrow('at most 200 blocks');
+  test('refuses a 501st block', async () => {
+    for (let count = 2; count < 500; count++) await meter.edit(addBlock(range(count, 1)));
+    await expect(meter.edit(addBlock(range(0, 1)))).rejects.toThrow('at most 500 blocks');
   });
 });
 

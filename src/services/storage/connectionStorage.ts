@@ -12,22 +12,31 @@ export interface ConnectionStorage {
 }
 
 type TargetColumns = Pick<Target, 'type'> & Omit<TcpTarget, 'type'> & Omit<RtuTarget, 'type'>;
-type ConnectionRecord = Omit<Connection, 'target' | 'blocks'> & TargetColumns;
+type ConnectionRecord = Omit<Connection, 'target' | 'blocks' | 'units'> &
+  TargetColumns & { unitsJson: string };
 type BlockRecord = Omit<Block, 'registers'> & { connectionId: string };
 type RegisterRecord = RegisterSettings & { blockId: string; address: number };
 
+/** An optional setting is NULL in the database and absent in the model. */
+function withoutNulls<T extends object>(columns: T): Partial<T> {
+  return Object.fromEntries(Object.entries(columns).filter(([, value]) => value !== null)) as Partial<T>;
+}
+
 function toConnection(record: ConnectionRecord): Connection {
-  const { type, host, port, adapterId, baud, dataBits, parity, stopBits, ...connection } = record;
+  const { type, host, port, framing, adapterId, baud, dataBits, parity, stopBits, unitsJson, ...connection } =
+    record;
   const target: Target =
-    type === 'tcp' ? { type, host, port } : { type, adapterId, baud, dataBits, parity, stopBits };
-  return { ...connection, target, blocks: [] };
+    type === 'tcp'
+      ? { type, host, port, ...withoutNulls({ framing }) }
+      : { type, adapterId, baud, dataBits, parity, stopBits };
+  return { ...connection, target, blocks: [], units: JSON.parse(unitsJson) as Connection['units'] };
 }
 
 async function load(db: SQLiteDatabase): Promise<Connection[]> {
   const records = await db.getAllAsync<ConnectionRecord>(
-    `SELECT id, name, type, host, port, adapter_id AS adapterId, baud, data_bits AS dataBits, parity,
+    `SELECT id, name, type, host, port, framing, adapter_id AS adapterId, baud, data_bits AS dataBits, parity,
        stop_bits AS stopBits, timeout_ms AS timeoutMs, settle_ms AS settleMs, gap_ms AS gapMs,
-       default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt
+       default_unit AS defaultUnit, poll_ms AS pollMs, created_at AS createdAt, units_json AS unitsJson
      FROM connections WHERE NOT deleted ORDER BY rowid`,
   );
   const blockRecords = await db.getAllAsync<BlockRecord>(
@@ -36,7 +45,9 @@ async function load(db: SQLiteDatabase): Promise<Connection[]> {
      FROM blocks ORDER BY position`,
   );
   const registers = await db.getAllAsync<RegisterRecord>(
-    'SELECT block_id AS blockId, address, alias, unit, display_mode AS displayMode, formula FROM registers',
+    `SELECT block_id AS blockId, address, alias, unit, display_mode AS displayMode, formula, decimals,
+       show_as AS showAs, names, scale_register AS scaleRegister, not_available AS notAvailable
+     FROM registers`,
   );
   const connections = new Map(records.map((record) => [record.id, toConnection(record)]));
   const blocks = new Map<string, Block>();
@@ -45,9 +56,9 @@ async function load(db: SQLiteDatabase): Promise<Connection[]> {
     blocks.set(block.id, block);
     connections.get(connectionId)?.blocks.push(block);
   }
-  for (const { blockId, address, ...settings } of registers) {
+  for (const { blockId, address, alias, unit, displayMode, formula, ...meaning } of registers) {
     const block = blocks.get(blockId);
-    if (block) block.registers[address] = settings;
+    if (block) block.registers[address] = { alias, unit, displayMode, formula, ...withoutNulls(meaning) };
   }
   return [...connections.values()];
 }
@@ -78,6 +89,7 @@ function saveConnection(db: SQLiteDatabase, connection: Connection): Promise<voi
     type: connection.target.type,
     host: tcp?.host ?? null,
     port: tcp?.port ?? null,
+    framing: tcp?.framing ?? null,
     adapter_id: rtu?.adapterId ?? null,
     baud: rtu?.baud ?? null,
     data_bits: rtu?.dataBits ?? null,
@@ -89,14 +101,18 @@ function saveConnection(db: SQLiteDatabase, connection: Connection): Promise<voi
     default_unit: connection.defaultUnit,
     poll_ms: connection.pollMs,
     created_at: connection.createdAt,
+    units_json: JSON.stringify(connection.units),
   });
 }
 
 async function saveRegisters(db: SQLiteDatabase, block: Block): Promise<void> {
   await db.runAsync('DELETE FROM registers WHERE block_id = ?', block.id);
   await db.runAsync(
-    `INSERT INTO registers (block_id, address, alias, unit, display_mode, formula)
-     SELECT ?, key, value ->> 'alias', value ->> 'unit', value ->> 'displayMode', value ->> 'formula'
+    `INSERT INTO registers (block_id, address, alias, unit, display_mode, formula,
+       decimals, show_as, names, scale_register, not_available)
+     SELECT ?, key, value ->> 'alias', value ->> 'unit', value ->> 'displayMode', value ->> 'formula',
+       value ->> 'decimals', value ->> 'showAs', value ->> 'names', value ->> 'scaleRegister',
+       value ->> 'notAvailable'
      FROM json_each(?)`,
     block.id,
     JSON.stringify(block.registers),

@@ -71,5 +71,12 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE connections DROP COLUMN last_status;
   CREATE TABLE preferences (name TEXT PRIMARY KEY, json TEXT NOT NULL);
   ALTER TABLE connections ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;
-  ALTER TABLE log_sessions ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;`,
+  ALTER TABLE log_sessions ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE connections ADD COLUMN framing TEXT;
+  ALTER TABLE connections ADD COLUMN units_json TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE registers ADD COLUMN decimals INTEGER;
+  ALTER TABLE registers ADD COLUMN show_as TEXT;
+  ALTER TABLE registers ADD COLUMN names TEXT;
+  ALTER TABLE registers ADD COLUMN scale_register INTEGER;
+  ALTER TABLE registers ADD COLUMN not_available TEXT;`,
 ];

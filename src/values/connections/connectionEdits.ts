@@ -4,6 +4,8 @@ import type {
   BlockSettings,
   ConnectionSettings,
   Connection,
+  ConnectionContents,
+  NewBlock,
   RegisterSettings,
 } from '../../types/model';
 import { copyName } from './names';
@@ -14,8 +16,12 @@ export type ConnectionEdit = (connection: Connection) => Connection;
 export const TOO_MANY_BLOCKS = `A connection holds at most ${MAX_BLOCKS} blocks`;
 const DEFAULT_POLL_MS = 1000;
 
-export function newConnection(settings: ConnectionSettings, createdAt: number): Connection {
-  return { ...settings, id: newId(), pollMs: DEFAULT_POLL_MS, createdAt, blocks: [] };
+export function newConnection(
+  settings: ConnectionSettings,
+  createdAt: number,
+  { blocks, pollMs = DEFAULT_POLL_MS, units = {} }: ConnectionContents = { blocks: [] },
+): Connection {
+  return addBlocks(blocks)({ ...settings, id: newId(), pollMs, createdAt, blocks: [], units });
 }
 
 export function copyOf(connection: Connection, createdAt: number): Connection {
@@ -44,11 +50,18 @@ export function changeInterval(pollMs: number): ConnectionEdit {
   return (connection) => ({ ...connection, pollMs });
 }
 
-export function addBlock(settings: BlockSettings): ConnectionEdit {
+export function addBlocks(added: NewBlock[]): ConnectionEdit {
   return (connection) => {
-    if (connection.blocks.length >= MAX_BLOCKS) throw new Error(TOO_MANY_BLOCKS);
-    return { ...connection, blocks: [...connection.blocks, { ...settings, id: newId(), registers: {} }] };
+    if (connection.blocks.length + added.length > MAX_BLOCKS) throw new Error(TOO_MANY_BLOCKS);
+    return {
+      ...connection,
+      blocks: [...connection.blocks, ...added.map((block) => ({ ...block, id: newId() }))],
+    };
   };
+}
+
+export function addBlock(settings: BlockSettings): ConnectionEdit {
+  return addBlocks([{ ...settings, registers: {} }]);
 }
 
 function editBlock(blockId: string, edit: (block: Block) => Block): ConnectionEdit {
@@ -96,7 +109,7 @@ export function removeBlock(blockId: string): ConnectionEdit {
 
 export function withRegister(block: Block, address: number, settings: RegisterSettings): Block {
   const registers = { ...block.registers, [address]: settings };
-  if (!Object.values(settings).some(Boolean)) delete registers[address];
+  if (Object.values(settings).every((setting) => (setting ?? '') === '')) delete registers[address];
   return { ...block, registers };
 }
 

@@ -23,7 +23,8 @@ export function describeTarget(target: Target): string {
 }
 
 export function sameTarget(a: Target, b: Target): boolean {
-  return Object.entries(a).every(([key, value]) => b[key as keyof Target] === value);
+  const keys = Object.keys({ ...a, ...b }) as (keyof Target)[];
+  return keys.every((key) => a[key] === b[key]);
 }
 
 export function unitWord(type: Target['type']): string {
