@@ -15,6 +15,8 @@ export interface BlockFields {
 export class User {
   /** Uncaught errors, and requests that left the preview's origin. */
   readonly problems: string[] = [];
+  /** Taps that a person would make, and that the page does not get: into a field, or on a file. */
+  private unseenTaps = 0;
 
   private constructor(readonly page: Page) {}
 
@@ -36,9 +38,18 @@ export class User {
     });
     // The tools' compiler wraps named functions in this helper, also those that run in the page.
     await page.addInitScript('window.__name = (fn) => fn');
+    await page.addInitScript("window.presses = 0; addEventListener('pointerdown', () => presses++, true)");
     await page.goto(url);
     await user.sees('No connections yet');
     return user;
+  }
+
+  /** A long press counts as one tap. Scrolling and typing count as none. */
+  async countTaps(job: () => Promise<unknown>): Promise<number> {
+    const taps = async (): Promise<number> => (await this.page.evaluate<number>('presses')) + this.unseenTaps;
+    const before = await taps();
+    await job();
+    return (await taps()) - before;
   }
 
   /** Screens lower in the stack stay in the page, hidden. The last match is the topmost dialog's. */
@@ -107,7 +118,18 @@ export class User {
   }
 
   async fill(fields: Record<string, string | number>): Promise<void> {
-    for (const [label, value] of Object.entries(fields)) await this.field(label).fill(String(value));
+    for (const [label, value] of Object.entries(fields)) {
+      const field = this.field(label);
+      if (await field.evaluate((element) => element !== document.activeElement)) this.unseenTaps++;
+      await field.fill(String(value));
+    }
+  }
+
+  /** Taps a button that opens the system's file picker, and picks a file there. */
+  async pickFile(button: string, name: string, contents: string | Uint8Array): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+    this.unseenTaps++;
   }
 
   async choose(label: string, choice: string): Promise<void> {
