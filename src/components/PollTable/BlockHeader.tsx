@@ -8,6 +8,7 @@ import { timeText } from '../../values/numbers/durations';
 import { placeText } from '../../values/registers/addressing';
 import { SectionBand } from '../ui/Bands';
 import { RowButton } from '../ui/ListRow';
+import { SplitOffer } from './SplitOffer';
 
 interface Props {
   connectionId: string;
@@ -33,11 +34,14 @@ export const BlockHeader = memo(function BlockHeader({
   const stale = staleSince === undefined ? '' : ` · Not live, read at ${timeText(staleSince)}`;
   const title = blockTitle(block);
   return (
-    <SectionBand
-      title={title}
-      detail={`${unitWord(type)} ${block.unitId} · ${codeLabel(block.functionCode)}${stale}`}
-    >
-      <RowButton icon="dots-vertical" label={`Options for ${title}`} onPress={() => onMenu(block)} />
-    </SectionBand>
+    <>
+      <SectionBand
+        title={title}
+        detail={`${unitWord(type)} ${block.unitId} · ${codeLabel(block.functionCode)}${stale}`}
+      >
+        <RowButton icon="dots-vertical" label={`Options for ${title}`} onPress={() => onMenu(block)} />
+      </SectionBand>
+      <SplitOffer connectionId={connectionId} block={block} />
+    </>
   );
 });

@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { MAX_BLOCKS } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useLogging } from '../../hooks/useLogging';
-import { useNotify } from '../../hooks/useNotify';
 import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection } from '../../types/model';
-import { TOO_MANY_BLOCKS } from '../../values/connections/connectionEdits';
 import { countText } from '../../values/numbers/counts';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
 import { text } from '../ui/textStyles';
+import { useWaysToAdd } from './useWaysToAdd';
 
 function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
   const rowCount = usePacedPoll(connectionId, 'numbers', (poll) => poll.log?.rowCount ?? 0);
@@ -21,21 +19,16 @@ function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
 }
 
 export function PollActions({ connection }: { connection: Connection }): ReactNode {
-  const notify = useNotify();
+  const add = useWaysToAdd(connection).block;
   const navigation = useRoutes();
   const connectionId = connection.id;
   const { isLogging, toggle: toggleLog } = useLogging(connectionId);
-
-  const addBlock = (): void => {
-    if (connection.blocks.length < MAX_BLOCKS) navigation.navigate('BlockEditor', { connectionId });
-    else notify('error', TOO_MANY_BLOCKS);
-  };
 
   return (
     <View>
       {isLogging && <LoggedRows connectionId={connectionId} />}
       <BottomBar>
-        <Action stacked icon="plus" label="Add block" onPress={addBlock} />
+        <Action stacked icon={add.icon} label={add.label} onPress={add.run} />
         <Action
           stacked
           look={isLogging ? 'danger' : 'text'}

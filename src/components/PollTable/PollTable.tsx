@@ -7,15 +7,16 @@ import { useRoutes } from '../../hooks/useRoutes';
 import type { Block, Connection } from '../../types/model';
 import { type Row, rowsOf } from '../../values/registers/rows';
 import { useQuestion } from '../dialogs/useQuestion';
-import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { layout } from '../ui/textStyles';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
 import { BlockHeader } from './BlockHeader';
 import { BlockMenu } from './BlockMenu';
+import { NoBlocks } from './NoBlocks';
 import { PollActions } from './PollActions';
 import { PollHead } from './PollHead';
 import { RegisterRow } from './RegisterRow';
+import { TableMenu } from './TableMenu';
 import { useBlockInView } from './useBlockInView';
 
 type Item = Block | Row;
@@ -26,14 +27,6 @@ const KEEP_OFFSET = { disabled: true };
 const isRow = (item: Item): item is Row => 'block' in item;
 const keyOf = (item: Item): string => (isRow(item) ? `${item.block.id}:${item.address}` : item.id);
 const typeOf = (item: Item): string => (isRow(item) ? 'row' : 'header');
-
-const NO_BLOCKS = (
-  <EmptyState
-    icon="table-plus"
-    title="No blocks yet"
-    advice="Tap Add block to choose the registers or coils to read."
-  />
-);
 
 export function PollTable({ connection }: { connection: Connection }): ReactNode {
   const navigation = useRoutes();
@@ -75,9 +68,10 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
         keyExtractor={keyOf}
         getItemType={typeOf}
         ListHeaderComponent={isHeadFixed ? null : head}
-        ListEmptyComponent={NO_BLOCKS}
+        ListEmptyComponent={<NoBlocks connection={connection} />}
       />
       <PollActions connection={connection} />
+      <TableMenu connection={connection} />
       {menuFor && (
         <BlockMenu
           connection={connection}

@@ -50,10 +50,12 @@ export function ListRow({ icon, title, detail, status, button, onPress, onLongPr
 export function RowButton({
   icon,
   label,
+  color = colors.secondaryText,
   onPress,
 }: {
   icon: IconName;
   label: string;
+  color?: string;
   onPress(): void;
 }): ReactNode {
   return (
@@ -63,7 +65,7 @@ export function RowButton({
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && layout.pressed]}
     >
-      <Icon name={icon} color={colors.secondaryText} />
+      <Icon name={icon} color={color} />
     </Pressable>
   );
 }
