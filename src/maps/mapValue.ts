@@ -1,0 +1,18 @@
+import { isBitCode } from '../modbus/pdu/pdu';
+import type { ReadCode, RegisterSettings } from '../types/model';
+import { DEFAULT_MODE, MODES } from '../values/registers/displayModes';
+
+/** One line of a register map, before it has a unit id or a block. */
+export interface MapValue {
+  functionCode: ReadCode;
+  /** On the wire. */
+  address: number;
+  /** Without a display mode, the value is one unsigned register. */
+  settings: RegisterSettings;
+}
+
+/** How many addresses the value takes. */
+export function widthOf({ functionCode, settings }: MapValue): number {
+  if (isBitCode(functionCode)) return 1;
+  return Number(settings.showAs?.split(':')[1] ?? MODES[settings.displayMode ?? DEFAULT_MODE].words);
+}
