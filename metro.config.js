@@ -9,6 +9,7 @@ const standIns = path.join(__dirname, 'tools/preview/web');
 const WEB_STAND_INS = [
   [/react-native-tcp-socket\/src\/index\.js$/, 'tcpSocket.ts'],
   [/netinfo\/.*\/internal\/nativeInterface(\.web)?\.[jt]s$/, 'netInfoNative.ts'],
+  [/expo-file-system\/src\/index\.ts$/, 'fileSystem.ts'],
   [/src\/navigation\/RootStack\.tsx$/, 'browserGaps.ts'],
   [/src\/services\/usbSerialModule\.ts$/, 'usbSerialModule.ts'],
   [/src\/services\/exportFiles\.ts$/, 'exportFiles.ts'],

@@ -1,5 +1,6 @@
 import { type Clock, systemClock } from '../modbus/link/clock';
 import { type ExportFiles, exportFiles } from './exportFiles';
+import { pickFile } from './filePicker';
 import { type Lifecycle, lifecycle } from './lifecycle';
 import { network, type NetworkService } from './network';
 import { openStorage, type StorageServices } from './storage';
@@ -17,6 +18,7 @@ export interface Services extends StorageServices {
   network: NetworkService;
   lifecycle: Lifecycle;
   files: ExportFiles;
+  pickFile: typeof pickFile;
   notify: Notify;
 }
 
@@ -29,6 +31,7 @@ export async function openServices(): Promise<Services> {
     lifecycle,
     ...(await openStorage()),
     files: exportFiles,
+    pickFile,
     notify,
   };
 }

@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { systemClock } from '../../src/modbus/link/clock';
+import { DocumentPickerStandIn } from '../standIns/documentPicker';
 import { expoSqlite } from '../standIns/expoSqlite';
 import { KeepAwakeStandIn } from '../standIns/keepAwake';
 import { NetInfoStandIn, ON_WIFI } from '../standIns/netInfo';
@@ -22,6 +23,7 @@ export const phone = {
   sockets: null,
   usb: null,
   keepAwake: null,
+  picker: null,
   netInfo,
   ethernet: Platform.OS === 'android' ? netInfo : null,
   /** What the share sheet was given. */
@@ -33,7 +35,7 @@ export const phone = {
     for (const listener of appStateListeners) listener(state);
   },
 
-  /** A prompt or share sheet. On Android it sends the app to the background, and answers before the app is back. */
+  /** A prompt, picker or share sheet. On Android it sends the app to the background, and answers before the app is back. */
   async showSystemSheet() {
     if (Platform.OS !== 'android') return;
     phone.setAppState('background');
@@ -62,6 +64,7 @@ export const phone = {
     phone.usb = Platform.OS === 'android' ? new SimulatedUsb(systemClock) : null;
     if (phone.usb) phone.usb.showPrompt = phone.showSystemSheet;
     phone.keepAwake = new KeepAwakeStandIn();
+    phone.picker = new DocumentPickerStandIn(phone.showSystemSheet);
     phone.netInfo.change(ON_WIFI);
     phone.shared = [];
     AppState.currentState = 'active';

@@ -23,6 +23,9 @@ jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
     return jest.requireActual('./phone').phone.keepAwake;
   },
 }));
+jest.mock('../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () => ({
+  getDocumentAsync: (options) => jest.requireActual('./phone').phone.picker.getDocumentAsync(options),
+}));
 // A build embeds app.json.
 jest.mock('../../node_modules/expo-constants/build/ExponentConstants', () => ({
   manifest: jest.requireActual('../../app.json').expo,

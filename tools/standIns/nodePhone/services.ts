@@ -38,6 +38,7 @@ export async function nodeServices(folder: string): Promise<Services> {
     lifecycle: { visibility: () => 'active', onChange: neverChanges, keepAwake: () => undefined },
     ...(await openStorage()),
     files: exportFilesIn(join(folder, 'exports')),
+    pickFile: async () => null,
     notify: () => undefined,
   };
 }
