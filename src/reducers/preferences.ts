@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** A choice that is remembered across restarts. Its name is stored, so a new shape needs a new name. */
 export interface Preference<Value> {
+  /** Parts are joined by colons. If one is a connection's id, the choice is erased with that connection. */
   name: string;
   initial: Value;
 }

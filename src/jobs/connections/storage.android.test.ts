@@ -69,6 +69,15 @@ test('connections, blocks, their order, registers and the interval survive a res
   }
 });
 
+test('deleting a connection erases the choices remembered for it, and no others', async () => {
+  await launch();
+  const [gone, kept] = [await jobs.catalog.add(tcpSettings(1)), await jobs.catalog.add(tcpSettings(2))];
+  const names = [`write-multiple:${gone.id}:U1.HR0`, `write-multiple:${kept.id}:U1.HR0`, 'scan'];
+  for (const name of names) await jobs.services.preferences.save(name, true);
+  await jobs.catalog.remove(gone.id);
+  expect(await jobs.services.preferences.load()).toEqual({ [names[1]]: true, scan: true });
+});
+
 test('deleting a polling connection deletes its blocks, registers, logs and exports, and nothing else', async () => {
   await launch();
   const { id } = await logging([range(0, 2)], 2);

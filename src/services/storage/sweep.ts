@@ -23,6 +23,10 @@ async function erase(db: SQLiteDatabase, rowLimit: number): Promise<void> {
     else await db.runAsync('UPDATE log_sessions SET row_count = row_count - ? WHERE id = ?', changes, log.id);
   }
   await db.runAsync(
+    `DELETE FROM preferences WHERE EXISTS
+       (SELECT 1 FROM connections WHERE deleted AND instr(preferences.name || ':', ':' || id || ':'))`,
+  );
+  await db.runAsync(
     'DELETE FROM connections WHERE deleted AND id NOT IN (SELECT connection_id FROM log_sessions)',
   );
 }
