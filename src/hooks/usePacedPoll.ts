@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import type { Poll } from '../reducers/polls';
 import { type AppState, type AppStore, selectPoll } from '../reducers/store';
 import type { Row } from '../values/registers/rows';
-import { pointOf } from '../values/registers/series';
+import { showSample } from '../values/registers/series';
 import { NO_VALUE } from '../values/registers/shownValue';
 import type { PacedStore, RedrawKind } from './redrawPace';
 
@@ -16,10 +16,14 @@ export function usePacedPoll<T>(connectionId: string, kind: RedrawKind, pick: (p
   return useSyncExternalStore(subscribe, () => pick(selectPoll(store.getState(), connectionId)));
 }
 
-/** The text of a row's last good value, without its unit. */
-export function useLastValue(connectionId: string, row: Row): string {
+/** A row's last good value, with its unit or name. */
+export function useShownValue(connectionId: string, row: Row): string {
   return usePacedPoll(connectionId, 'numbers', ({ feeds }) => {
     const sample = feeds[row.block.id]?.lastGood;
-    return sample ? pointOf(row, sample).text : NO_VALUE;
+    return sample ? showSample(row, sample) : NO_VALUE;
   });
+}
+
+export function useLastValue(connectionId: string, row: Row): string {
+  return useShownValue(connectionId, { ...row, unit: '' });
 }

@@ -2,10 +2,11 @@ import { format } from 'date-fns/format';
 
 import { describeFailure } from '../../modbus/messages/failure';
 import type { Block, LogRow } from '../../types/model';
+import { DIVISION_BY_ZERO } from '../codecs/codec';
 import { registerKey } from '../registers/addressing';
 import { type Row, rowsOf } from '../registers/rows';
 import type { Sample } from '../registers/sample';
-import { FORMULA_ERROR, rawText, shownText } from '../registers/shownValue';
+import { rawText, shownText } from '../registers/shownValue';
 import { csvLines, utf8Length } from './csv';
 
 /** What stays the same for one address from cycle to cycle. */
@@ -62,7 +63,7 @@ export function appendLogRows(
     const { key, alias, row, fixedBytes } = columns[offset];
     const raw = cells ? rawText(cells, offset, row?.width ?? 1) : '';
     const value = cells && row ? shownText(row, cells) : '';
-    const note = value === FORMULA_ERROR ? 'Division by zero' : '';
+    const note = value === DIVISION_BY_ZERO.text ? 'Division by zero' : '';
     rows.push([timestamp, key, alias, raw, value, error || note]);
     bytes += fixedBytes + timestamp.length + raw.length + value.length + errorBytes + note.length;
   }

@@ -17,6 +17,15 @@ const LEAST_SPAN = 1e-300;
 /** More than any shown value has. */
 const KEPT_DIGITS = 30;
 
+/** From here on, JavaScript writes a number with an exponent. */
+const LEAST_EXPONENT_SHOWN = 21;
+
+/** Rounds in decimal, halves away from zero. What rounds to zero has no sign. */
+export function withDecimals(text: string, decimals: number): string {
+  const number = new Big(text);
+  return number.e >= LEAST_EXPONENT_SHOWN ? text : number.round(decimals).toFixed(decimals);
+}
+
 const parsed = new WeakMap<Decimal, Big>();
 
 function exact(value: Decimal): Big {

@@ -34,7 +34,14 @@ export function fromDecimal(text: string): Ratio {
   const top = BigInt(mantissa.replace('.', ''));
   const exponent = exponentAt < 0 ? 0 : Number(text.slice(exponentAt + 1));
   const shift = pointAt < 0 ? exponent : exponent - (mantissa.length - pointAt - 1);
-  return shift >= 0 ? whole(top * powerOfTen(shift)) : { top, bottom: powerOfTen(-shift) };
+  return timesPowerOfTen(whole(top), shift);
+}
+
+export function timesPowerOfTen(a: Ratio, exponent: number): Ratio {
+  if (exponent === 0) return a;
+  return exponent > 0
+    ? { top: a.top * powerOfTen(exponent), bottom: a.bottom }
+    : { top: a.top, bottom: a.bottom * powerOfTen(-exponent) };
 }
 
 export function negate(a: Ratio): Ratio {

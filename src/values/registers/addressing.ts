@@ -46,6 +46,16 @@ export function readManualNotation(text: string): Pick<ReadRange, 'functionCode'
   return functionCode && startAddress >= 0 && startAddress <= 0xffff ? { functionCode, startAddress } : null;
 }
 
+/** Whether `range` reads this address of the unit and table of `like`. */
+export function readsRegister(range: ReadRange, like: ReadRange, address: number): boolean {
+  return (
+    address >= range.startAddress &&
+    address < range.startAddress + range.quantity &&
+    range.unitId === like.unitId &&
+    range.functionCode === like.functionCode
+  );
+}
+
 export function sameRange(a: ReadRange, b: ReadRange): boolean {
   return (
     a.unitId === b.unitId &&

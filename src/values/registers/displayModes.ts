@@ -102,26 +102,60 @@ export const MODES = Object.fromEntries(MODE_LIST.map((mode) => [mode.id, mode])
 >;
 export const DEFAULT_MODE: ModeId = 'uint16';
 
+/** By the id of the signed mode with the same byte order. These are not among the modes to choose from. */
+export const UNSIGNED_64: Partial<Record<ModeId, DisplayMode>> = Object.fromEntries(
+  MODE_LIST.filter(({ range, words }) => range && words === 4).map((mode): [ModeId, DisplayMode] => [
+    mode.id,
+    {
+      ...mode,
+      label: mode.label.replace('signed', 'unsigned'),
+      range: [0n, 2n ** 64n - 1n],
+      get: (view) => view.getBigUint64(0),
+    },
+  ]),
+);
+
 const scratch = new Uint8Array(8);
 const scratchView = new DataView(scratch.buffer);
 
-export function decodeValue(mode: DisplayMode, cells: Cells, offset: number): RawNumber {
-  const { places, words } = mode;
+function loadScratch({ places, words }: DisplayMode, cells: Cells, offset: number): void {
   for (let i = 0; i < words; i++) {
     scratch[places[2 * i]] = cells[offset + i] >> 8;
     scratch[places[2 * i + 1]] = cells[offset + i];
   }
+}
+
+function scratchWords({ places, words }: DisplayMode): number[] {
+  return Array.from({ length: words }, (_, i) => (scratch[places[2 * i]] << 8) | scratch[places[2 * i + 1]]);
+}
+
+export function decodeValue(mode: DisplayMode, cells: Cells, offset: number): RawNumber {
+  loadScratch(mode, cells, offset);
   return mode.get(scratchView);
 }
 
 /** The value must lie in the mode's range. */
 export function encodeValue(mode: DisplayMode, value: RawNumber): number[] {
-  const { places } = mode;
   mode.set(scratchView, value);
-  return Array.from(
-    { length: mode.words },
-    (_, i) => (scratch[places[2 * i]] << 8) | scratch[places[2 * i + 1]],
-  );
+  return scratchWords(mode);
+}
+
+const spareBits = ({ words }: DisplayMode): bigint => BigInt(64 - 16 * words);
+
+/** A value's bits, the most significant first whatever their order on the wire. */
+export function decodePattern(mode: DisplayMode, cells: Cells, offset: number): bigint {
+  loadScratch(mode, cells, offset);
+  return scratchView.getBigUint64(0) >> spareBits(mode);
+}
+
+export function encodePattern(mode: DisplayMode, pattern: bigint): number[] {
+  scratchView.setBigUint64(0, pattern << spareBits(mode));
+  return scratchWords(mode);
+}
+
+export function patternText({ words }: DisplayMode, pattern: bigint): string {
+  const digits = BigInt.asUintN(16 * words, pattern).toString(16);
+  return `0x${digits.toUpperCase().padStart(4 * words, '0')}`;
 }
 
 const SMALLEST_NORMAL_FLOAT32 = 2 ** -126;

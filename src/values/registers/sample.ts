@@ -1,5 +1,6 @@
 import type { Failure } from '../../modbus/messages/failure';
 import type { Cells } from '../../modbus/pdu/pdu';
+import type { Peers } from './scale';
 
 /** How one read of a block ended: with cells, or with a failure. */
 export interface Sample {
@@ -11,4 +12,6 @@ export interface Sample {
   run: number;
   cells: Cells | null;
   failure: Failure | null;
+  /** Where its scale registers in other blocks come from. */
+  peers?: Peers;
 }

@@ -1,13 +1,14 @@
+import type { Value } from '../codecs/codec';
 import { type Decimal, type Extremes, extremesOf } from '../numbers/decimal';
 import type { Row } from './rows';
 import type { Sample } from './sample';
-import { NO_VALUE, shownText } from './shownValue';
+import { NO_VALUE, showValue, valueOf } from './shownValue';
 
-/** What one row shows for one sample. */
-export interface Point {
-  text: string;
+/** What one row's words come to in one sample. */
+interface Point {
+  value: Value;
   /** Null where a chart has a gap. */
-  value: Decimal | null;
+  number: Decimal | null;
 }
 
 export interface Series {
@@ -25,15 +26,16 @@ interface Memo {
 const MAX_MEMOS = 100;
 const memos = new Map<string, Memo>();
 
-/** Charts take their numbers from the table's text, so that the two cannot disagree. */
-function derive(row: Row, { cells }: Sample): Point {
-  const text = cells ? shownText(row, cells) : NO_VALUE;
-  return { text, value: /\d/.test(text) ? { text, nearest: Number(text) } : null };
+function derive(row: Row, { cells, peers }: Sample): Point {
+  const value = valueOf(row, cells, peers);
+  const { is, text } = value;
+  return { value, number: is === 'number' ? { text, nearest: Number(text) } : null };
 }
 
-/** All that `derive` takes from a row. A new alias makes a new row, but no new points. */
-function derivationKey({ block, address, offset, mode, formula }: Row): string {
-  return `${offset} ${mode?.id} ${formula && block.registers[address]?.formula}`;
+/** All that `derive` takes from a row. A new alias, unit, name or rounding makes a new row, but no new points. */
+function derivationKey({ block, address, offset, mode, formula, scaleRegister, notAvailable }: Row): string {
+  const settings = block.registers[address];
+  return `${offset} ${mode?.id} ${settings?.showAs} ${scaleRegister} ${notAvailable?.text} ${formula && settings?.formula}`;
 }
 
 function memoOf(row: Row): Memo {
@@ -53,8 +55,9 @@ function recall({ points }: Memo, row: Row, sample: Sample): Point {
   return point;
 }
 
-export function pointOf(row: Row, sample: Sample): Point {
-  return recall(memoOf(row), row, sample);
+/** As the table has it, with its unit or name. */
+export function showSample(row: Row, sample: Sample): string {
+  return showValue(row, recall(memoOf(row), row, sample).value);
 }
 
 /** Only the samples that are new since the last call are worked out. */
@@ -62,8 +65,13 @@ export function seriesOf(row: Row, samples: readonly Sample[]): Series {
   const memo = memoOf(row);
   let series = memo.series.get(samples);
   if (!series) {
-    const values = samples.map((sample) => recall(memo, row, sample).value);
+    const values = samples.map((sample) => recall(memo, row, sample).number);
     memo.series.set(samples, (series = { values, extremes: extremesOf(values) }));
   }
   return series;
+}
+
+export function showExtreme(row: Row, samples: readonly Sample[], end: keyof Extremes): string {
+  const { extremes } = seriesOf(row, samples);
+  return extremes ? showValue(row, { is: 'number', text: extremes[end].text }) : NO_VALUE;
 }

@@ -1,39 +1,55 @@
-import { type Cells, isBitCode } from '../../modbus/pdu/pdu';
-import { evaluate, evaluateNonFinite } from '../formula/formula';
-import type { Formula } from '../formula/formulaParser';
-import { fromDecimal, type Ratio, toText, whole } from '../numbers/ratio';
-import { decodeValue, type DisplayMode, hexWord, type RawNumber, rawValueText } from './displayModes';
+import type { Cells } from '../../modbus/pdu/pdu';
+import { isWholeRow, NOT_AVAILABLE, type Value } from '../codecs/codec';
+import { exactValue } from '../codecs/number';
+import { evaluate } from '../formula/formula';
+import type { Ratio } from '../numbers/ratio';
+import { decodeValue, hexWord } from './displayModes';
 import type { Row } from './rows';
+import { exponentOf, type Peers } from './scale';
 
 export const NO_VALUE = '—';
-export const FORMULA_ERROR = 'ERR';
+const NOTHING: Value = { is: 'word', text: NO_VALUE };
 
-/** A float counts as the decimal that it shows. Null for NaN and Infinity. */
-function exactValue(mode: DisplayMode, raw: RawNumber): Ratio | null {
-  if (mode.range) return whole(BigInt(raw));
-  return Number.isFinite(raw) ? fromDecimal(rawValueText(mode, raw)) : null;
+/** From a read of the row's whole block. */
+export function valueOf(row: Row, cells: Cells | null, peers?: Peers): Value {
+  if (!cells || !isWholeRow(row)) return NOTHING;
+  if (row.notAvailable?.matches(row, cells, row.offset)) return NOT_AVAILABLE;
+  const exponent = row.scaleRegister === null ? 0 : exponentOf(row.block, row.scaleRegister, cells, peers);
+  return exponent === null ? NOT_AVAILABLE : row.codec.read(row, cells, row.offset, exponent);
 }
 
-/** Devices send NaN and Infinity for a fault, so no formula turns them into a number, as `1/x` would. */
-function nonFiniteText(formula: Formula, x: number): string {
-  const result = evaluateNonFinite(formula, x);
-  if (result === null) return FORMULA_ERROR;
-  return String(Number.isFinite(result) ? NaN : result);
+/** As the table has it: `229.2 V`, `4 MPPT`, `n/a`. */
+export function showValue(row: Row, { is, text }: Value): string {
+  return is !== 'word' && isWholeRow(row) ? row.codec.show(row, text) : text;
 }
 
-/** The text of a row in the table, the log and the Write sheet. `offset` is its place in `cells`. */
+function unscaledValue(row: Row, cells: Cells, offset: number): Value {
+  return isWholeRow(row) ? row.codec.read(row, cells, offset, 0) : NOTHING;
+}
+
+/** The row without its scale register, formula and unit. */
+export function rawRow(row: Row): Row {
+  return { ...row, scaleRegister: null, formula: null, decimals: null, unit: '' };
+}
+
+/**
+ * For a write, where neither rounding nor "n/a" may hide a digit. `offset` is the row's place in `cells`.
+ * A row with a scale register gives its raw value.
+ */
+export function showInFull(row: Row, cells: Cells, offset: number): string {
+  const full = row.scaleRegister === null ? { ...row, decimals: null } : rawRow(row);
+  const text = showValue(full, unscaledValue(full, cells, offset));
+  return isWholeRow(row) && row.notAvailable?.matches(row, cells, offset)
+    ? `${text} (${NOT_AVAILABLE.text})`
+    : text;
+}
+
+/** The number as it would be typed: after the formula, without a scale register, a unit or a name. */
 export function shownText(row: Row, cells: Cells, offset: number = row.offset): string {
-  const { mode, formula } = row;
-  if (!mode) return NO_VALUE;
-  const raw = decodeValue(mode, cells, offset);
-  if (!formula) return rawValueText(mode, raw);
-  const x = exactValue(mode, raw);
-  if (!x) return nonFiniteText(formula, Number(raw));
-  const result = evaluate(formula, x);
-  return result ? toText(result) : FORMULA_ERROR;
+  return unscaledValue(row, cells, offset).text;
 }
 
-/** The shown value as a number to compare, or null if it is none. */
+/** That number to compare, or null if it is none. */
 export function shownRatio(row: Row, cells: Cells): Ratio | null {
   const x = row.mode && exactValue(row.mode, decodeValue(row.mode, cells, row.offset));
   return x && row.formula ? evaluate(row.formula, x) : x;
@@ -46,6 +62,5 @@ export function rawText(cells: ArrayLike<number>, offset: number, count: number)
 }
 
 export function withUnit(row: Row, text: string): string {
-  const isQuantity = !isBitCode(row.block.functionCode) && !row.mode?.radix && /\d/.test(text);
-  return row.unit && isQuantity ? `${text} ${row.unit}` : text;
+  return row.unit && /\d/.test(text) ? `${text} ${row.unit}` : text;
 }
