@@ -13,6 +13,7 @@ export interface Member extends LinkUser {
 
 export interface Turn extends Exchange {
   user: Member;
+  keepsLink?: boolean;
   resolve(response: Response): void;
 }
 
@@ -21,6 +22,8 @@ export class Channel {
   private members: Member[] = [];
   private readonly waiting: Turn[] = [];
   private current: Turn | null = null;
+  /** No one else gets a turn until this member has taken its next one, or given it up. */
+  private keptFor: Member | null = null;
   private readonly keeper: StepKeeper;
 
   constructor(
@@ -33,6 +36,7 @@ export class Channel {
       pacing: () => (this.members.length === 1 ? this.members[0].pacing() : slowestOf(this.members)),
       finished: (response) => {
         if (response) this.current?.resolve(response);
+        if (this.current?.keepsLink) this.keptFor = this.current.user;
         this.current = null;
         this.next();
       },
@@ -56,7 +60,8 @@ export class Channel {
   }
 
   submit(turn: Turn): void {
-    if (!this.current && !this.keeper.carrier.exchange) return this.start(turn);
+    this.stopKeepingFor(turn.user);
+    if (this.isFree) return this.start(turn);
     this.waiting.push(turn);
     const { current } = this;
     if (current && isWrite(turn.pdu[0]) && !isWrite(current.pdu[0]) && !this.isOnWire(current)) {
@@ -69,8 +74,8 @@ export class Channel {
   /** Ends the member's request, unless it is on the wire. */
   withdraw(member: Member, reason: string): void {
     const turn = this.turnOf(member);
-    if (!turn || this.isOnWire(turn)) return;
-    this.cancel(turn, reason);
+    if (turn && !this.isOnWire(turn)) this.cancel(turn, reason);
+    this.stopKeepingFor(member);
     this.next();
   }
 
@@ -80,10 +85,19 @@ export class Channel {
     // Only an abort keeps the system from delivering a write later.
     const mustAbort = turn && !member.route.line && isWrite(turn.pdu[0]) && this.isOnWire(turn);
     if (turn) this.cancel(turn, reason);
+    this.stopKeepingFor(member);
     this.members = this.members.filter((other) => other !== member);
     if (mustAbort || this.members.length === 0) this.keeper.carrier.close(reason);
     if (this.members.length === 0) this.onIdle?.();
     else this.next();
+  }
+
+  private get isFree(): boolean {
+    return !this.current && !this.keptFor && !this.keeper.carrier.exchange;
+  }
+
+  private stopKeepingFor(member: Member): void {
+    if (this.keptFor === member) this.keptFor = null;
   }
 
   private turnOf(member: Member): Turn | undefined {
@@ -110,7 +124,7 @@ export class Channel {
   }
 
   private next(): void {
-    if (this.waiting.length === 0 || this.current || this.keeper.carrier.exchange) return;
+    if (this.waiting.length === 0 || !this.isFree) return;
     const firstWrite = this.waiting.findIndex((turn) => isWrite(turn.pdu[0]));
     this.start(this.waiting.splice(Math.max(0, firstWrite), 1)[0]);
   }

@@ -34,11 +34,27 @@ export class ChannelHandle implements ModbusTransport, Member {
     this.pacing = options.pacing;
   }
 
-  request(unitId: number, pdu: Uint8Array, timeoutMs: number, onSent?: () => void): Promise<Response> {
+  request(
+    unitId: number,
+    pdu: Uint8Array,
+    timeoutMs: number,
+    onSent?: () => void,
+    keepsLink?: boolean,
+  ): Promise<Response> {
     return new Promise((resolve) => {
       const channel = this.channel ?? this.open();
       if (!channel) return resolve(ADAPTER_IN_USE);
-      channel.submit({ unitId, pdu, isCheck: false, user: this, timeoutMs, sent: false, onSent, resolve });
+      channel.submit({
+        unitId,
+        pdu,
+        isCheck: false,
+        user: this,
+        timeoutMs,
+        sent: false,
+        onSent,
+        keepsLink,
+        resolve,
+      });
     });
   }
 

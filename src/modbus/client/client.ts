@@ -1,11 +1,18 @@
 import type { ReadRange } from '../../types/model';
 import { cancelled, type Failed, type ModbusTransport, type Response } from '../link/transport';
+import type { Failure } from '../messages/failure';
 import { type Cells, decodeRead, encodeRead, encodeWrite, isWrite, type WriteRequest } from '../pdu/pdu';
 import { ADAPTER_IN_USE } from './channelHandle';
 import type { Traffic } from './traffic';
 import { type WriteOutcome, writeOutcomeOf } from './writeOutcome';
 
 export type ReadOutcome = { ok: true; cells: Cells } | Failed;
+
+export interface WriteGuard {
+  range: ReadRange;
+  /** Why the write must not be sent, if so. */
+  objection(read: ReadOutcome): Failure | null;
+}
 
 interface Job {
   unitId: number;
@@ -15,6 +22,7 @@ interface Job {
   /** Sent once more, after a socket that had died unnoticed. */
   repeated: boolean;
   cancelled: boolean;
+  guardsWrite: boolean;
   onSent?(): void;
   finish(response: Response): void;
 }
@@ -43,16 +51,7 @@ export class ModbusClient {
 
   read(range: ReadRange): Promise<ReadOutcome> {
     return new Promise((resolve) => {
-      const finish = (response: Response): void =>
-        resolve(response.ok ? { ok: true, cells: decodeRead(response.pdu, range.quantity) } : response);
-      this.reads.push({
-        unitId: range.unitId,
-        pdu: encodeRead(range),
-        yielded: false,
-        repeated: false,
-        cancelled: false,
-        finish,
-      });
+      this.reads.push(readJob(range, resolve));
       this.next();
     });
   }
@@ -61,27 +60,25 @@ export class ModbusClient {
   write(write: WriteRequest, onSent?: () => void): Promise<WriteOutcome> {
     return new Promise((resolve) => {
       const finish = (response: Response): void => resolve(writeOutcomeOf(response));
-      this.writes.push({
-        unitId: write.unitId,
-        pdu: encodeWrite(write),
-        onSent,
-        yielded: false,
-        repeated: false,
-        cancelled: false,
-        finish,
-      });
-      if (this.current && !isWrite(this.current.pdu[0])) {
-        this.current.yielded = true;
-        this.transport.withdraw('A write goes first');
-      }
-      this.next();
+      this.goFirst({ ...newJob(write.unitId, encodeWrite(write), finish), onSent });
+    });
+  }
+
+  /** Reads the guard's range in a write's turn, and then writes. No other request gets between the two. */
+  writeGuarded(write: WriteRequest, guard: WriteGuard, onSent?: () => void): Promise<WriteOutcome> {
+    return new Promise((resolve) => {
+      const decide = (read: ReadOutcome): void => {
+        const failure = guard.objection(read);
+        resolve(failure ? { status: 'not-sent', failure } : this.write(write, onSent));
+      };
+      this.goFirst({ ...readJob(guard.range, decide), guardsWrite: true });
     });
   }
 
   /** Ends the writes that have not been sent. */
   cancelWaitingWrites(reason: string): void {
     cancelAll(this.writes.splice(0), reason);
-    if (this.isWriting) this.transport.withdraw(reason);
+    if (this.isWriting || this.current?.guardsWrite) this.transport.withdraw(reason);
   }
 
   /** Ends every request but a write on the wire, whose answer the user needs. */
@@ -102,12 +99,23 @@ export class ModbusClient {
     return this.current !== null && isWrite(this.current.pdu[0]);
   }
 
+  private goFirst(job: Job): void {
+    this.writes.push(job);
+    if (this.current && !this.isWriting) {
+      this.current.yielded = true;
+      this.transport.withdraw('A write goes first');
+    }
+    this.next();
+  }
+
   private next(): void {
     if (this.current) return;
     const job = this.writes.length > 0 ? this.writes.shift() : this.reads.shift();
     if (job) {
       this.current = job;
-      void this.transport.request(job.unitId, job.pdu, this.timeoutMs(), job.onSent).then(this.onResponse);
+      void this.transport
+        .request(job.unitId, job.pdu, this.timeoutMs(), job.onSent, job.guardsWrite)
+        .then(this.onResponse);
     } else if (this.holders === 0) {
       this.transport.close('Idle');
     }
@@ -124,9 +132,20 @@ export class ModbusClient {
       this.reads.unshift(job);
     } else {
       job.finish(response);
+      if (job.guardsWrite && !this.current) this.transport.withdraw('No write follows');
     }
     this.next();
   };
+}
+
+function newJob(unitId: number, pdu: Uint8Array, finish: Job['finish']): Job {
+  return { unitId, pdu, yielded: false, repeated: false, cancelled: false, guardsWrite: false, finish };
+}
+
+function readJob(range: ReadRange, finish: (outcome: ReadOutcome) => void): Job {
+  return newJob(range.unitId, encodeRead(range), (response) =>
+    finish(response.ok ? { ok: true, cells: decodeRead(response.pdu, range.quantity) } : response),
+  );
 }
 
 function deservesAnotherTurn(job: Job, { failure }: Failed): boolean {

@@ -32,7 +32,14 @@ export interface TransportListener {
 
 /** Carries one request at a time, and opens its link when a request needs it. */
 export interface ModbusTransport {
-  request(unitId: number, pdu: Uint8Array, timeoutMs: number, onSent?: () => void): Promise<Response>;
+  /** After one that `keepsLink`, the link's other users wait for the next `request`, `withdraw` or `close`. */
+  request(
+    unitId: number,
+    pdu: Uint8Array,
+    timeoutMs: number,
+    onSent?: () => void,
+    keepsLink?: boolean,
+  ): Promise<Response>;
   /** Ends the current request as cancelled, unless it has been sent. */
   withdraw(reason: string): void;
   /** Ends the current request as cancelled and lets go of the link, which closes if no one else holds it. */
