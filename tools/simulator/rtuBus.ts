@@ -6,6 +6,7 @@ import { joinBytes } from '../../src/modbus/pdu/bytes';
 import type { Parity } from '../../src/types/model';
 import { SimulatedDevice } from './device';
 import type { Step } from './outbox';
+import type { Device } from './registerDevice';
 
 interface Exchange {
   unitId: number;
@@ -70,8 +71,7 @@ export class RtuBus {
   /** Asked once the script has run out. */
   chooseFault: (request: Request) => RtuFault | null = () => null;
   unitId = 7;
-  deviceAt: (unitId: number) => SimulatedDevice | null = (unitId) =>
-    unitId === this.unitId ? this.device : null;
+  deviceAt: (unitId: number) => Device | null = (unitId) => (unitId === this.unitId ? this.device : null);
   baud = 19200;
   parity: Parity = 'N';
   /** The adapter hears its own request. */
@@ -92,6 +92,7 @@ export class RtuBus {
     const { unitId } = asked;
     const { lateMs, exceptionCode } = this;
     const pdu = device.handle(asked.pdu);
+    if (pdu.length === 0) return echo;
     const frame = rtuFrame(unitId, pdu);
     const fault = this.script.length > 0 ? this.script.shift() : this.chooseFault(asked);
     return [...echo, ...(fault ? RTU_FAULTS[fault]({ unitId, pdu, frame, lateMs, exceptionCode }) : [frame])];

@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 
 import { systemClock } from '../../src/modbus/link/clock';
+import { Converter } from './converter';
 import { TcpDevice } from './tcpDevice';
 
 export const SIMULATOR_PORT = 5020;
 
-export interface Simulator {
-  tcp: TcpDevice;
+export interface Simulator<Listener = TcpDevice> {
+  tcp: Listener;
   host: string;
   port: number;
   /** How many sockets a client has aborted. */
@@ -17,11 +18,24 @@ export interface Simulator {
 }
 
 /** Puts a simulated device on a real socket. Port 0 takes a free one. */
-export async function startSimulator(
-  port: number = 0,
-  host: string = '127.0.0.1',
+export function startSimulator(
+  port?: number,
+  host?: string,
   tcp: TcpDevice = new TcpDevice(systemClock),
 ): Promise<Simulator> {
+  return serve(tcp, port, host);
+}
+
+/** The same for a serial converter in transparent mode. */
+export function startConverter(port?: number, host?: string): Promise<Simulator<Converter>> {
+  return serve(new Converter(systemClock), port, host);
+}
+
+async function serve<Listener extends Pick<TcpDevice, 'accept'>>(
+  tcp: Listener,
+  port: number = 0,
+  host: string = '127.0.0.1',
+): Promise<Simulator<Listener>> {
   const sockets = new Set<Socket>();
   let resets = 0;
   const server = createServer({ noDelay: true }, (socket) => {

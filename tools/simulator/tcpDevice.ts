@@ -2,6 +2,7 @@ import { Alarm, type Clock } from '../../src/modbus/link/clock';
 import { joinBytes, NO_BYTES, wordAt } from '../../src/modbus/pdu/bytes';
 import { SimulatedDevice } from './device';
 import { Outbox } from './outbox';
+import type { Device } from './registerDevice';
 import { type Exchange, mbapFrame, TCP_FAULTS, type TcpFault } from './tcpFaults';
 
 /** The device's end of a socket, real or in memory. */
@@ -31,7 +32,7 @@ export class TcpDevice {
   chooseFault: (request: SeenRequest) => TcpFault | null = () => null;
   onRequest: (request: SeenRequest) => void = () => undefined;
   /** Null is a unit that never answers. */
-  deviceAt: (unitId: number) => SimulatedDevice | null = () => this.device;
+  deviceAt: (unitId: number) => Device | null = () => this.device;
   /** Each unit answers in its own time, on the newest socket and under the newest id. */
   isGateway = false;
   /** Accepts a socket and closes it at once. */
@@ -48,7 +49,7 @@ export class TcpDevice {
   openCount = 0;
 
   private newest: { id: number; outbox: Outbox | null } = { id: 0, outbox: null };
-  private readonly slaves = new Map<SimulatedDevice, Outbox>();
+  private readonly slaves = new Map<Device, Outbox>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -79,6 +80,7 @@ export class TcpDevice {
       const device = this.deviceAt(unitId);
       if (!device || id > this.maxId) return;
       const pdu = device.handle(request.pdu);
+      if (pdu.length === 0) return;
       const queue = this.isGateway ? this.outboxOf(device) : outbox;
       const exchange: Exchange = {
         id,
@@ -121,7 +123,7 @@ export class TcpDevice {
     };
   }
 
-  private outboxOf(slave: SimulatedDevice): Outbox {
+  private outboxOf(slave: Device): Outbox {
     const passOn = (bytes: Uint8Array): void => this.newest.outbox?.play([bytes]);
     const outbox = this.slaves.get(slave) ?? new Outbox(this.clock, passOn, () => Infinity);
     this.slaves.set(slave, outbox);

@@ -1,10 +1,28 @@
-import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { BUILD_FOLDER } from '../../node/folders';
+
+export const run = promisify(execFile);
+
+export async function mbpoll(port: number, options: string, ...values: string[]): Promise<number[]> {
+  const { stdout } = await run('mbpoll', [
+    '-1',
+    '-0',
+    '-o',
+    '5',
+    '-p',
+    String(port),
+    ...options.split(' '),
+    '127.0.0.1',
+    ...values,
+  ]);
+  return Array.from(stdout.matchAll(/^\[\d+\]:\s+(\w+)/gm), (match) => Number(match[1]));
+}
 
 export async function freePort(): Promise<number> {
   const server = createServer();

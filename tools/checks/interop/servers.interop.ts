@@ -1,16 +1,14 @@
 import assert from 'node:assert/strict';
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { promisify } from 'node:util';
 
 import { startSimulator } from '../../simulator/server';
-import { freePort, startLibmodbus } from './programs';
+import { freePort, mbpoll, run, startLibmodbus } from './programs';
 
-const run = promisify(execFile);
 const series = (length: number, valueAt: (index: number) => number): number[] =>
   Array.from({ length }, (_, index) => valueAt(index));
 const COILS = series(1968, (i) => Number(i % 5 < 2));
@@ -56,21 +54,6 @@ async function exercise(...target: string[]): Promise<void> {
       { tx: 17, rx: 17, err: 1 },
     ],
   );
-}
-
-async function mbpoll(port: number, options: string, ...values: string[]): Promise<number[]> {
-  const { stdout } = await run('mbpoll', [
-    '-1',
-    '-0',
-    '-o',
-    '5',
-    '-p',
-    String(port),
-    ...options.split(' '),
-    '127.0.0.1',
-    ...values,
-  ]);
-  return Array.from(stdout.matchAll(/^\[\d+\]:\s+(\w+)/gm), (match) => Number(match[1]));
 }
 
 async function exerciseTcp(port: number): Promise<void> {
