@@ -29,7 +29,10 @@ export class Channels {
     private readonly dial: (target: Target) => Dial,
   ) {}
 
-  client(target: Target, user: Pick<ClientOptions, 'traffic' | 'timing' | 'onAdapterLost'>): ModbusClient {
+  client(
+    target: Target,
+    user: Pick<ClientOptions, 'traffic' | 'timing' | 'triesFirst' | 'onAdapterLost'>,
+  ): ModbusClient {
     const route = this.routeTo(target);
     const key = keyOf(target);
     this.lasting.add(key);

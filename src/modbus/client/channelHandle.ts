@@ -10,6 +10,7 @@ export interface HandleOptions {
   listener: TransportListener;
   pacing(): Pacing;
   isProbing: boolean;
+  triesFirst?: boolean;
 }
 
 export const ADAPTER_IN_USE: Response = {
@@ -24,6 +25,7 @@ const DEAF: TransportListener = { frame() {}, opened() {}, lost() {} };
 export class ChannelHandle implements ModbusTransport, Member {
   readonly route: Route;
   readonly isProbing: boolean;
+  readonly triesFirst?: boolean;
   readonly pacing: () => Pacing;
   listener = DEAF;
   private channel: Channel | null = null;
@@ -31,6 +33,7 @@ export class ChannelHandle implements ModbusTransport, Member {
   constructor(private readonly options: HandleOptions) {
     this.route = options.route;
     this.isProbing = options.isProbing;
+    this.triesFirst = options.triesFirst;
     this.pacing = options.pacing;
   }
 

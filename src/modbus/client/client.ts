@@ -56,6 +56,14 @@ export class ModbusClient {
     });
   }
 
+  /** For a request that changes nothing and is no read of a table. */
+  ask(unitId: number, pdu: Uint8Array): Promise<Response> {
+    return new Promise((resolve) => {
+      this.reads.push(newJob(unitId, pdu, resolve));
+      this.next();
+    });
+  }
+
   /** Sends at most one frame, whatever happens. It can be cancelled until `onSent` is called. */
   write(write: WriteRequest, onSent?: () => void): Promise<WriteOutcome> {
     return new Promise((resolve) => {

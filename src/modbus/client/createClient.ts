@@ -15,6 +15,7 @@ export interface ClientOptions extends Omit<Route, 'framing'> {
   clock: Clock;
   traffic: Traffic;
   timing(): Timing;
+  triesFirst?: boolean;
   onAdapterLost?(failure: AdapterFailure): void;
 }
 
@@ -28,6 +29,7 @@ export function createClient(options: ClientOptions): ModbusClient {
     channel: () => channel,
     pacing: timing,
     isProbing: false,
+    triesFirst: options.triesFirst,
     listener: {
       frame: traffic.frame.bind(traffic),
       opened: (again) => traffic.opened(again),

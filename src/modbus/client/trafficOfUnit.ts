@@ -2,6 +2,7 @@ import { MAX_BLOCKS } from '../../constants/limits';
 import type { Request } from '../framing/framing';
 import type { Clock } from '../link/clock';
 import { type Failure, isFinalException, isGatewayException } from '../messages/failure';
+import { isWrite } from '../pdu/pdu';
 import { addFigures, newTally, type Tally, type Trouble } from './trafficTally';
 
 /** Room for every block, and for the ranges of edits and single reads beside them. */
@@ -26,7 +27,7 @@ function isSilence(failure: Failure): boolean {
 export class UnitTraffic {
   /** Reads, by `rangeKey`. */
   readonly ranges = new Map<number, Tally>();
-  /** The reads of ranges that had to make room. */
+  /** The reads of ranges that had to make room, and of the unit's identity. */
   readonly retired = newTally();
   readonly writes = newTally();
   readonly checks = newTally();
@@ -42,7 +43,7 @@ export class UnitTraffic {
 
   tallyOf({ pdu, isCheck }: Request): Tally {
     if (isCheck) return this.checks;
-    if (pdu[0] > 4) return this.writes;
+    if (pdu[0] > 4) return isWrite(pdu[0]) ? this.writes : this.retired;
     const key = rangeKey(pdu[0], (pdu[1] << 8) | pdu[2], (pdu[3] << 8) | pdu[4]);
     return this.ranges.get(key) ?? this.addRange(key);
   }

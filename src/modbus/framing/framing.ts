@@ -1,5 +1,6 @@
 import type { Failure } from '../messages/failure';
-import { EXCEPTION_FLAG, expectedPduSize, isRead } from '../pdu/pdu';
+import { EXCEPTION_FLAG, isRead } from '../pdu/pdu';
+import { expectedPduSize } from '../pdu/sizes';
 
 export interface Request {
   unitId: number;

@@ -1,6 +1,6 @@
 import type { Failure } from '../messages/failure';
 import { joinBytes, NO_BYTES, wordAt } from '../pdu/bytes';
-import { announcedPduSize, EXCEPTION_PDU_SIZE } from '../pdu/pdu';
+import { announcedPduSize, EXCEPTION_PDU_SIZE } from '../pdu/sizes';
 import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from './framing';
 
 export const MBAP_UNIT_AT = 6;
@@ -17,8 +17,9 @@ const RECENT_IDS = 4096;
 
 /** The frame's size if its length, function code and byte count agree, or else 0. */
 function consistentSize(data: Uint8Array, at: number): number {
-  const pduSize = announcedPduSize(data, at + HEADER_SIZE);
-  const excess = wordAt(data, at + 4) - (pduSize + 1);
+  const claimed = wordAt(data, at + 4) - 1;
+  const pduSize = announcedPduSize(data, at + HEADER_SIZE, claimed);
+  const excess = claimed - pduSize;
   // Devices in the field miscount an exception's length by one, either way.
   const agrees = excess === 0 || (pduSize === EXCEPTION_PDU_SIZE && Math.abs(excess) === 1);
   return pduSize > 0 && agrees ? HEADER_SIZE + pduSize : 0;
@@ -27,8 +28,9 @@ function consistentSize(data: Uint8Array, at: number): number {
 function judgeFrame(request: Request, data: Uint8Array, at: number): Failure | null {
   const verdict = judgeHead(request, data, at + MBAP_UNIT_AT, true);
   if (verdict) return verdict;
-  const expected = announcedPduSize(data, at + HEADER_SIZE) + 1;
   const got = wordAt(data, at + 4);
+  const expected = announcedPduSize(data, at + HEADER_SIZE, got - 1) + 1;
+  if (expected === 1) return { kind: 'malformed' };
   return got === expected ? null : { kind: 'length', field: 'MBAP length', expected, got };
 }
 

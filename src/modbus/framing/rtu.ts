@@ -1,6 +1,6 @@
 import type { Failure } from '../messages/failure';
 import { joinBytes, matchLength, NO_BYTES, wordAt } from '../pdu/bytes';
-import { announcedPduSize, requestPduSize } from '../pdu/pdu';
+import { announcedPduSize, requestPduSize } from '../pdu/sizes';
 import { crc16 } from './crc';
 import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from './framing';
 

@@ -1,7 +1,8 @@
 import type { Timing } from '../../types/model';
 import type { Framing } from '../framing/framing';
 import { type AdapterFailure, type Failure, TIMEOUT } from '../messages/failure';
-import { expectedPduSize, isWrite } from '../pdu/pdu';
+import { isWrite } from '../pdu/pdu';
+import { expectedPduSize } from '../pdu/sizes';
 import { Alarm, type Clock } from './clock';
 import { Connector } from './connector';
 import type { Exchange } from './exchange';

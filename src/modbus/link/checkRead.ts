@@ -1,7 +1,8 @@
 import type { ReadCode } from '../../types/model';
 import type { Request } from '../framing/framing';
 import { wordAt } from '../pdu/bytes';
-import { encodeRead, isBitCode, isRead, isWrite, repliesLookAlike } from '../pdu/pdu';
+import { encodeRead, isBitCode, isRead, isWrite } from '../pdu/pdu';
+import { repliesLookAlike } from '../pdu/sizes';
 
 const TWIN_TABLES: Record<ReadCode, ReadCode> = { 1: 2, 2: 1, 3: 4, 4: 3 };
 /** The least quantities whose replies differ in size. */

@@ -7,6 +7,8 @@ export interface LinkUser {
   readonly listener: TransportListener;
   /** Shows no values, so it needs no check reads and takes any reply that fits. It connects once. */
   readonly isProbing: boolean;
+  /** Expects silence, so its read goes out unchecked. A doubtful reply is still dropped, and checks follow. */
+  readonly triesFirst?: boolean;
 }
 
 /** A request on its way through the link. */

@@ -1,7 +1,7 @@
 import type { FrameSink, Request } from '../framing/framing';
 import { type Failure, GATEWAY_NO_PATH, INTERIM_EXCEPTIONS } from '../messages/failure';
 import { matchLength } from '../pdu/bytes';
-import { EXCEPTION_FLAG, isWrite } from '../pdu/pdu';
+import { EXCEPTION_FLAG, isIdentityCode, isWrite } from '../pdu/pdu';
 import type { Exchange, LinkUser } from './exchange';
 import { cancelled, type FrameKind, type Response } from './transport';
 import type { Entry, Unanswered } from './unanswered';
@@ -14,6 +14,15 @@ export const DOUBTFUL: Response = cancelled('Doubtful reply', true);
 
 function isInterim(frame: Uint8Array, at: number): boolean {
   return frame[at + 1] >= EXCEPTION_FLAG && INTERIM_EXCEPTIONS.includes(frame[at + 2]);
+}
+
+/** Its reply is not shown as any register's value. */
+function takesAnyFit({ isCheck, user, pdu }: Exchange): boolean {
+  return isCheck === true || user.isProbing || isIdentityCode(pdu[0]);
+}
+
+function mayBeAnothersIdentity({ unitId, pdu }: Exchange, { request }: Entry, unitByte: number): boolean {
+  return isIdentityCode(pdu[0]) && request.unitId !== unitId && unitByte !== unitId;
 }
 
 /** Decides whose reply each frame is, and keeps the record of unanswered requests to match. */
@@ -74,11 +83,12 @@ export class ReplySorter implements FrameSink {
     const exchange = this.exchange as Exchange;
     const writing = isWrite(pdu[0]);
     const earlier = this.settleEarlier(exchange, frame, at);
-    if (earlier && writing) return this.noteLate(frame, earlier);
+    if (earlier && (writing || mayBeAnothersIdentity(exchange, earlier, frame[at])))
+      return this.noteLate(frame, earlier);
     if (writing && matchLength(exchange.pdu, 0, pdu) < pdu.length)
       return this.end('reply', frame, WRONG_ECHO);
     if (!earlier) this.settleAll(exchange, frame[at]);
-    else if (!exchange.isCheck && !exchange.user.isProbing) return this.end('late', frame, DOUBTFUL);
+    else if (!takesAnyFit(exchange)) return this.end('late', frame, DOUBTFUL);
     return this.end('reply', frame, { ok: true, pdu });
   }
 
@@ -154,7 +164,7 @@ export class ReplySorter implements FrameSink {
   }
 
   private expectsRefusal(exchange: Exchange): boolean {
-    return exchange.isCheck === true || exchange.user.isProbing || this.refusedReads.has(keyOf(exchange));
+    return takesAnyFit(exchange) || this.refusedReads.has(keyOf(exchange));
   }
 
   private refuse(exchange: Exchange, frame: Uint8Array, failure: Failure): true {

@@ -9,7 +9,7 @@ export const FRAMINGS = { mbap: MbapFraming, rtu: RtuFraming };
 export type FramingName = keyof typeof FRAMINGS;
 
 export function framingOf(target: Target): FramingName {
-  return target.type === 'tcp' ? 'mbap' : 'rtu';
+  return target.type === 'tcp' ? (target.framing ?? 'mbap') : 'rtu';
 }
 
 /** The way to a device: a link and a framing, chosen apart. */

@@ -1,6 +1,6 @@
 import type { Request } from '../framing/framing';
 import { type AdapterFailure, isFinalException, TIMEOUT } from '../messages/failure';
-import { isRead, isWrite } from '../pdu/pdu';
+import { isIdentityCode, isRead, isWrite } from '../pdu/pdu';
 import { Carrier, DROPPED, type Pacing } from './carrier';
 import { chooseCheck } from './checkRead';
 import { Alarm, type Clock } from './clock';
@@ -84,8 +84,7 @@ export class StepKeeper {
 
   private step(request: Exchange, isAwake: boolean = false): void {
     const { record, carrier } = this;
-    if (record.size === 0 || request.user.isProbing || !record.hasLookalike(request))
-      return carrier.carry(request);
+    if (record.size === 0 || !this.needsCheck(request)) return carrier.carry(request);
     if (++this.steps > MAX_STEPS) return this.finish({ ok: false, failure: TIMEOUT, sent: request.sent });
 
     const { unitId, pdu, user, timeoutMs } = request;
@@ -99,6 +98,13 @@ export class StepKeeper {
     } else {
       carrier.carry(request);
     }
+  }
+
+  private needsCheck(request: Exchange): boolean {
+    const { user, pdu, sent } = request;
+    // A late identity is as good as a new one.
+    if (user.isProbing || isIdentityCode(pdu[0])) return false;
+    return !(user.triesFirst && isRead(pdu[0]) && !sent) && this.record.hasLookalike(request);
   }
 
   private onEnded(exchange: Exchange, response: Response): void {

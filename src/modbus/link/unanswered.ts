@@ -1,5 +1,5 @@
 import { isAnswer, isAnyUnit, judgeHead, type Request } from '../framing/framing';
-import { repliesLookAlike } from '../pdu/pdu';
+import { repliesLookAlike } from '../pdu/sizes';
 import type { LinkUser } from './exchange';
 
 /** With two checks to each real request, this holds 96 timeouts in a row. */

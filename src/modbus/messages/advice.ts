@@ -127,6 +127,7 @@ export function adviseOn(failure: Failure, evidence: Evidence = {}): string {
       return 'The device sends its CRC high byte first. Look for a CRC order setting in it.';
     case 'cut-off':
       return 'The reply began and never ended. Check the cable, raise the timeout, or try a smaller quantity.';
+    case 'malformed':
     case 'not-modbus':
       return 'Something else answers on this port. Check the port and the device’s protocol setting.';
     case 'other-master':

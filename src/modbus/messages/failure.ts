@@ -26,7 +26,7 @@ export type Failure =
   | { kind: 'closed'; stale: boolean }
   | { kind: 'transaction' | 'unit' | 'function'; expected: number; got: number }
   | { kind: 'length'; field: 'byte count' | 'MBAP length'; expected: number; got: number }
-  | { kind: 'crc' | 'swapped-crc' | 'garbled' | 'cut-off' | 'other-master' | 'echo' }
+  | { kind: 'crc' | 'swapped-crc' | 'garbled' | 'malformed' | 'cut-off' | 'other-master' | 'echo' }
   /** `flood`: the bytes did not stop, so the socket was dropped. */
   | { kind: 'not-modbus'; flood?: boolean }
   | { kind: 'cancelled'; reason: string };
@@ -115,6 +115,8 @@ export function describeFailure(failure: Failure): string {
       return 'Another master is on the bus';
     case 'garbled':
       return 'Timeout: garbled reply';
+    case 'malformed':
+      return 'Malformed reply';
     case 'echo':
       return 'Wrong echo: the reply does not repeat the write';
     case 'cancelled':

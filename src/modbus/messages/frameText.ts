@@ -2,7 +2,7 @@ import type { CapturedFrame } from '../client/trafficFrames';
 import { MBAP_UNIT_AT } from '../framing/mbap';
 import type { FramingName } from '../link/route';
 import { hex, wordAt } from '../pdu/bytes';
-import { codeLabel, EXCEPTION_FLAG, isRead } from '../pdu/pdu';
+import { codeLabel, DEVICE_ID, EXCEPTION_FLAG, isRead, SERVER_ID } from '../pdu/pdu';
 import { describeException } from './failure';
 
 export function isOutgoing({ kind }: CapturedFrame): boolean {
@@ -16,6 +16,8 @@ export function frameHex(bytes: Uint8Array): string {
 function describePdu(pdu: Uint8Array, isRequest: boolean): string {
   const code = pdu[0];
   if (code & EXCEPTION_FLAG) return describeException(pdu[1]);
+  if (code === DEVICE_ID) return `FC43/14, ${isRequest ? `identity from object ${pdu[3]}` : 'identity'}`;
+  if (code === SERVER_ID) return `${codeLabel(code)}, server ID`;
   if (isRead(code) && !isRequest) return `${codeLabel(code)}, ${pdu[1]} data bytes`;
   const operand = wordAt(pdu, 3);
   const detail = code === 5 || code === 6 ? `value 0x${hex(operand, 4)}` : `quantity ${operand}`;

@@ -1,5 +1,4 @@
 import type { ReadCode, ReadRange, WriteCode } from '../../types/model';
-import { wordAt } from './bytes';
 
 /** One entry an address: a 16-bit word for registers, 0 or 1 for coils and discrete inputs. */
 export type Cells = Uint16Array | Uint8Array;
@@ -13,9 +12,10 @@ export interface WriteRequest {
 
 const ADDRESS_COUNT = 65536;
 export const EXCEPTION_FLAG = 0x80;
-export const EXCEPTION_PDU_SIZE = 2;
-const WRITE_REPLY_PDU_SIZE = 5;
-const MAX_BYTE_COUNT = 250;
+export const SERVER_ID = 17;
+export const DEVICE_ID = 43;
+/** FC43 also carries other things than a device's identification. */
+export const DEVICE_ID_TYPE = 14;
 const COIL_ON = 0xff00;
 
 export const MAX_QUANTITY: Record<ReadCode | WriteCode, number> = {
@@ -35,6 +35,10 @@ export function isRead(code: number): code is ReadCode {
 
 export function isWrite(code: number): code is WriteCode {
   return code === 5 || code === 6 || code === 15 || code === 16;
+}
+
+export function isIdentityCode(code: number): boolean {
+  return code === SERVER_ID || code === DEVICE_ID;
 }
 
 export function isBitCode(code: number): boolean {
@@ -74,7 +78,7 @@ function startPdu(size: number, code: number, address: number, operand: number):
   return pdu;
 }
 
-function byteCountOf(code: number, quantity: number): number {
+export function byteCountOf(code: number, quantity: number): number {
   return isBitCode(code) ? (quantity + 7) >> 3 : quantity * 2;
 }
 
@@ -112,30 +116,4 @@ export function decodeRead(reply: Uint8Array, quantity: number): Cells {
   // Two reversals swap each word's bytes in native code, which a loop cannot match without a JIT.
   // Android and iOS run little-endian only.
   return new Uint16Array(reply.slice(2).reverse().buffer).reverse();
-}
-
-/** The size of the normal reply to a request. */
-export function expectedPduSize(request: Uint8Array): number {
-  return isRead(request[0]) ? 2 + byteCountOf(request[0], wordAt(request, 3)) : WRITE_REPLY_PDU_SIZE;
-}
-
-/** Whether the replies to two requests have the same function code and size. */
-export function repliesLookAlike(a: Uint8Array, b: Uint8Array): boolean {
-  return a[0] === b[0] && expectedPduSize(a) === expectedPduSize(b);
-}
-
-/** The size of the request that starts at `at`, or 0 if none does or its size is not in yet. */
-export function requestPduSize(bytes: Uint8Array, at: number): number {
-  const code = bytes[at];
-  if (code === 15 || code === 16) return at + 5 < bytes.length ? 6 + bytes[at + 5] : 0;
-  return isRead(code) || isWrite(code) ? 5 : 0;
-}
-
-/** The size that the reply starting at `at` announces, or 0 if none starts there. */
-export function announcedPduSize(bytes: Uint8Array, at: number): number {
-  const code = bytes[at];
-  const byteCount = bytes[at + 1];
-  if (isRead(code)) return byteCount > 0 && byteCount <= MAX_BYTE_COUNT ? 2 + byteCount : 0;
-  if (isWrite(code)) return WRITE_REPLY_PDU_SIZE;
-  return isRead(code - EXCEPTION_FLAG) || isWrite(code - EXCEPTION_FLAG) ? EXCEPTION_PDU_SIZE : 0;
 }
