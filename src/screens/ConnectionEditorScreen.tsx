@@ -5,6 +5,8 @@ import { useConnection } from '../hooks/useAppState';
 import type { ScreenProps } from '../types/routes';
 
 export function ConnectionEditorScreen({ route }: ScreenProps<'ConnectionEditor'>): ReactNode {
-  const { type, connectionId, known = {} } = route.params;
-  return <ConnectionForm type={type} connection={useConnection(connectionId)} known={known} />;
+  const { type, connectionId, known = {}, contents } = route.params;
+  return (
+    <ConnectionForm type={type} connection={useConnection(connectionId)} known={known} contents={contents} />
+  );
 }

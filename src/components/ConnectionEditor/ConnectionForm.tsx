@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
-import type { ConnectionSettings, Connection, Target } from '../../types/model';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { Connection, ConnectionContents, ConnectionSettings, Target } from '../../types/model';
 import { blocksOnDefaultUnit, changeSettings } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
 import { checkConnection, connectionDraft } from '../../values/input/connectionForm';
@@ -12,6 +13,7 @@ import { Editor } from '../forms/Editor';
 import { FieldPair, Fields } from '../forms/Fields';
 import { FoldedFields } from '../forms/FoldedFields';
 import { TextField } from '../forms/TextField';
+import { ImportNotice } from './ImportNotice';
 import { RtuFields, TcpFields } from './TargetFields';
 
 interface Props {
@@ -19,6 +21,8 @@ interface Props {
   /** The connection to edit, or none for a new one. */
   connection: Connection | undefined;
   known: Partial<ConnectionSettings>;
+  /** What an import brings to a new connection. */
+  contents: ConnectionContents | undefined;
 }
 
 function moveQuestion(connection: Connection, newUnit: number): Question | null {
@@ -33,7 +37,9 @@ function moveQuestion(connection: Connection, newUnit: number): Question | null 
   };
 }
 
-export function ConnectionForm({ type, connection, known }: Props): ReactNode {
+export function ConnectionForm({ type, connection, known, contents }: Props): ReactNode {
+  const navigation = useRoutes();
+  const savedId = useRef('');
   const changes = useConnectionChanges();
   const form = useForm(connectionDraft(type, connection ?? known), checkConnection);
 
@@ -41,14 +47,21 @@ export function ConnectionForm({ type, connection, known }: Props): ReactNode {
     const question = connection && moveQuestion(connection, settings.defaultUnit);
     const answer = question ? await ask(question) : 'no';
     if (answer === 'cancel') return false;
-    await (connection
+    const saved = await (connection
       ? changes.edit(connection.id, changeSettings(settings, answer === 'yes'))
-      : changes.add(settings));
+      : changes.add(settings, contents));
+    savedId.current = saved.id;
     return true;
   };
+  const showImported = (): void =>
+    navigation.reset({
+      routes: [{ name: 'Connections' }, { name: 'PollTable', params: { connectionId: savedId.current } }],
+      index: 1,
+    });
 
   return (
-    <Editor form={form} save={save}>
+    <Editor form={form} save={save} leave={contents && showImported}>
+      {contents && <ImportNotice contents={contents} />}
       <Fields>
         <TextField label="Name" hint="Optional" {...form.bind('name')} />
         {type === 'tcp' ? <TcpFields form={form} /> : <RtuFields form={form} />}

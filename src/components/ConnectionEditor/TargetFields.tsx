@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Form } from '../../hooks/useForm';
+import type { FramingName } from '../../modbus/link/route';
 import type { ConnectionSettings } from '../../types/model';
+import { RTU_OVER_TCP } from '../../values/connections/describeTarget';
 import type { ConnectionDraft } from '../../values/input/connectionForm';
 import { parseEndpoint } from '../../values/input/typedHost';
 import { AdapterField } from '../forms/AdapterField';
@@ -13,6 +15,12 @@ import { TextField } from '../forms/TextField';
 interface Props {
   form: Form<ConnectionDraft, ConnectionSettings>;
 }
+
+const FRAMING_CHOICES: Choice<FramingName>[] = [
+  { value: 'mbap', label: 'Modbus TCP' },
+  { value: 'rtu', label: RTU_OVER_TCP },
+];
+const FRAMING_HINTS = { mbap: undefined, rtu: 'For a serial converter in transparent mode.' };
 
 export function TcpFields({ form }: Props): ReactNode {
   const movePastedPort = (): void => {
@@ -30,6 +38,12 @@ export function TcpFields({ form }: Props): ReactNode {
         {...form.bind('host')}
       />
       <TextField label="Port" keys="digits" {...form.bind('port')} />
+      <SelectField
+        label="Framing"
+        choices={FRAMING_CHOICES}
+        hint={FRAMING_HINTS[form.draft.framing]}
+        {...form.bind('framing')}
+      />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { Target } from '../../types/model';
 import { endpointText } from '../input/typedHost';
 
+export const RTU_OVER_TCP = 'RTU over TCP';
+
 /** By USB vendor id, the first part of an adapter's id. */
 const CHIP_MAKERS: Partial<Record<string, string>> = {
   1027: 'FTDI',
@@ -17,7 +19,10 @@ export function describeAdapter(adapterId: string): string {
 }
 
 export function describeTarget(target: Target): string {
-  if (target.type === 'tcp') return endpointText(target.host, target.port);
+  if (target.type === 'tcp') {
+    const endpoint = endpointText(target.host, target.port);
+    return target.framing ? `${endpoint}, ${RTU_OVER_TCP}` : endpoint;
+  }
   const { adapterId, baud, dataBits, parity, stopBits } = target;
   return `${describeAdapter(adapterId)}, ${baud} baud ${dataBits}${parity}${stopBits}`;
 }

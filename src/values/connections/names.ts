@@ -1,11 +1,12 @@
 import type { Connection, Target } from '../../types/model';
+import { endpointText } from '../input/typedHost';
 import { parseLabel } from '../input/typedText';
 import { describeTarget, unitWord } from './describeTarget';
 
 /** For a connection that the user did not name. Slaves share a line, so the target alone is not enough. */
 export function defaultName(target: Target, defaultUnit: number): string {
-  const place = describeTarget(target);
-  return target.type === 'rtu' ? `${unitWord('rtu')} ${defaultUnit}, ${place}` : place;
+  if (target.type === 'tcp') return endpointText(target.host, target.port);
+  return `${unitWord('rtu')} ${defaultUnit}, ${describeTarget(target)}`;
 }
 
 export function copyName(name: string): string {

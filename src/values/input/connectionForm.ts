@@ -1,4 +1,5 @@
 import { BAUD, type Bounds, PORT, RTU_UNIT, TCP_UNIT, TIMEOUT_MS, WAIT_MS } from '../../constants/limits';
+import { type FramingName, framingOf } from '../../modbus/link/route';
 import type { ConnectionSettings, RtuTarget, Target } from '../../types/model';
 import { defaultName, typedName } from '../connections/names';
 import { accept, type Checked, checkFields, type Parsed, reject } from './parsed';
@@ -6,8 +7,15 @@ import { parseEndpoint } from './typedHost';
 import { parseInteger } from './typedNumber';
 import { parseLabel } from './typedText';
 
+const UNIT_BOUNDS: Record<FramingName, Bounds> = { mbap: TCP_UNIT, rtu: RTU_UNIT };
+
 export function unitBounds(type: Target['type']): Bounds {
   return type === 'tcp' ? TCP_UNIT : RTU_UNIT;
+}
+
+/** In an RTU frame, over any link, 0 means every slave. */
+export function unitBoundsOf(target: Target): Bounds {
+  return UNIT_BOUNDS[framingOf(target)];
 }
 
 export function parseAdapter(adapterId: string): Parsed<string> {
@@ -19,6 +27,7 @@ export interface ConnectionDraft extends Pick<RtuTarget, 'adapterId' | 'dataBits
   name: string;
   host: string;
   port: string;
+  framing: FramingName;
   baud: string;
   timeoutMs: string;
   defaultUnit: string;
@@ -26,7 +35,7 @@ export interface ConnectionDraft extends Pick<RtuTarget, 'adapterId' | 'dataBits
   gapMs: string;
 }
 
-const NEW_CONNECTION: Omit<ConnectionDraft, 'type'> = {
+const NEW_CONNECTION: Omit<ConnectionDraft, 'type' | 'framing'> = {
   name: '',
   host: '',
   port: '502',
@@ -50,6 +59,7 @@ export function connectionDraft(type: Target['type'], known: Partial<ConnectionS
     ...(target?.type === 'tcp' && { host: target.host, port: String(target.port) }),
     ...(target?.type === 'rtu' && { ...target, baud: String(target.baud) }),
     type,
+    framing: type === 'rtu' || (target?.type === 'tcp' && target.framing) ? 'rtu' : 'mbap',
     name: target ? typedName({ name, target, defaultUnit: Number(text('defaultUnit')) }) : name,
     timeoutMs: text('timeoutMs'),
     defaultUnit: text('defaultUnit'),
@@ -75,9 +85,12 @@ function checkTarget(draft: ConnectionDraft): Checked<Target> {
     host: endpoint,
     port: pastedPort ? accept(pastedPort) : parseInteger(draft.port, PORT),
   });
-  return typed.ok
-    ? { ok: true, value: { type: 'tcp', host: typed.value.host.host, port: typed.value.port } }
-    : typed;
+  if (!typed.ok) return typed;
+  const framing = draft.framing === 'rtu' && { framing: draft.framing };
+  return {
+    ok: true,
+    value: { type: 'tcp', host: typed.value.host.host, port: typed.value.port, ...framing },
+  };
 }
 
 export function checkConnection(draft: ConnectionDraft): Checked<ConnectionSettings> {
@@ -85,7 +98,7 @@ export function checkConnection(draft: ConnectionDraft): Checked<ConnectionSetti
   const rest = checkFields({
     name: parseLabel(draft.name),
     timeoutMs: parseInteger(draft.timeoutMs, TIMEOUT_MS),
-    defaultUnit: parseInteger(draft.defaultUnit, unitBounds(draft.type)),
+    defaultUnit: parseInteger(draft.defaultUnit, UNIT_BOUNDS[draft.framing]),
     settleMs: parseInteger(draft.settleMs.trim() || '0', WAIT_MS),
     gapMs: parseInteger(draft.gapMs.trim() || '0', WAIT_MS),
   });
