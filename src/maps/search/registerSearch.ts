@@ -1,0 +1,66 @@
+import type { Failure } from '../../modbus/messages/failure';
+import type { ReadCode } from '../../types/model';
+import { likelyReads } from './likelyReads';
+import { Prober, SearchStopped } from './prober';
+import type { SearchLine, SearchPlan } from './searchPlan';
+import { type Span, spansOf } from './spans';
+import { TableWalk } from './tableWalk';
+
+export interface Findings {
+  plan: SearchPlan;
+  spans: Span[];
+  /** How much of the plan is done, from 0 to 1. */
+  fraction: number;
+  requests: number;
+  hasAnswered: boolean;
+  isSilentAtHoles: boolean;
+  /** Skipped after exception 01. */
+  missingTables: ReadCode[];
+  /** Those that took only whole 32-bit values, and so were not searched for lone registers. */
+  wholeValueTables: ReadCode[];
+  stoppedBy: Failure | null;
+}
+
+/** Finds the addresses that a unit serves. It reads nothing outside the plan. */
+export class RegisterSearch {
+  private readonly prober: Prober;
+  private readonly walks: TableWalk[];
+  private stoppedBy: Failure | null = null;
+
+  constructor(
+    private readonly plan: SearchPlan,
+    line: SearchLine,
+  ) {
+    this.prober = new Prober(line, () => likelyReads(plan, line.timeoutMs));
+    this.walks = plan.tables.map((functionCode) => new TableWalk(this.prober, plan, functionCode));
+  }
+
+  async run(): Promise<Findings> {
+    try {
+      for (const walk of this.walks) await walk.run();
+    } catch (error) {
+      if (!(error instanceof SearchStopped)) throw error;
+      this.stoppedBy = error.failure;
+    }
+    return this.findings();
+  }
+
+  /** What has been found so far. */
+  findings(): Findings {
+    const { plan, prober, walks, stoppedBy } = this;
+    const { unitId, first, last } = plan;
+    const tablesWhere = (holds: (walk: TableWalk) => boolean): ReadCode[] =>
+      walks.filter(holds).map(({ functionCode }) => functionCode);
+    return {
+      plan,
+      spans: walks.flatMap(({ pieces, functionCode }) => spansOf(pieces, { unitId, functionCode })),
+      fraction: walks.reduce((sum, { next }) => sum + next - first, 0) / (walks.length * (last + 1 - first)),
+      requests: prober.requests,
+      hasAnswered: prober.hasAnswered,
+      isSilentAtHoles: prober.silentHoles > 0,
+      missingTables: tablesWhere((walk) => walk.isMissing),
+      wholeValueTables: tablesWhere((walk) => walk.untriedSingles.length > 0),
+      stoppedBy,
+    };
+  }
+}

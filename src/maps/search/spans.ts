@@ -1,0 +1,40 @@
+import type { Cells } from '../../modbus/pdu/pdu';
+import type { ReadRange } from '../../types/model';
+
+/** A read that the device has served. */
+export interface Piece {
+  startAddress: number;
+  cells: Cells;
+}
+
+/** Readable addresses without a hole. It may be longer than one request. */
+export interface Span extends ReadRange {
+  pieces: Piece[];
+}
+
+export function endOf({ startAddress, cells }: Piece): number {
+  return startAddress + cells.length;
+}
+
+export function spansOf(pieces: Piece[], table: Pick<ReadRange, 'unitId' | 'functionCode'>): Span[] {
+  const spans: Span[] = [];
+  let span: Span | undefined;
+  for (const piece of [...pieces].sort((a, b) => a.startAddress - b.startAddress)) {
+    const { startAddress } = piece;
+    if (!span || span.startAddress + span.quantity !== startAddress)
+      spans.push((span = { ...table, startAddress, quantity: 0, pieces: [] }));
+    span.pieces.push(piece);
+    span.quantity += piece.cells.length;
+  }
+  return spans;
+}
+
+/** The reads that cover a span, each of which the device has served. */
+export function rangesOf({ unitId, functionCode, pieces }: Span): ReadRange[] {
+  return pieces.map(({ startAddress, cells }) => ({
+    unitId,
+    functionCode,
+    startAddress,
+    quantity: cells.length,
+  }));
+}
