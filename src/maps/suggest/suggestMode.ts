@@ -1,0 +1,41 @@
+import type { ModeId } from '../../types/model';
+import { floatEvidence, type FloatOrder } from './floats';
+import { integerChances } from './integers';
+import { textEvidence } from './text';
+
+export type Suggestion =
+  | { kind: 'plain' }
+  /** With an offset of 1, the span's first word belongs to no float. */
+  | { kind: 'floats'; mode: ModeId; offset: 0 | 1 }
+  | { kind: 'text' | 'text-swapped' };
+
+const WORDS_WEIGHED = 250;
+/** The bits of evidence that a suggestion needs: more for what is rarer. */
+const FLOAT_DOUBT: [FloatOrder, number][] = [
+  ['abcd', 5],
+  ['cdab', 5.5],
+  ['badc', 8],
+  ['dcba', 7.5],
+];
+const DOUBT = { text: 5, swappedText: 6.5, oddAddress: 2, wordLeftOver: 3 };
+
+/** The likeliest way to read a span of registers. It is plain 16-bit unless the words speak for another. */
+export function suggestMode(span: Uint16Array, startAddress: number): Suggestion {
+  const from = Math.max(0, span.findIndex((word) => word !== 0) - 1) & ~1;
+  const words = span.subarray(from, from + WORDS_WEIGHED);
+  const asIntegers = integerChances(words);
+  const rivals: [Suggestion, bits: number][] = [
+    [{ kind: 'plain' }, 0],
+    [{ kind: 'text' }, textEvidence(words, asIntegers, false) - DOUBT.text],
+    [{ kind: 'text-swapped' }, textEvidence(words, asIntegers, true) - DOUBT.swappedText],
+  ];
+  for (const offset of [0, 1] as const) {
+    const leftOver = offset + ((span.length + offset) % 2);
+    const misfit = leftOver * DOUBT.wordLeftOver + ((startAddress + offset) % 2) * DOUBT.oddAddress;
+    for (const [order, doubt] of FLOAT_DOUBT) {
+      const bits = floatEvidence(words, asIntegers, order, offset) - doubt - misfit;
+      rivals.push([{ kind: 'floats', mode: `float32-${order}`, offset }, bits]);
+    }
+  }
+  return rivals.reduce((best, rival) => (rival[1] > best[1] ? rival : best))[0];
+}
