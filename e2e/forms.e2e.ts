@@ -30,7 +30,7 @@ check('a second tap reaches neither the next screen nor a list of choices', ONE,
   await user.seesIn('U1.HR1000', /^0x/);
   await user.sees('Start logging');
 
-  await user.doubleTap(user.page.getByLabel('Options for Holding register 1000'));
+  await user.doubleTap(user.page.getByLabel('Options for Holding register 1000, Unit 1'));
   await user.pick('Move up');
 });
 
@@ -82,7 +82,7 @@ checkSmall('a new or moved block comes into view', { start: 1000, quantity: 60 }
   await user.addBlock(ONE);
   await user.seesWhole(user.byId('U1.HR0').getByTestId('value'));
   for (const move of ['Move up', 'Move down']) {
-    await user.tap('Options for Holding register 0');
+    await user.tap('Options for Holding register 0, Unit 1');
     await user.pick(move);
     await user.sees(move === 'Move up' ? '1001' : '1058');
     await user.seesWhole(user.text('Holding register 0'));

@@ -32,3 +32,33 @@ check('no scroll, however long or short, leaves a blank strip', BUSY_BLOCK, asyn
     }, list);
   }
 });
+
+check(
+  'the stuck heading names the unit of the rows under it',
+  { start: 0, quantity: 25 },
+  async (user, { tcp }) => {
+    await user.tap('Options for Holding registers 0–24, Unit 1');
+    await user.pick('Copy to units…');
+    await user.fill({ 'To unit IDs': '2-6' });
+    await user.tap('Copy');
+    await user.seesIn('U2.HR0', '1234');
+    await user.seesWhole(user.byId('U2.HR7'));
+    await user.seesWhole(user.byId('counters'));
+
+    await user.byId('registers').evaluate((list) => {
+      // Phones do not scroll to make up for rows that grow above the top edge.
+      list.style.overflowAnchor = 'none';
+      list.scrollTop += 5;
+    });
+    await user.seesIn('stuck heading', 'Unit 2 · FC03');
+    tcp.chooseFault = ({ unitId }) => (unitId === 1 ? 'exception' : null);
+    await user.seesIn('stuck heading', 'Unit 1 · FC03');
+    await user.byId('stuck heading').getByText('Unit 1 · FC03').click();
+    await user.seesWhole(user.text('Exception 06 Server device busy'));
+
+    await user.tap('Search');
+    await user.fill({ 'Alias or address': '40001' });
+    await user.sees('6 rows shown, 144 rows hidden');
+    await user.seesWhole(user.byId('U3.HR0'));
+  },
+);

@@ -1,6 +1,7 @@
 import type { CycleTiming } from '../modbus/client/pollLoop';
 import type { Counters } from '../modbus/client/traffic';
 import type { Connection } from '../types/model';
+import { switchedOn } from '../values/connections/units';
 import {
   type Finding,
   findingsOf,
@@ -19,7 +20,8 @@ export interface ConnectionFigures {
   isLinkDown: boolean;
 }
 
-export function useFigures({ id, blocks }: Connection): ConnectionFigures {
+export function useFigures(connection: Connection): ConnectionFigures {
+  const { id, blocks } = connection;
   const { traffic } = useJobs().catalog.session(id);
   // The store's counters only say when to look again. The totals are read with the units', so that they agree.
   usePacedPoll(id, 'drawings', (poll) => poll.counters);
@@ -29,7 +31,7 @@ export function useFigures({ id, blocks }: Connection): ConnectionFigures {
     counters: traffic.counters(),
     cycle,
     units,
-    findings: findingsOf(traffic, units),
+    findings: findingsOf(traffic, switchedOn(connection, units)),
     isLinkDown: isOngoing(traffic.linkTrouble),
   };
 }

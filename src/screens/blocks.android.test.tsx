@@ -12,7 +12,7 @@ async function pollWithAlias() {
 }
 
 async function editBlock(title = 'Holding registers 0–1') {
-  await user.tap(`Options for ${title}`);
+  await user.tap(`Options for ${title}, Unit 1`);
   await user.pick('Edit');
 }
 
@@ -26,7 +26,7 @@ describe('blocks', () => {
     await user.sees('FC04 reads 1 to 125 registers');
     await user.fill({ Quantity: 1 });
     await user.save();
-    await user.tap('Options for Input register 2');
+    await user.tap('Options for Input register 2, Unit 1');
     await user.pick('Move up');
     await user.seesNo('Move up');
     await user.launch('Meter');
@@ -36,7 +36,7 @@ describe('blocks', () => {
 
     await user.longPressRow('U1.IR2');
     await user.sees('Input registers are read-only');
-    await user.tap('Options for Input register 2');
+    await user.tap('Options for Input register 2, Unit 1');
     await user.sees('Unit 1 · Input register 2');
     await user.pick('Delete');
     await user.sees('Delete “Unit 1 · Input register 2”?');

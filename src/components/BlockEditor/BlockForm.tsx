@@ -12,7 +12,10 @@ import {
   withSettings,
 } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
+import { POLLING_OFF } from '../../values/connections/units';
 import { type BlockDraft, checkBlock } from '../../values/input/blockForm';
+import { unitBounds } from '../../values/input/connectionForm';
+import { parseInteger } from '../../values/input/typedNumber';
 import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE, MODES } from '../../values/registers/displayModes';
 import { agrees, type Ask } from '../dialogs/useQuestion';
@@ -21,8 +24,9 @@ import { Editor } from '../forms/Editor';
 import { Fields } from '../forms/Fields';
 import { SelectField } from '../forms/SelectField';
 import { TextField } from '../forms/TextField';
+import { shortName } from '../ui/shortName';
 import { AddressHint } from './AddressHint';
-import { dropQuestion, hideQuestion, tableQuestion } from './blockQuestions';
+import { dropQuestion, hideQuestion, repeatQuestion, tableQuestion } from './blockQuestions';
 
 const CODE_CHOICES = READ_CODES.map((code) => ({
   value: code,
@@ -37,6 +41,12 @@ function draftOf(connection: Connection, block: Block | undefined): BlockDraft {
     quantity: String(block?.quantity ?? 1),
     displayMode: block?.displayMode ?? DEFAULT_MODE,
   };
+}
+
+function unitHint(connection: Connection, typed: string): string | undefined {
+  const unitId = parseInteger(typed, unitBounds(connection.target.type));
+  const unit = unitId.ok ? connection.units[unitId.value] : undefined;
+  return unit && [shortName(unit.name), unit.isOff && POLLING_OFF].filter(Boolean).join(' · ');
 }
 
 function rangeHint({ functionCode, startAddress, quantity }: BlockSettings): string {
@@ -72,11 +82,14 @@ export function BlockForm({
 }): ReactNode {
   const changes = useConnectionChanges();
   const { type } = connection.target;
-  const form = useForm(draftOf(connection, block), (draft) => checkBlock(draft, type));
+  const form = useForm(draftOf(connection, block ?? connection.blocks.at(-1)), (draft) =>
+    checkBlock(draft, type),
+  );
   const { draft } = form;
   const checked = checkBlock(draft, type);
 
   const save = async (settings: BlockSettings, ask: Ask): Promise<boolean> => {
+    if (!(await agrees(ask, repeatQuestion(connection, block, settings)))) return false;
     const edit = block ? await agreedEdit(block, settings, ask) : addBlock(settings);
     if (edit) await changes.edit(connection.id, edit);
     return edit !== null;
@@ -85,7 +98,12 @@ export function BlockForm({
   return (
     <Editor form={form} save={save}>
       <Fields>
-        <TextField label={`${unitWord(type)} ID`} keys="digits" {...form.bind('unitId')} />
+        <TextField
+          label={`${unitWord(type)} ID`}
+          keys="digits"
+          hint={unitHint(connection, draft.unitId)}
+          {...form.bind('unitId')}
+        />
         <SelectField label="Function code" choices={CODE_CHOICES} {...form.bind('functionCode')} />
         <TextField
           label="Start address"

@@ -1,7 +1,8 @@
-import type { Block, BlockSettings } from '../../types/model';
+import type { Block, BlockSettings, Connection } from '../../types/model';
 import { droppedAddresses, withSettings } from '../../values/connections/connectionEdits';
+import { unitTitle } from '../../values/connections/units';
 import { countText } from '../../values/numbers/counts';
-import { TABLES } from '../../values/registers/addressing';
+import { placeText, sameRange, TABLES } from '../../values/registers/addressing';
 import { hiddenAddresses } from '../../values/registers/rows';
 import type { Question } from '../dialogs/useQuestion';
 import { shortName } from '../ui/shortName';
@@ -16,6 +17,23 @@ function listText({ registers }: Block, addresses: number[]): string {
   });
   const others = addresses.length - listed.length;
   return listed.join(', ') + (others > 0 ? ` and ${others} more` : '');
+}
+
+/** A new block starts as the last one, so a Save too early would repeat it. */
+export function repeatQuestion(
+  connection: Connection,
+  edited: Block | undefined,
+  settings: BlockSettings,
+): Question | null {
+  const isSame = (block: Block): boolean => sameRange(block, settings);
+  if ((edited && isSame(edited)) || !connection.blocks.some(isSame)) return null;
+  const { unitId, functionCode, startAddress, quantity } = settings;
+  const place = placeText(functionCode, startAddress, quantity).toLowerCase();
+  return {
+    title: 'Read the same block twice?',
+    message: `${unitTitle(connection, unitId)} already has a block for ${place}.`,
+    yes: 'Read twice',
+  };
 }
 
 /** The same address in another table is another register. Yes moves the settings, and no drops them. */

@@ -5,11 +5,13 @@ import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
 import type { Figures, Trouble } from '../../modbus/client/trafficTally';
 import { causeOf } from '../../modbus/messages/failure';
-import type { Target } from '../../types/model';
+import type { Connection } from '../../types/model';
+import { POLLING_OFF, unitSettings, unitTitle } from '../../values/connections/units';
 import { figureTexts } from '../../values/diagnostics/figureText';
-import { adviceText, partTitle, troubleText, unitTitle } from '../../values/diagnostics/findingText';
+import { adviceText, partTitle, troubleText } from '../../values/diagnostics/findingText';
 import { isOngoing, type Part, type UnitReport } from '../../values/diagnostics/unitReports';
 import { Icon } from '../ui/Icon';
+import { shortName } from '../ui/shortName';
 import { layout, text } from '../ui/textStyles';
 
 /** A line each, so that no row changes its height as the digits grow. */
@@ -27,16 +29,17 @@ function TroubleNote({ trouble }: { trouble: Trouble }): ReactNode {
 
 interface UnitProps {
   unit: UnitReport;
-  target: Target;
+  connection: Connection;
   isLinkDown: boolean;
   isOpen: boolean;
   onPress(): void;
 }
 
-export function UnitLine({ unit, target, isLinkDown, isOpen, onPress }: UnitProps): ReactNode {
+export function UnitLine({ unit, connection, isLinkDown, isOpen, onPress }: UnitProps): ReactNode {
   const trouble = unit.finding?.trouble;
-  const isFailing = isLinkDown || isOngoing(trouble);
-  const title = unitTitle(unit.unitId, target);
+  const { isOff } = unitSettings(connection, unit.unitId);
+  const isFailing = !isOff && (isLinkDown || isOngoing(trouble));
+  const title = unitTitle(connection, unit.unitId);
   return (
     <Pressable
       role="button"
@@ -53,12 +56,13 @@ export function UnitLine({ unit, target, isLinkDown, isOpen, onPress }: UnitProp
       <View style={layout.fill}>
         <View style={styles.title}>
           {isFailing && <Icon name="alert-circle" size={18} color={colors.failure} />}
-          <Text style={text.strong}>{title}</Text>
+          <Text style={[text.strong, layout.shrink]}>{shortName(title)}</Text>
         </View>
         <Numbers figures={unit.figures} />
-        {isLinkDown && <Text style={text.failure}>Not reached</Text>}
+        {isOff && <Text style={text.detail}>{POLLING_OFF}</Text>}
+        {isLinkDown && !isOff && <Text style={text.failure}>Not reached</Text>}
         {trouble && <TroubleNote trouble={trouble} />}
-        {trouble && isOpen && <Text style={text.detail}>{adviceText(trouble, target)}</Text>}
+        {trouble && isOpen && <Text style={text.detail}>{adviceText(trouble, connection.target)}</Text>}
       </View>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
     </Pressable>
@@ -68,11 +72,11 @@ export function UnitLine({ unit, target, isLinkDown, isOpen, onPress }: UnitProp
 export function PartLine({
   unit,
   part,
-  target,
+  connection,
 }: {
   unit: UnitReport;
   part: Part;
-  target: Target;
+  connection: Connection;
 }): ReactNode {
   const { trouble } = part;
   const { finding } = unit;
@@ -82,13 +86,13 @@ export function PartLine({
   return (
     <View
       accessible
-      testID={`${unitTitle(unit.unitId, target)}, ${title}`}
+      testID={`${unitTitle(connection, unit.unitId)}, ${title}`}
       style={[styles.line, styles.part]}
     >
       <Text style={text.body}>{title}</Text>
       <Numbers figures={part.figures} />
       {trouble && <TroubleNote trouble={trouble} />}
-      {needsOwnAdvice && <Text style={text.detail}>{adviceText(trouble, target)}</Text>}
+      {needsOwnAdvice && <Text style={text.detail}>{adviceText(trouble, connection.target)}</Text>}
     </View>
   );
 }

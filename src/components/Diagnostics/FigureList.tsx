@@ -35,7 +35,7 @@ export function FigureList({ connection }: { connection: Connection }): ReactNod
 
   const head = (
     <View>
-      <Findings findings={findings} target={target} />
+      <Findings findings={findings} connection={connection} />
       <SectionBand title={countsText(counters)} />
       <Fields>
         <Facts facts={connectionFacts(counters, cycle, pollMs)} />
@@ -52,11 +52,11 @@ export function FigureList({ connection }: { connection: Connection }): ReactNod
       getItemType={({ part }) => (part ? 'part' : 'unit')}
       renderItem={({ item: { unit, part } }) =>
         part ? (
-          <PartLine unit={unit} part={part} target={target} />
+          <PartLine unit={unit} part={part} connection={connection} />
         ) : (
           <UnitLine
             unit={unit}
-            target={target}
+            connection={connection}
             isLinkDown={isLinkDown}
             isOpen={isOpen(unit)}
             onPress={() => setOpened({ ...opened, [unit.unitId]: !isOpen(unit) })}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Target } from '../../types/model';
+import type { Connection } from '../../types/model';
 import { adviceText, findingText } from '../../values/diagnostics/findingText';
 import { type Finding, isOngoing } from '../../values/diagnostics/unitReports';
 import { Banner } from '../ui/Banner';
@@ -8,7 +8,13 @@ import { Banner } from '../ui/Banner';
 /** More would push the figures off a small screen. The rest stand with their units. */
 const MAX_SHOWN = 2;
 
-export function Findings({ findings, target }: { findings: Finding[]; target: Target }): ReactNode {
+export function Findings({
+  findings,
+  connection,
+}: {
+  findings: Finding[];
+  connection: Connection;
+}): ReactNode {
   const moreFailing = findings.slice(MAX_SHOWN).filter(({ trouble }) => isOngoing(trouble)).length;
   return (
     <>
@@ -16,8 +22,8 @@ export function Findings({ findings, target }: { findings: Finding[]; target: Ta
         <Banner
           key={finding.unitId ?? 'link'}
           tone={isOngoing(finding.trouble) ? 'failure' : 'notice'}
-          message={findingText(finding, target)}
-          advice={adviceText(finding.trouble, target)}
+          message={findingText(finding, connection)}
+          advice={adviceText(finding.trouble, connection.target)}
         />
       ))}
       {moreFailing > 0 && <Banner tone="failure" message={`${moreFailing} more failing, marked below`} />}

@@ -1,88 +1,101 @@
-import type { ListRenderItem } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Block, Connection } from '../../types/model';
-import { type Row, rowsOf } from '../../values/registers/rows';
-import { useQuestion } from '../dialogs/useQuestion';
-import { List } from '../ui/List';
+import { unitSettings } from '../../values/connections/units';
+import type { Row } from '../../values/registers/rows';
 import { layout } from '../ui/textStyles';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
-import { BlockHeader } from './BlockHeader';
-import { BlockMenu } from './BlockMenu';
+import { BlockHeader } from './blocks/BlockHeader';
+import { useBlockMenu } from './blocks/useBlockMenu';
+import { FilterBar } from './FilterBar';
+import { PollHead } from './head/PollHead';
+import { RowList } from './list/RowList';
+import { useTableView } from './list/useTableView';
 import { NoBlocks } from './NoBlocks';
+import { NoMatch } from './NoMatch';
 import { PollActions } from './PollActions';
-import { PollHead } from './PollHead';
 import { RegisterRow } from './RegisterRow';
 import { TableMenu } from './TableMenu';
-import { useBlockInView } from './useBlockInView';
-
-type Item = Block | Row;
-
-/** The list would otherwise follow its top row when blocks change places. */
-const KEEP_OFFSET = { disabled: true };
-
-const isRow = (item: Item): item is Row => 'block' in item;
-const keyOf = (item: Item): string => (isRow(item) ? `${item.block.id}:${item.address}` : item.id);
-const typeOf = (item: Item): string => (isRow(item) ? 'row' : 'header');
 
 export function PollTable({ connection }: { connection: Connection }): ReactNode {
   const navigation = useRoutes();
   const { id: connectionId, blocks } = connection;
-  const { type } = connection.target;
-  const items = useMemo(() => blocks.flatMap((block): Item[] => [block, ...rowsOf(block)]), [blocks]);
-  const [table, follow] = useBlockInView(blocks, items);
-  const [menuFor, setMenuFor] = useState<Block | null>(null);
-  const [question, ask] = useQuestion();
+  const view = useTableView(connection);
+  const { table, items, folded, toggleFold, follow, changeFilter } = view;
+  const [isSearching, setSearching] = useState(false);
+  const [blockMenu, openBlockMenu] = useBlockMenu(connection, follow);
   const [writeSheet, openWriteSheet] = useWriteSheet(connectionId);
 
+  const toggleSearch = (): void => {
+    if (view.filter.query !== '') changeFilter({ query: '' });
+    setSearching(!isSearching);
+  };
   const openDetail = useCallback(
     ({ block, address }: Row) =>
       navigation.navigate('RegisterDetail', { connectionId, blockId: block.id, address }),
     [navigation, connectionId],
   );
-  const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item }) =>
-      isRow(item) ? (
-        <RegisterRow connectionId={connectionId} row={item} onOpen={openDetail} onWrite={openWriteSheet} />
-      ) : (
-        <BlockHeader connectionId={connectionId} type={type} block={item} onMenu={setMenuFor} />
-      ),
-    [connectionId, type, openDetail, openWriteSheet],
+  const renderRow = useCallback(
+    (row: Row) => (
+      <RegisterRow
+        connectionId={connection.id}
+        row={row}
+        isOff={unitSettings(connection, row.block.unitId).isOff}
+        onOpen={openDetail}
+        onWrite={openWriteSheet}
+      />
+    ),
+    [connection, openDetail, openWriteSheet],
+  );
+  const renderHeading = useCallback(
+    (block: Block) => (
+      <BlockHeader
+        connection={connection}
+        block={block}
+        isFolded={folded.has(block.id)}
+        onFold={toggleFold}
+        onMenu={openBlockMenu}
+      />
+    ),
+    [connection, folded, toggleFold, openBlockMenu],
   );
 
-  const head = <PollHead connection={connection} />;
+  // Between the head and the keyboard there would be no room for the matches.
+  const isTyping = useIsKeyboardOpen() && isSearching;
+  const head = (
+    <View style={isTyping && styles.hidden}>
+      <PollHead connection={connection} />
+    </View>
+  );
   // On a short screen the head scrolls away to leave room for the rows.
   const isHeadFixed = !useIsShortScreen();
   return (
     <View style={layout.fill}>
+      <FilterBar blocks={blocks} view={view} isSearching={isSearching} />
       {isHeadFixed && head}
-      <List
-        ref={table}
-        maintainVisibleContentPosition={KEEP_OFFSET}
-        testID="registers"
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        ListHeaderComponent={isHeadFixed ? null : head}
-        ListEmptyComponent={<NoBlocks connection={connection} />}
+      <RowList
+        table={table}
+        items={items}
+        head={isHeadFixed ? null : head}
+        empty={blocks.length === 0 ? <NoBlocks connection={connection} /> : <NoMatch view={view} />}
+        renderHeading={renderHeading}
+        renderRow={renderRow}
       />
       <PollActions connection={connection} />
-      <TableMenu connection={connection} />
-      {menuFor && (
-        <BlockMenu
-          connection={connection}
-          block={menuFor}
-          ask={ask}
-          onMove={follow}
-          onClose={() => setMenuFor(null)}
-        />
-      )}
+      <TableMenu
+        connection={connection}
+        view={view}
+        isSearching={isSearching}
+        onToggleSearch={toggleSearch}
+      />
+      {blockMenu}
       {writeSheet}
-      {question}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -5,20 +5,24 @@ import { colors } from '../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
 import { useFeedState } from '../../hooks/useAppState';
 import { useLastValue } from '../../hooks/usePacedPoll';
+import type { FeedState } from '../../reducers/feedState';
 import { registerKey, spanText } from '../../values/registers/addressing';
 import { isWritable, type Row, whyNoValue } from '../../values/registers/rows';
 import { withUnit } from '../../values/registers/shownValue';
 import type { Plot } from '../../values/registers/trend';
-import { Icon } from '../ui/Icon';
 import { shortName } from '../ui/shortName';
 import { layout, text } from '../ui/textStyles';
 import { Trend } from '../ui/Trend';
+import { ProblemLine } from './ProblemLine';
 
 const SPARKLINE: Plot = { width: 52, height: 20, slots: 27 };
+const SWITCHED_OFF: FeedState = { isCurrent: false, isStale: true, problem: null };
 
 interface Props {
   connectionId: string;
   row: Row;
+  /** Its unit is switched off. */
+  isOff: boolean;
   onOpen(row: Row): void;
   onWrite(row: Row): void;
 }
@@ -34,10 +38,12 @@ function Value({ connectionId, row }: Pick<Props, 'connectionId' | 'row'>): stri
 export const RegisterRow = memo(function RegisterRow({
   connectionId,
   row,
+  isOff,
   onOpen,
   onWrite,
 }: Props): ReactNode {
-  const { isCurrent, isStale, problem } = useFeedState(connectionId, row.block.id);
+  const feed = useFeedState(connectionId, row.block.id);
+  const { isCurrent, isStale, problem } = isOff ? SWITCHED_OFF : feed;
   return (
     <Pressable
       role="button"
@@ -59,16 +65,11 @@ export const RegisterRow = memo(function RegisterRow({
         </Text>
         <View>
           <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />
-          {isStale && <Text style={styles.notLive}>not live</Text>}
+          {isStale && <Text style={styles.notLive}>{isOff ? 'polling off' : 'not live'}</Text>}
         </View>
       </View>
       {!row.mode && <Text style={styles.reason}>{whyNoValue(row)}</Text>}
-      {problem !== null && (
-        <View style={styles.problem}>
-          <Icon name="alert-circle" size={16} color={colors.failure} />
-          <Text style={[text.failure, layout.shrink]}>{problem}</Text>
-        </View>
-      )}
+      <ProblemLine problem={problem} />
     </Pressable>
   );
 });
@@ -103,5 +104,4 @@ const styles = StyleSheet.create({
   staleValue: { ...value, color: colors.secondaryText },
   notLive: { fontSize: 12, color: colors.secondaryText, textAlign: 'right' },
   reason: { ...text.detail, width: '100%' },
-  problem: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.tight },
 });

@@ -7,9 +7,11 @@ import type {
   ConnectionContents,
   NewBlock,
   RegisterSettings,
+  UnitSettings,
 } from '../../types/model';
 import { copyName } from './names';
 import { newId } from './newId';
+import { blocksOfUnit, withUnitMoved, withUnitSettings } from './units';
 
 export type ConnectionEdit = (connection: Connection) => Connection;
 
@@ -30,20 +32,18 @@ export function copyOf(connection: Connection, createdAt: number): Connection {
 }
 
 export function blocksOnDefaultUnit(connection: Connection): Block[] {
-  return connection.blocks.filter((block) => block.unitId === connection.defaultUnit);
+  return blocksOfUnit(connection, connection.defaultUnit);
 }
 
 export function changeSettings(settings: ConnectionSettings, moveBlocks: boolean): ConnectionEdit {
-  return (connection) => {
-    const moved = moveBlocks ? blocksOnDefaultUnit(connection) : [];
-    return {
-      ...connection,
-      ...settings,
-      blocks: connection.blocks.map((block) =>
-        moved.includes(block) ? { ...block, unitId: settings.defaultUnit } : block,
-      ),
-    };
-  };
+  return (connection) => ({
+    ...(moveBlocks ? withUnitMoved(connection, connection.defaultUnit, settings.defaultUnit) : connection),
+    ...settings,
+  });
+}
+
+export function changeUnit(unitId: number, changes: Partial<UnitSettings>): ConnectionEdit {
+  return (connection) => withUnitSettings(connection, unitId, changes);
 }
 
 export function changeInterval(pollMs: number): ConnectionEdit {
@@ -62,6 +62,17 @@ export function addBlocks(added: NewBlock[]): ConnectionEdit {
 
 export function addBlock(settings: BlockSettings): ConnectionEdit {
   return addBlocks([{ ...settings, registers: {} }]);
+}
+
+/** The copy follows its original. */
+export function duplicateBlock(original: Block): ConnectionEdit {
+  return (connection) => {
+    const copy = addBlocks([original])(connection).blocks.slice(-1);
+    const blocks = connection.blocks.flatMap((block) =>
+      block.id === original.id ? [block, ...copy] : block,
+    );
+    return { ...connection, blocks };
+  };
 }
 
 function editBlock(blockId: string, edit: (block: Block) => Block): ConnectionEdit {

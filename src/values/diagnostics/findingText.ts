@@ -3,14 +3,10 @@ import { framingOf } from '../../modbus/link/route';
 import { adviseOn } from '../../modbus/messages/advice';
 import { describeFailure } from '../../modbus/messages/failure';
 import type { Target } from '../../types/model';
-import { unitWord } from '../connections/describeTarget';
+import { type UnitNames, unitTitle } from '../connections/units';
 import { timeText } from '../numbers/durations';
 import { placeText } from '../registers/addressing';
 import { type Finding, isOngoing, type Part } from './unitReports';
-
-export function unitTitle(unitId: number, target: Target): string {
-  return `${unitWord(target.type)} ${unitId}`;
-}
 
 export function partTitle({ what }: Part): string {
   return typeof what === 'string' ? what : placeText(what.functionCode, what.startAddress, what.quantity);
@@ -30,9 +26,9 @@ export function adviceText(trouble: Trouble, target: Target): string {
 }
 
 /** "Unit 2, Coils 0–7: Exception 02 Illegal data address, at 09:41:00". */
-export function findingText({ unitId, trouble, parts }: Finding, target: Target): string {
+export function findingText({ unitId, trouble, parts }: Finding, connection: UnitNames): string {
   if (unitId === null) return troubleText(trouble);
   const place = parts.length > 0 ? `, ${partTitle(parts[0])}` : '';
   const more = parts.length > 1 ? ` (and ${parts.length - 1} more failing)` : '';
-  return `${unitTitle(unitId, target)}${place}${more}: ${troubleText(trouble)}`;
+  return `${unitTitle(connection, unitId)}${place}${more}: ${troubleText(trouble)}`;
 }

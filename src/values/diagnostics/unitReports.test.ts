@@ -38,7 +38,10 @@ function line(blocks = [FIRST, SECOND, OF_UNIT_2]) {
     parts: (index = 0) => units()[index].parts.map((part) => [partTitle(part), ...figureTexts(part.figures)]),
     findings: () =>
       findingsOf(traffic, units())
-        .map((finding) => `${findingText(finding, TCP)} | ${adviceText(finding.trouble, TCP)}`)
+        .map(
+          (finding) =>
+            `${findingText(finding, { target: TCP, units: {} })} | ${adviceText(finding.trouble, TCP)}`,
+        )
         .join('\n'),
   };
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
-import type { Connection } from '../../types/model';
-import { intervalText } from '../../values/numbers/durations';
+import { colors } from '../../../constants/colors';
+import { usePacedPoll } from '../../../hooks/usePacedPoll';
+import type { Connection } from '../../../types/model';
+import { intervalText } from '../../../values/numbers/durations';
 
 const LINE_HEIGHT = 15;
 

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { space } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useAppState';
-import { useRoutes } from '../../hooks/useRoutes';
-import type { Block } from '../../types/model';
-import { rowsOf } from '../../values/registers/rows';
-import { Action } from '../ui/Action';
+import { space } from '../../../constants/metrics';
+import { usePoll } from '../../../hooks/useAppState';
+import { useRoutes } from '../../../hooks/useRoutes';
+import type { Block } from '../../../types/model';
+import { rowsOf } from '../../../values/registers/rows';
+import { Action } from '../../ui/Action';
 
 /** Illegal data address and illegal data value: how devices refuse a hole, or too long a read. */
 const RANGE_EXCEPTIONS = [0x02, 0x03];
@@ -31,5 +30,5 @@ export function SplitOffer({ connectionId, block }: { connectionId: string; bloc
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start', paddingHorizontal: space.medium, backgroundColor: colors.band },
+  line: { alignItems: 'flex-start', paddingHorizontal: space.medium },
 });

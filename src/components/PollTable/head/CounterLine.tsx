@@ -1,15 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { space, TOUCH_SIZE } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useAppState';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
-import { usePollControls } from '../../hooks/usePollControls';
-import { useRoutes } from '../../hooks/useRoutes';
-import { Action } from '../ui/Action';
-import { Icon } from '../ui/Icon';
-import { layout, text } from '../ui/textStyles';
+import { colors } from '../../../constants/colors';
+import { space, TOUCH_SIZE } from '../../../constants/metrics';
+import { usePoll } from '../../../hooks/useAppState';
+import { usePacedPoll } from '../../../hooks/usePacedPoll';
+import { usePollControls } from '../../../hooks/usePollControls';
+import { useRoutes } from '../../../hooks/useRoutes';
+import { Action } from '../../ui/Action';
+import { Icon } from '../../ui/Icon';
+import { layout, text } from '../../ui/textStyles';
 
 interface Props {
   connectionId: string;
