@@ -1,6 +1,7 @@
 import { isBitCode } from '../modbus/pdu/pdu';
 import type { ReadCode, RegisterSettings } from '../types/model';
-import { DEFAULT_MODE, MODES } from '../values/registers/displayModes';
+import { widthOf as registersOf } from '../values/codecs/kinds';
+import { DEFAULT_MODE } from '../values/registers/displayModes';
 
 /** One line of a register map, before it has a unit id or a block. */
 export interface MapValue {
@@ -14,5 +15,5 @@ export interface MapValue {
 /** How many addresses the value takes. */
 export function widthOf({ functionCode, settings }: MapValue): number {
   if (isBitCode(functionCode)) return 1;
-  return Number(settings.showAs?.split(':')[1] ?? MODES[settings.displayMode ?? DEFAULT_MODE].words);
+  return registersOf({ displayMode: settings.displayMode ?? DEFAULT_MODE, showAs: settings.showAs });
 }

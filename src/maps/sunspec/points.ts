@@ -21,7 +21,7 @@ const TYPES = {
   uint16: { displayMode: 'uint16', notAvailable: '0xFFFF' },
   uint32: { displayMode: 'uint32-abcd', notAvailable: '0xFFFFFFFF' },
   uint64: { displayMode: 'int64-abcdefgh', showAs: 'unsigned', notAvailable: '0xFFFFFFFFFFFFFFFF' },
-  acc32: { displayMode: 'uint32-abcd', notAvailable: '0x00000000' },
+  acc32: { displayMode: 'uint32-abcd', notAvailable: '0' },
   float32: { displayMode: 'float32-abcd', notAvailable: 'NaN' },
 } satisfies Record<string, Partial<RegisterSettings>>;
 
@@ -63,7 +63,7 @@ export function bits(alias: string, names?: string, type: 'uint16' | 'uint32' = 
 }
 
 export function text(alias: string, registers: number): Point {
-  return { settings: { ...BLANK_REGISTER, alias, showAs: `text:${registers}`, notAvailable: '0x0000' } };
+  return { settings: { ...BLANK_REGISTER, alias, showAs: `text:${registers}`, notAvailable: 'empty' } };
 }
 
 /** Names for the numbers from `first` on, with commas between them. A dash stands for a number without one. */

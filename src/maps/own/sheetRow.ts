@@ -1,0 +1,4 @@
+export interface SheetRow {
+  line: number;
+  cells: string[];
+}
