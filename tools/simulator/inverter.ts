@@ -1,6 +1,7 @@
-import { SimulatedDevice } from './device';
+import { type Access, type Refusal, RegisterDevice } from './registerDevice';
 
 const BASE = 40000;
+const [VENDOR, PRODUCT, VERSION] = ['Simulated', 'Inverter 5K', '1.2.0'];
 const NO_UNSIGNED = 0xffff;
 const NO_SIGNED = 0x8000;
 const STATE = { sleeping: 2, tracking: 4 };
@@ -17,20 +18,20 @@ const model = (id: number, ...body: number[][]): number[] => [id, body.flat().le
  * A three-phase SunSpec solar inverter with two DC inputs. It has holding registers from 40000 and nothing else,
  * and shares no code with the client.
  */
-export class SimulatedInverter extends SimulatedDevice {
+export class SimulatedInverter extends RegisterDevice {
   /** Nearly every measurement then reads as not available. */
   isNight = false;
-  private requests = 0;
+  override identity: string[] | null = [VENDOR, PRODUCT, VERSION];
+  private readonly end = BASE + this.registers(0).length;
+  private reads = 0;
 
-  override handle(pdu: Uint8Array): Uint8Array {
-    if (pdu[0] !== 3) return Uint8Array.of(pdu[0] | 0x80, 1);
-    const offset = ((pdu[1] << 8) | pdu[2]) - BASE;
-    const quantity = (pdu[3] << 8) | pdu[4];
-    if (quantity < 1 || quantity > 125) return Uint8Array.of(0x83, 3);
-    const registers = this.registers(++this.requests);
-    if (offset < 0 || offset + quantity > registers.length) return Uint8Array.of(0x83, 2);
-    const bytes = registers.slice(offset, offset + quantity).flatMap((word) => [word >> 8, word]);
-    return Uint8Array.of(3, bytes.length, ...bytes);
+  protected override refusalOf({ code, start, quantity }: Access): Refusal | null {
+    if (code !== 3) return 1;
+    return start < BASE || start + quantity > this.end ? 2 : null;
+  }
+
+  protected override beforeRead(): void {
+    this.holding.set(this.registers(++this.reads), BASE);
   }
 
   private registers(tick: number): number[] {
@@ -52,15 +53,10 @@ export class SimulatedInverter extends SimulatedDevice {
     ];
     return [
       ...text('SunS', 2),
-      ...model(
+      ...model(1, text(VENDOR, 16), text(PRODUCT, 16), text('', 8), text(VERSION, 8), text('SIM-0001', 16), [
         1,
-        text('Simulated', 16),
-        text('Inverter 5K', 16),
-        text('', 8),
-        text('1.2.0', 8),
-        text('SIM-0001', 16),
-        [1, NO_SIGNED],
-      ),
+        NO_SIGNED,
+      ]),
       // Each line of measurements ends with their power of ten.
       ...model(
         103,
