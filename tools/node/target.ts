@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 
-import { BAUD } from '../../src/constants/limits';
+import { BAUD, type Bounds, RTU_UNIT, TCP_UNIT } from '../../src/constants/limits';
 import type { Route } from '../../src/modbus/link/route';
 import { parseEndpoint } from '../../src/values/input/typedHost';
 import { integerArgument, required } from './commandLine';
@@ -16,6 +16,10 @@ export const TARGET_OPTIONS = {
   baud: { type: 'string', default: '9600' },
   framing: { type: 'string' },
 } as const;
+
+export function unitBoundsOn({ framing }: Route): Bounds {
+  return framing === 'rtu' ? RTU_UNIT : TCP_UNIT;
+}
 
 export function parseTarget(positionals: string[], options: { baud: string; framing?: string }): Route {
   if (positionals.length !== 1) throw new Error('Give one TARGET');
