@@ -1,6 +1,6 @@
 import { ADDRESS } from '../../constants/limits';
 import type { ReadOutcome } from '../../modbus/client/client';
-import { describeFailure, type Failure, isFinalException } from '../../modbus/messages/failure';
+import { describeFailure, type Failure } from '../../modbus/messages/failure';
 import { modelAt, type SunSpecModel } from './sunSpecModel';
 
 export type { SunSpecModel };
@@ -31,6 +31,9 @@ export const MAX_MODELS = 200;
 const isHopeless = ({ kind }: Failure): boolean =>
   kind === 'unreachable' || kind === 'adapter' || kind === 'cancelled';
 
+/** Devices say with exceptions 01 to 04 that nothing is there. "Busy" does not say so. */
+const isRefusal = (failure: Failure): boolean => failure.kind === 'exception' && failure.code <= 4;
+
 async function findMarker({ read, isCancelled }: SunSpecSearch): Promise<Omit<SunSpecResult, 'models'>> {
   const unanswered: Failure[] = [];
   for (const base of BASES) {
@@ -39,7 +42,7 @@ async function findMarker({ read, isCancelled }: SunSpecSearch): Promise<Omit<Su
     if (outcome.ok) {
       if (MARKER.every((word, index) => outcome.cells[index] === word)) return { base, problem: null };
     } else if (isHopeless(outcome.failure)) return { base: null, problem: describeFailure(outcome.failure) };
-    else if (!isFinalException(outcome.failure)) unanswered.push(outcome.failure);
+    else if (!isRefusal(outcome.failure)) unanswered.push(outcome.failure);
   }
   // Some devices stay silent at an address that they lack. Any other failure leaves the question open.
   const doubt = unanswered.find(({ kind }) => kind !== 'timeout' || unanswered.length === BASES.length);

@@ -61,7 +61,7 @@ export const BATTERY: Point[] = [
   state('Battery type', `${numbered(0, CHEMISTRIES)};99=Other`),
   state('Battery state', `${numbered(1, BATTERY_STATES)};99=Fault`),
   value('Battery vendor state', 'uint16'),
-  value('Warranty date in days from 2000', 'uint32'),
+  value('Warranty end date', 'uint32'),
   bits('Battery events', numbered(0, BATTERY_EVENTS)),
   bits('Battery events 2'),
   bits('Battery vendor events 1'),
