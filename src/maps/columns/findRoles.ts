@@ -1,0 +1,153 @@
+import { addressReader } from '../spellings/address';
+import { readOrder } from '../spellings/byteOrder';
+import { isNothing, remembered } from '../spellings/cellText';
+import { readNameList } from '../spellings/nameList';
+import { readScale } from '../spellings/scale';
+import { readTable } from '../spellings/table';
+import { isCommonUnit } from '../spellings/unit';
+import { readType } from '../spellings/valueType';
+import { type Hints, hintsOf, SURE } from './headings';
+import type { Role, Roles } from './roles';
+
+interface Sample {
+  heading: string;
+  hints: Hints;
+  /** Those that hold something. */
+  cells: string[];
+  /** Their share of the rows. */
+  fill: number;
+}
+
+/** How well a column suits a role, given how sure its heading makes that role. 0 rules it out. */
+type Judge = (column: Sample, hint: number) => number;
+
+/** The share of cells that must suit a role, with a heading that suggests it and without. */
+const SOME = 0.3;
+const NEARLY_ALL = 0.8;
+
+const SAMPLE_CELLS = 200;
+const POWER_OF_TEN = /^(1\/|[x*])?(10*([.,]0)?|0[.,]0*1)$/i;
+const ACCESS = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|read.*)$/i;
+
+function share(cells: string[], suits: (cell: string) => unknown): number {
+  return cells.length === 0 ? 0 : cells.filter(remembered(suits)).length / cells.length;
+}
+
+function variety({ cells }: Sample): number {
+  return cells.length === 0 ? 0 : new Set(cells).size / cells.length;
+}
+
+function isUnnamed({ hints }: Sample): boolean {
+  return Object.keys(hints).length === 0;
+}
+
+function isRising({ cells }: Sample): boolean {
+  const rises = cells.filter(
+    (cell, index) => Number(cells[index - 1]) >= 0 && Number(cell) > Number(cells[index - 1]),
+  );
+  return rises.length > 0 && rises.length >= NEARLY_ALL * (cells.length - 1);
+}
+
+/** For contents that give a role away. Under a sure heading they may be anything, and are asked about later. */
+function byContents(suits: (cell: string, hint: number) => unknown): Judge {
+  return (column, hint) => {
+    const fit = share(column.cells, (cell) => suits(cell, hint));
+    if (fit >= (hint ? SOME : NEARLY_ALL) && (hint || !column.hints.other))
+      return hint + 4 * fit * column.fill;
+    return hint === SURE && column.fill > 0 && share(column.cells, (cell) => ACCESS.test(cell)) < SOME
+      ? 1
+      : 0;
+  };
+}
+
+function byHeading(suits: RegExp): Judge {
+  return ({ cells }, hint) => (hint && share(cells, (cell) => suits.test(cell)) >= SOME ? hint : 0);
+}
+
+const judgeAddress: Judge = (column, hint) => {
+  const { heading, cells, fill } = column;
+  if (!hint && !isUnnamed(column)) return 0;
+  const fit = share(cells, addressReader(heading, cells));
+  if (fit < (hint ? SOME : NEARLY_ALL) || (!hint && variety(column) < SOME)) return 0;
+  const countsRows = cells.every((cell, index) => cell === String(index + 1));
+  return hint + 3 * fit * fill + variety(column) - (countsRows ? 0.5 : 0);
+};
+
+/** A scale that is passed over gives wrong values, so a column of 1, 10 and 0.1 counts under any unknown heading. */
+const judgeScale: Judge = (column, hint) => {
+  const { cells } = column;
+  if (cells.length === 0) return 0;
+  if (hint) {
+    const fit = share(cells, (cell) => readScale(cell).ok);
+    return hint > 1 || fit >= SOME ? hint + fit : 0;
+  }
+  const hasFactors = share(cells, (cell) => POWER_OF_TEN.test(cell)) >= NEARLY_ALL;
+  return isUnnamed(column) && hasFactors && cells.some((cell) => cell !== '1') ? 1 : 0;
+};
+
+const judgeUnit: Judge = (column, hint) => {
+  const fit = share(column.cells, isCommonUnit);
+  return hint || (isUnnamed(column) && fit >= 0.5) ? hint + fit : 0;
+};
+
+const judgeName: Judge = (column, hint) => {
+  const fit = share(column.cells, (cell) => /[^\d\s.,+~-]/.test(cell) && !/^0x/i.test(cell));
+  if (fit < SOME || column.hints.other || (!hint && variety(column) < SOME)) return 0;
+  return (hint + 2 * fit + variety(column)) * column.fill;
+};
+
+const judgeValues: Judge = ({ cells, fill, hints }) => (hints.notes ? 0 : share(cells, readNameList) * fill);
+
+const judgeNotes: Judge = ({ cells, fill }, hint) => hint && fill * (hint + 20 * share(cells, readNameList));
+
+/** In the order in which the roles take their columns. */
+const JUDGES: Record<Role, Judge> = {
+  address: judgeAddress,
+  type: byContents((cell, hint) => {
+    const type = readType(cell);
+    return type && (hint || type.kind !== 'foreign');
+  }),
+  // A lone digit or letter is a table only under a heading that says so.
+  table: byContents(
+    (cell, hint) => (hint > 1 || !/^(\w|\d\d|0x\w+|[\d.,]+)$/i.test(cell)) && readTable(cell),
+  ),
+  order: byContents(readOrder),
+  end: byHeading(/\d/),
+  length: byHeading(/^\d+ ?[a-z]*$/i),
+  bit: byHeading(/\d/),
+  decimals: byHeading(/^\d$/),
+  divisor: byHeading(/./),
+  scale: judgeScale,
+  // Beside an address, "Offset" is often the same address counted another way.
+  offset: (column, hint) => (column.fill > 0 && !isRising(column) ? hint : 0),
+  unit: judgeUnit,
+  name: judgeName,
+  values: judgeValues,
+  notes: judgeNotes,
+};
+
+/** Reads on until it has enough cells, so a column that starts far down is still seen. */
+function sampleOf(heading: string, rows: string[][], column: number): Sample {
+  const cells: string[] = [];
+  let seen = 0;
+  while (seen < rows.length && cells.length < SAMPLE_CELLS) {
+    const cell = rows[seen++][column];
+    if (cell && !isNothing(cell)) cells.push(cell);
+  }
+  return { heading, hints: hintsOf(heading), cells, fill: seen && cells.length / seen };
+}
+
+/** Gives each role the free column whose heading and contents suit it best, the leftmost on a tie. */
+export function findRoles(headings: string[], rows: string[][]): Roles {
+  const free = new Map(headings.map((heading, index) => [index, sampleOf(heading, rows, index)]));
+  const roles: Roles = {};
+  for (const [role, judge] of Object.entries(JUDGES) as [Role, Judge][]) {
+    let best = 0;
+    for (const [index, column] of free) {
+      const score = judge(column, column.hints[role] ?? 0);
+      if (score > best) [best, roles[role]] = [score, index];
+    }
+    free.delete(roles[role] ?? -1);
+  }
+  return roles;
+}

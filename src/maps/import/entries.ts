@@ -1,0 +1,99 @@
+import { MAX_TEXT_LENGTH } from '../../constants/limits';
+import type { Order32, ReadCode } from '../../types/model';
+import { accept, type Parsed, reject } from '../../values/input/parsed';
+import { cellsOf, headingOf, type MapSheet } from '../columns/mapSheet';
+import { type Role, ROLES } from '../columns/roles';
+import { addressReader, type WrittenAddress } from '../spellings/address';
+import { readOrder } from '../spellings/byteOrder';
+import { isNothing, oneLine, quoted, remembered } from '../spellings/cellText';
+import { readNameList } from '../spellings/nameList';
+import { readTable } from '../spellings/table';
+import { isCommonUnit } from '../spellings/unit';
+import { readType } from '../spellings/valueType';
+import type { Entry } from './entry';
+import { lengthReader } from './lengths';
+import { scalingReader } from './scalings';
+
+type Columns = Record<Role, string[]>;
+
+/** A separator inside a cell moves the cells after it. In a description at the end of the row, it moves none. */
+function isShifted({ headerLength, roles }: MapSheet, cells: string[]): boolean {
+  if (headerLength === 0 || cells.length <= headerLength) return false;
+  const endsInProse = roles.notes === headerLength - 1 || roles.name === headerLength - 1;
+  return !(endsInProse && /^\D/.test(cells[headerLength - 1])) && cells.slice(headerLength).some(Boolean);
+}
+
+/** With what other columns add: the last address, and a bit's number. */
+function readAddresses(sheet: MapSheet, cells: Columns): (WrittenAddress | null)[] {
+  const read = addressReader(headingOf(sheet, 'address'), cells.address);
+  // A column that gives every row bit 0 says nothing.
+  const hasBits = cells.bit.some((cell) => cell !== '0');
+  const isBit = remembered(
+    (cell) => hasBits && /\d/.test(cell) && !/^(0\D+(15|31)|(15|31)\D+0|16|32|64)$/.test(cell),
+  );
+  const isBitUnit = remembered((cell) => /^bit ?\d/i.test(cell));
+  return cells.address.map((cell, index) => {
+    const address = read(cell);
+    if (!address) return null;
+    const end = cells.end[index] && read(cells.end[index]);
+    if (end && end.number >= address.number) address.length = end.number - address.number + 1;
+    if (isBit(cells.bit[index]) || isBitUnit(cells.unit[index])) address.isPart = true;
+    return address;
+  });
+}
+
+/** One answer can stand for one unknown spelling of the order, but not for two. */
+function orderReader(cells: string[]): (cell: string) => Parsed<Order32 | undefined> {
+  const unknown = [...new Set(cells)].filter((cell) => !readOrder(cell));
+  return remembered((cell) =>
+    unknown.length > 1 && unknown.includes(cell) && !isNothing(cell) && !/^(false|no|0)$/i.test(cell)
+      ? reject(`The byte order ${quoted(cell)} is not understood`)
+      : accept(readOrder(cell)),
+  );
+}
+
+/** Reads the row with a given index. How a cell reads can depend on the rest of its column. */
+export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode) => Parsed<Entry> {
+  const cells = Object.fromEntries(ROLES.map((role) => [role, cellsOf(sheet, role)])) as Columns;
+  const addresses = readAddresses(sheet, cells);
+  const types = cells.type.map(remembered(readType));
+  const tableOf = remembered(readTable);
+  const lengthOf = remembered(lengthReader(headingOf(sheet, 'length'), cells.length, types));
+  const orderOf = orderReader(cells.order.filter((_, index) => (types[index]?.bits ?? Infinity) > 16));
+  const scalingOf = scalingReader(sheet, addresses);
+  const listOf = remembered(readNameList);
+  const isMeasure = remembered(isCommonUnit);
+
+  return (index, section) => {
+    const row = sheet.rows[index];
+    const address = addresses[index];
+    if (isShifted(sheet, row.cells))
+      return reject('More cells than the header: put quotes around a cell that holds the separator');
+    if (!address)
+      return reject(
+        isNothing(cells.address[index]) ? 'No address' : `${quoted(cells.address[index])} is not an address`,
+      );
+    const scaling = scalingOf(index);
+    if (!scaling.ok) return scaling;
+    const order = orderOf(cells.order[index]);
+    if (!order.ok) return order;
+    // The numbers in the description of a measured value are examples or limits.
+    const notes = isMeasure(scaling.value.unit) ? '' : cells.notes[index];
+    return accept({
+      row,
+      address,
+      table: tableOf(cells.table[index]),
+      tableText: cells.table[index],
+      section,
+      type: types[index],
+      typeText: cells.type[index],
+      length: address.length ?? lengthOf(cells.length[index]),
+      room: Infinity,
+      isShared: false,
+      order: cells.order[index] === '' ? types[index]?.order : order.value,
+      name: oneLine(cells.name[index] || cells.notes[index], MAX_TEXT_LENGTH),
+      scaling: scaling.value,
+      nameList: listOf(cells.values[index]) ?? listOf(cells.unit[index]) ?? listOf(notes),
+    });
+  };
+}

@@ -1,0 +1,88 @@
+import { createReadStream } from 'node:fs';
+import { resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+
+import { MAX_MAP_BYTES } from '../../../src/constants/limits';
+import { blocksFor } from '../../../src/maps/blocksFor';
+import { type MapSheet, withRole } from '../../../src/maps/columns/mapSheet';
+import { draftMap } from '../../../src/maps/import/draft';
+import type { SkippedRow } from '../../../src/maps/import/entry';
+import { openMap } from '../../../src/maps/import/openMap';
+import { previewMap } from '../../../src/maps/import/preview';
+import { type Question, questionsOf } from '../../../src/maps/import/questions';
+import { mapText } from '../../../src/maps/own/writeOwnMap';
+import { accept, type Parsed, reject } from '../../../src/values/input/parsed';
+import { countText } from '../../../src/values/numbers/counts';
+import { runCommand } from '../../node/commandLine';
+import { type MapArguments, parseMapArguments, USAGE } from './arguments';
+
+interface Conversion {
+  /** Null if no row could be taken. */
+  text: string | null;
+  skipped: SkippedRow[];
+}
+
+function chooseSheet(sheets: MapSheet[], { sheetName, roles }: MapArguments): Parsed<MapSheet> {
+  const names = sheets.map(({ name }) => `“${name}”`);
+  const sheet = sheets.find(
+    ({ name }) => !sheetName || !name || name.toLowerCase() === sheetName.toLowerCase(),
+  );
+  if (!sheet)
+    return reject(`There is no sheet “${sheetName}” with cells. The workbook has ${names.join(', ')}.`);
+  if (!sheetName && sheets.length > 1)
+    console.error(`Read the sheet ${names[0]}. --sheet takes ${names.slice(1).join(', ')}.`);
+  if (roles.some(([, column]) => column !== null && column >= sheet.columns.length))
+    return reject(`--column: the file has ${countText(sheet.columns.length, 'column')}`);
+  return accept(roles.reduce((changed, [role, column]) => withRole(changed, role, column), sheet));
+}
+
+function questionText({ id, text, choices }: Question): string {
+  return [text, ...choices.map(({ answer, label }) => `  --${id} ${answer.padEnd(9)}${label}`)].join('\n');
+}
+
+function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Conversion> {
+  const sheet = chooseSheet(sheets, options);
+  if (!sheet.ok) return sheet;
+  const draft = draftMap(sheet.value);
+  if (!draft.ok) return reject(`${draft.error}\n  --column address=N`);
+  const open = questionsOf(draft.value, options.answers).filter(({ id }) => !options.answers[id]);
+  if (open.length > 0) return reject(open.map(questionText).join('\n'));
+  const { rows, skipped } = previewMap(draft.value, options.answers);
+  const blocks = blocksFor(
+    rows.map(({ value }) => value),
+    { unitIds: [1] },
+  );
+  return accept({ text: rows.length > 0 ? mapText({ blocks }) : null, skipped });
+}
+
+async function convert(options: MapArguments): Promise<Parsed<Conversion>> {
+  // npm runs a script in the project's root, wherever it was called.
+  const path = resolve(process.env.INIT_CWD ?? '', options.file);
+  // One byte past the limit is enough to refuse the file.
+  const opened = await openMap(await buffer(createReadStream(path, { end: MAX_MAP_BYTES })));
+  if (!opened.ok) return opened;
+  if (opened.value.kind === 'other') return convertSheet(opened.value.sheets, options);
+  const { contents, settings, skipped } = opened.value.map;
+  return accept({ text: mapText(contents, settings), skipped });
+}
+
+function fail(message: string): void {
+  console.error(message);
+  process.exitCode = 2;
+}
+
+async function main(): Promise<void> {
+  if (process.argv.includes('--help')) return console.log(USAGE);
+  const converted = await convert(parseMapArguments(process.argv.slice(2)));
+  if (!converted.ok) return fail(converted.error);
+  const { text, skipped } = converted.value;
+  process.stderr.write(
+    skipped.map((row) => `Skipped line ${row.line}: ${row.reason} [${row.text}]\n`).join(''),
+  );
+  if (text === null) return fail('No row could be taken.');
+  process.stdout.write(text);
+}
+
+// A reader such as `head` may leave early.
+process.stdout.on('error', () => process.exit(0));
+runCommand(main, USAGE);
