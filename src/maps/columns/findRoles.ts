@@ -1,7 +1,7 @@
 import { addressReader } from '../spellings/address';
 import { readOrder } from '../spellings/byteOrder';
 import { isNothing, remembered } from '../spellings/cellText';
-import { readNameList } from '../spellings/nameList';
+import { findNameList } from '../spellings/nameList';
 import { readScale } from '../spellings/scale';
 import { readTable } from '../spellings/table';
 import { isCommonUnit } from '../spellings/unit';
@@ -96,9 +96,9 @@ const judgeName: Judge = (column, hint) => {
   return (hint + 2 * fit + variety(column)) * column.fill;
 };
 
-const judgeValues: Judge = ({ cells, fill, hints }) => (hints.notes ? 0 : share(cells, readNameList) * fill);
+const judgeValues: Judge = ({ cells, fill, hints }) => (hints.notes ? 0 : share(cells, findNameList) * fill);
 
-const judgeNotes: Judge = ({ cells, fill }, hint) => hint && fill * (hint + 20 * share(cells, readNameList));
+const judgeNotes: Judge = ({ cells, fill }, hint) => hint && fill * (hint + 20 * share(cells, findNameList));
 
 /** In the order in which the roles take their columns. */
 const JUDGES: Record<Role, Judge> = {

@@ -2,12 +2,11 @@ import type { ReadCode } from '../../types/model';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { filledCells, hasNumber } from '../columns/header';
 import { headingOf, type MapSheet } from '../columns/mapSheet';
-import { oneLine } from '../spellings/cellText';
 import { tablesNamedIn } from '../spellings/table';
-import type { SheetRow } from '../tables/sheet';
+import { type SkippedRow, skippedRow } from '../tables/sheet';
 import { type Counting, possibleCountings } from './counting';
 import { entryReader } from './entries';
-import type { Entry, SkippedRow } from './entry';
+import type { Entry } from './entry';
 
 /** All that a sheet says by itself. */
 export interface MapDraft {
@@ -18,12 +17,7 @@ export interface MapDraft {
   countings: Counting[];
 }
 
-const ROW_TEXT_LENGTH = 100;
 const TABLE_STRIDE = 10_000_000;
-
-export function skippedRow({ line, cells }: SheetRow, reason: string): SkippedRow {
-  return { line, text: oneLine(filledCells(cells).join(', '), ROW_TEXT_LENGTH), reason };
-}
 
 /** A heading that names no table leaves the section as it is, and one that names several ends it. */
 function sectionAfter(section: ReadCode | undefined, heading: string): ReadCode | undefined {

@@ -6,7 +6,7 @@ import { type Role, ROLES } from '../columns/roles';
 import { addressReader, type WrittenAddress } from '../spellings/address';
 import { readOrder } from '../spellings/byteOrder';
 import { isNothing, oneLine, quoted, remembered } from '../spellings/cellText';
-import { readNameList } from '../spellings/nameList';
+import { findNameList } from '../spellings/nameList';
 import { readTable } from '../spellings/table';
 import { isCommonUnit } from '../spellings/unit';
 import { readType } from '../spellings/valueType';
@@ -61,7 +61,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
   const lengthOf = remembered(lengthReader(headingOf(sheet, 'length'), cells.length, types));
   const orderOf = orderReader(cells.order.filter((_, index) => (types[index]?.bits ?? Infinity) > 16));
   const scalingOf = scalingReader(sheet, addresses);
-  const listOf = remembered(readNameList);
+  const listOf = remembered(findNameList);
   const isMeasure = remembered(isCommonUnit);
 
   return (index, section) => {

@@ -40,10 +40,3 @@ export interface Entry {
   scaling: Scaling;
   nameList: NameList | null;
 }
-
-export interface SkippedRow {
-  line: number;
-  /** The row's cells, to know it by. */
-  text: string;
-  reason: string;
-}

@@ -2,6 +2,7 @@ import { MAX_MAP_ROWS } from '../../constants/limits';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { hasNumber } from '../columns/header';
 import { type MapSheet, toMapSheet } from '../columns/mapSheet';
+import { isComment } from '../own/header';
 import { isOwnMap, type OwnMap, readOwnMap } from '../own/readOwnMap';
 import { readSheets } from '../tables/readSheets';
 import { EMPTY, TOO_MANY_ROWS } from '../tables/refusals';
@@ -25,6 +26,8 @@ export async function openMap(source: Uint8Array | string): Promise<Parsed<Opene
   const filled = read.value.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) return reject(EMPTY);
   if (isOwnMap(filled[0].rows)) {
+    if (filled[0].rows.filter((row) => !isComment(row)).length > MAX_MAP_ROWS + 1)
+      return reject(TOO_MANY_ROWS);
     const map = readOwnMap(filled[0].rows);
     return map.ok ? accept({ kind: 'own', map: map.value }) : map;
   }

@@ -1,7 +1,7 @@
 import { ADDRESS } from '../../constants/limits';
 import { type MapValue, widthOf } from '../mapValue';
-import { type MapDraft, skippedRow } from './draft';
-import type { SkippedRow } from './entry';
+import { type SkippedRow, skippedRow } from '../tables/sheet';
+import type { MapDraft } from './draft';
 import { type Answers, decide, DEPENDS_ON, type QuestionId } from './questions';
 import { resolver } from './resolve';
 

@@ -1,9 +1,13 @@
 import { ADDRESS } from '../../constants/limits';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Order32, ReadCode, RegisterSettings } from '../../types/model';
+import { checkKind } from '../../values/codecs/kinds';
+import { parseNames } from '../../values/codecs/nameList';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
-import { checkRegister } from '../../values/input/registerForm';
+import { DEFAULT_MODE } from '../../values/registers/displayModes';
+import { BLANK_REGISTER } from '../../values/registers/rows';
 import type { MapValue } from '../mapValue';
+import type { NameList } from '../spellings/nameList';
 import type { ValueType } from '../spellings/valueType';
 import { type Counting, placeOf } from './counting';
 import type { Entry, Scaling } from './entry';
@@ -66,31 +70,35 @@ export function formulaOf(scaling: Scaling, shape: Shape, use: FactorUse): strin
   return formula === 'x' ? '' : formula;
 }
 
+/** Null if the list does not suit the type, and the number shows instead. */
+function withNames(plain: RegisterSettings, { showAs, text }: NameList): RegisterSettings | null {
+  const displayMode = plain.displayMode ?? DEFAULT_MODE;
+  const names = checkKind(showAs, displayMode).ok && parseNames(text, { displayMode, showAs });
+  return names && names.ok && names.value ? { ...plain, showAs, names: names.value } : null;
+}
+
 /** Without the name, so that rows can share the work. */
 function settingsOf(entry: Entry, shape: Shape, decisions: Decisions): Parsed<RegisterSettings> {
-  const { scaling, nameList } = entry;
-  const formula = formulaOf(scaling, shape, decisions.factors);
-  const settings: RegisterSettings = {
-    alias: '',
-    unit: '',
-    formula,
-    ...displayOf(shape, entry.order ?? decisions.order),
-  };
-  if (shape.kind === 'bit' || shape.kind === 'text') return accept(settings);
+  const { unit, decimals, scaleAddress } = entry.scaling;
+  const plain = { ...BLANK_REGISTER, ...displayOf(shape, entry.order ?? decisions.order) };
+  if (shape.kind === 'bit' || shape.kind === 'text') return accept(plain);
+  const formula = formulaOf(entry.scaling, shape, decisions.factors);
   if (/^x[*/]0(?![.\d])/.test(formula)) return reject('A scale of 0');
-  settings.unit = scaling.unit;
-  if (scaling.decimals !== undefined) settings.decimals = scaling.decimals;
-  if (scaling.scaleAddress) {
-    const place = placeOf(entry, decisions.counting, scaling.scaleAddress);
-    if (!place.ok) return reject(`Its scale register: ${place.error}`);
-    settings.scaleRegister = place.value.address;
-  }
-  // Names that do not suit the type are left out, and the number shows.
-  const takesNames = nameList && !formula && !settings.showAs && shape.kind !== 'float';
-  if (takesNames && checkRegister({ ...settings, ...nameList }).ok)
-    return accept({ ...settings, ...nameList });
-  const checked = checkRegister(settings);
-  return checked.ok ? accept(settings) : reject(Object.values(checked.errors).join('. '));
+  const isScaled = formula !== '' || scaleAddress !== undefined;
+  const named = entry.nameList && !isScaled && !plain.showAs && withNames(plain, entry.nameList);
+  if (named) return accept(named);
+  if (plain.displayMode === 'hex16' && !isScaled) return accept(plain);
+  const scalePlace = scaleAddress && placeOf(entry, decisions.counting, scaleAddress);
+  if (scalePlace && !scalePlace.ok) return reject(`Its scale register: ${scalePlace.error}`);
+  return accept({
+    ...plain,
+    // Hex takes no formula.
+    displayMode: plain.displayMode === 'hex16' ? 'uint16' : plain.displayMode,
+    formula,
+    unit,
+    ...(decimals !== undefined && { decimals }),
+    ...(scalePlace && { scaleRegister: scalePlace.value.address }),
+  });
 }
 
 /** Turns entries into values under one set of decisions. */
@@ -101,7 +109,7 @@ export function resolver(decisions: Decisions): (entry: Entry) => Parsed<MapValu
     if (!layout.ok) return layout;
     const { table, address, shape } = layout.value;
     const ofScaling = known.get(entry.scaling) ?? new Map<string, Parsed<RegisterSettings>>();
-    const key = `${table} ${entry.typeText} ${shape.width} ${entry.order} ${entry.nameList?.showAs} ${entry.nameList?.names}`;
+    const key = `${table} ${entry.typeText} ${shape.width} ${entry.order} ${entry.nameList?.text}`;
     const settings = ofScaling.get(key) ?? settingsOf(entry, shape, decisions);
     known.set(entry.scaling, ofScaling.set(key, settings));
     if (!settings.ok) return settings;

@@ -10,6 +10,20 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+export interface SkippedRow {
+  line: number;
+  /** The row's first cells, to know it by. */
+  text: string;
+  reason: string;
+}
+
+const ROW_TEXT_LENGTH = 80;
+
+export function skippedRow({ line, cells }: SheetRow, reason: string): SkippedRow {
+  const text = cells.filter(isFilled).join(', ').slice(0, ROW_TEXT_LENGTH);
+  return { line, text: text.replace(/\s+/g, ' '), reason };
+}
+
 export function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }
