@@ -5,10 +5,11 @@ import { type Counters, NO_COUNTS } from '../modbus/client/traffic';
 import type { AdapterFailure } from '../modbus/messages/failure';
 import type { Connection, LastStatus } from '../types/model';
 import { sameTarget } from '../values/connections/describeTarget';
+import { unitSettings } from '../values/connections/units';
 import { sameRange } from '../values/registers/addressing';
 import type { Sample } from '../values/registers/sample';
 import { connectionRemoved, connectionSaved } from './connections';
-import { ageFeed, extendFeed, type Feeds, type Freshness, hasWorsened } from './feed';
+import { ageFeed, extendFeed, type Feed, type Feeds, type Freshness, hasWorsened } from './feed';
 
 export type PollStatus = 'stopped' | 'starting' | 'polling' | 'paused';
 
@@ -75,6 +76,21 @@ function keepValidFeeds(poll: Poll, connection: Connection, previous: Connection
   return { ...poll, feeds: Object.fromEntries(unchanged.map(({ id }) => [id, poll.feeds[id]])) };
 }
 
+/** A unit that is switched off keeps its history, but has no live value and no failure. */
+function restOffUnits(poll: Poll, connection: Connection): Poll {
+  const rested = connection.blocks.flatMap(({ id, unitId }): [string, Feed][] => {
+    const feed = poll.feeds[id];
+    const isDue = feed && (feed.live || feed.failure) && unitSettings(connection, unitId).isOff;
+    return isDue ? [[id, { ...feed, live: false, failure: null }]] : [];
+  });
+  if (rested.length === 0) return poll;
+  return {
+    ...poll,
+    feeds: { ...poll.feeds, ...Object.fromEntries(rested) },
+    urgentChanges: poll.urgentChanges + 1,
+  };
+}
+
 /** A plain reducer: this runs every cycle, where Immer's proxies would cost a hundred times more. */
 export function pollsReducer(state: Polls = {}, action: UnknownAction): Polls {
   if (pollUpdated.match(action)) {
@@ -85,7 +101,7 @@ export function pollsReducer(state: Polls = {}, action: UnknownAction): Polls {
     const { connection, previous } = action.payload;
     const poll = state[connection.id];
     return poll && previous
-      ? { ...state, [connection.id]: keepValidFeeds(poll, connection, previous) }
+      ? { ...state, [connection.id]: restOffUnits(keepValidFeeds(poll, connection, previous), connection) }
       : state;
   }
   return connectionRemoved.match(action) ? { ...state, [action.payload]: undefined } : state;

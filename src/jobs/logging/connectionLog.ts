@@ -65,7 +65,7 @@ export class ConnectionLog {
     if (!register) return;
     this.recorder.end();
     this.openLog();
-    this.context.services.notify('info', `New log started: the mode, formula or unit of ${register} changed`);
+    this.context.services.notify('info', `New log started: the settings of ${register} changed`);
   }
 
   pollStopped(stoppedBy: AdapterFailure | null = null): void {

@@ -41,7 +41,7 @@ describe('a log', () => {
   test('gives way to a new one when a formula changes, so that each keeps one scale', async () => {
     const { id, session, poll, blockId } = await logging([range(0, 1)], 2);
     await jobs.catalog.edit(id, changeRegister(blockId, 0, { ...REGISTER, formula: 'x/10000' }));
-    expect(toasts).toEqual(['New log started: the mode, formula or unit of U1.HR0 changed']);
+    expect(toasts).toEqual(['New log started: the settings of U1.HR0 changed']);
     await until(() => poll().log.rowCount >= 2);
     session.stop();
     const values = [];

@@ -10,6 +10,8 @@ const CYCLE_JITTER_MS = 100;
 /** When one connection's samples were taken, and how soon the next ones are due. */
 export class PollTimeline {
   private run = 0;
+  /** By unit id. To be switched off ends a unit's run. */
+  private readonly unitBreaks: number[] = [];
   private sleptMs = 0;
   /** How far the wall clock was ahead of the monotonic one when the last run ended. */
   private wallLead: number | null = null;
@@ -32,8 +34,14 @@ export class PollTimeline {
     this.wallLead = this.clock.wall() - this.clock.now();
   }
 
-  sample(cells: Sample['cells'], failure: Sample['failure']): Sample {
-    return { at: this.clock.wall(), steadyAt: this.now(), run: this.run, cells, failure };
+  noteEdit(): void {
+    for (const [unitId, unit] of Object.entries(this.connection().units))
+      if (unit?.isOff) this.unitBreaks[Number(unitId)] = (this.unitBreaks[Number(unitId)] ?? 0) + 1;
+  }
+
+  sample(unitId: number, cells: Sample['cells'], failure: Sample['failure']): Sample {
+    const run = this.run + (this.unitBreaks[unitId] ?? 0);
+    return { at: this.clock.wall(), steadyAt: this.now(), run, cells, failure, peers: undefined };
   }
 
   beginCycle(): void {

@@ -6,11 +6,12 @@ import type { PollStatus } from '../../reducers/polls';
 import { errorText } from '../../services/errorText';
 import type { Block, Connection } from '../../types/model';
 import { sameTarget } from '../../values/connections/describeTarget';
-import { sameRange } from '../../values/registers/addressing';
+import { unitSettings } from '../../values/connections/units';
 import { type JobContext, prepareLink } from '../context';
 import { ConnectionLog } from '../logging/connectionLog';
 import { LastStatusKeeper } from './lastStatus';
 import { PollTimeline } from './pollTimeline';
+import { ReadingRouter } from './readingRouter';
 import { ReadingSink } from './readingSink';
 
 const STOPPED = 'Polling was stopped';
@@ -26,8 +27,8 @@ export class Session {
   private status: PollStatus = 'stopped';
   private starts = 0;
   private loop: PollLoop<Block> | null = null;
-  private blocksById: Map<string, Block>;
   private endWork: (() => void) | null = null;
+  private readonly readings: ReadingRouter;
   private readonly timeline: PollTimeline;
   private readonly lastStatus: LastStatusKeeper;
   private readonly unsubscribe: () => void;
@@ -41,7 +42,7 @@ export class Session {
     this.log = new ConnectionLog(context, connection, (changes) => this.sink.flush(changes));
     this.sink = new ReadingSink(context, connection.id, this.traffic, this.log, this.timeline);
     this.client = this.newClient();
-    this.blocksById = byId(connection.blocks);
+    this.readings = new ReadingRouter(connection, this.sink, this.log);
     this.lastStatus = new LastStatusKeeper(context, connection.id);
     this.unsubscribe = context.conditions.onChange(() => this.followConditions());
   }
@@ -82,10 +83,9 @@ export class Session {
     if (this.status !== 'stopped') this.log.start();
   }
 
-  /** Has a running poll read this block next, however long its interval. */
+  /** Has a running poll read this block and its scale registers next, however long its interval. */
   readNext(blockId: string): void {
-    const block = this.blocksById.get(blockId);
-    if (block) this.loop?.readNext(block);
+    for (const block of this.readings.beginOutOfTurn(blockId)) this.loop?.readNext(block);
   }
 
   resetCounters(): void {
@@ -98,13 +98,15 @@ export class Session {
     const previous = this.connection;
     this.sink.flush();
     this.connection = connection;
+    this.readings.update(connection);
+    this.timeline.noteEdit();
     this.log.connectionChanged(connection);
     if (!sameTarget(connection.target, previous.target)) {
       this.changeTarget();
     } else if (connection.blocks !== previous.blocks || connection.target !== previous.target) {
       this.client.cancelWaitingWrites(EDITED);
     }
-    if (connection.blocks !== previous.blocks) this.blocksById = byId(connection.blocks);
+    if (this.loop) this.noteIfAllOff();
     this.loop?.reschedule();
   }
 
@@ -158,6 +160,7 @@ export class Session {
       client: this.client,
       clock: this.context.services.clock,
       blocks: () => this.beginCycle(),
+      isSkipped: ({ unitId }) => unitSettings(this.connection, unitId).isOff,
       intervalMs: () => this.connection.pollMs,
       onReading: (...reading) => this.onReading(...reading),
       onCycle: (timing) => this.onCycle(timing),
@@ -173,30 +176,34 @@ export class Session {
     if (!this.loop) return;
     this.loop.stop();
     this.loop = null;
+    this.readings.endCycle();
     this.timeline.endRun();
   }
 
   private beginCycle(): Block[] {
     this.timeline.beginCycle();
     this.lastStatus.beginCycle();
-    return this.connection.blocks;
+    this.noteIfAllOff();
+    return this.readings.beginCycle();
+  }
+
+  private noteIfAllOff(): void {
+    if (this.readings.blocks.all.length === 0) this.lastStatus.show('never');
   }
 
   private onReading(asked: Block, outcome: ReadOutcome, outOfTurn: boolean): void {
     const failure = outcome.ok ? null : outcome.failure;
     if (failure?.kind === 'adapter') return this.stop(failure);
-    const block = this.blocksById.get(asked.id);
-    if (!block || !sameRange(block, asked)) return;
-    if (!outOfTurn) this.timeline.noteReading(block.id, failure);
-    const sample = this.timeline.sample(outcome.ok ? outcome.cells : null, failure);
-    this.sink.add(block, sample);
-    this.lastStatus.noteReading(outcome.ok);
-    // A log has one row for each register and cycle.
-    if (outOfTurn) this.sink.flush();
-    else this.log.record(block, sample);
+    const block = this.readings.blocks.current(asked);
+    if (block && !outOfTurn) this.timeline.noteReading(block.id, failure);
+    if (block) this.lastStatus.noteReading(outcome.ok);
+    const sample = this.timeline.sample(asked.unitId, outcome.ok ? outcome.cells : null, failure);
+    // The reply of an edited block is not shown, but others may wait for its scale registers.
+    this.readings.add(block ?? asked, sample, outOfTurn);
   }
 
   private onCycle(cycle: CycleTiming): void {
+    this.readings.endCycle();
     this.sink.flush({ cycle });
     this.lastStatus.endCycle();
   }
@@ -205,8 +212,4 @@ export class Session {
     this.status = status;
     this.sink.flush({ status, stoppedBy, ...(status === 'polling' && { cycle: null }) });
   }
-}
-
-function byId(blocks: Block[]): Map<string, Block> {
-  return new Map(blocks.map((block) => [block.id, block]));
 }

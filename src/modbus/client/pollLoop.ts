@@ -15,6 +15,8 @@ export interface PollOptions<Block extends ReadRange> {
   clock: Clock;
   /** Read at the start of each cycle. */
   blocks(): readonly Block[];
+  /** Asked at each block's turn, for what must not wait until the next cycle. */
+  isSkipped?(block: Block): boolean;
   intervalMs(): number;
   /** `outOfTurn`: the read came from `readNext`, so no `onCycle` need follow soon. */
   onReading(block: Block, outcome: ReadOutcome, outOfTurn: boolean): void;
@@ -36,7 +38,7 @@ export class PollLoop<Block extends ReadRange> {
   }
 
   async run(): Promise<void> {
-    const { client, clock, blocks, intervalMs, onReading, onCycle } = this.options;
+    const { client, clock, blocks, isSkipped, intervalMs, onReading, onCycle } = this.options;
     const { plan } = this;
     const release = client.hold();
     let previousStart: number | null = null;
@@ -46,6 +48,7 @@ export class PollLoop<Block extends ReadRange> {
         for (const block of plan.begin(blocks())) {
           if (this.urgent.length > 0) await this.readUrgent();
           if (this.stopped) return;
+          if (isSkipped?.(block)) continue;
           const excuse = plan.excuse(block);
           const outcome = excuse ?? (await client.read(block));
           if (this.stopped) return;

@@ -16,27 +16,31 @@ const LINE = new RegExp(
   'i',
 );
 const EXAMPLE = 'as in 0=Stop;1=Run';
-const TOO_MANY = `At most ${MAX_NAMES} names`;
 
 const nextEntry = (sign: string): RegExp => new RegExp(`[ ,|/]${NUMBER} ?(?:${sign})`, 'i');
-/** A line goes on as it began, so that `1=Ratio 1:10` and `2: From 12:00` are one name each. */
+/** A line goes on as it began, so that `1=Ratio 1:10` is one name. */
 const NEXT_ENTRY: Record<string, RegExp> = {
   '=': nextEntry('='),
-  ':': nextEntry('=|:(?!\\d)'),
-  ':digit': nextEntry('[=:]'),
+  ':': nextEntry('[=:]'),
   '-': nextEntry('=|-(?!\\d)'),
-  ' ': new RegExp(`(?:[,|] ?(?=\\S+ )|[ ,|/](?=\\S+ ?=))${NUMBER}(?: ?=| )`, 'i'),
+  ' ': new RegExp(`[,|] ?${NUMBER} `, 'i'),
 };
+/** In a name, the rest of an entry that was not understood, as of `1-5=Spare`. */
+const STRAY_ENTRY = /(?:\d|0x[\da-f]+) ?=/i;
 
 function splitLine(line: string): Entry[] | null {
   const [, first, sign = ' ', rest] = LINE.exec(line) ?? [];
   if (!first) return null;
-  const parts = [first, ...rest.split(NEXT_ENTRY[sign === ':' && /^\d/.test(rest) ? ':digit' : sign])];
+  const parts = [first, ...rest.split(NEXT_ENTRY[sign])];
   const entries: Entry[] = [];
-  for (let i = 0; i < parts.length; i += 2)
-    entries.push([parts[i], parts[i + 1].replace(/(?:,| [|/]) ?$/, '').trim()]);
-  // `0 Stop 1 Run` may be one name or two.
-  return sign === ' ' && entries.some(([, name]) => / \d+ /.test(name)) ? null : entries;
+  for (let i = 0; i < parts.length; i += 2) {
+    const name = parts[i + 1].trim().replace(/ ?[,|/]$/, '');
+    // `0 Stop 1 Run` may be one name or two.
+    if (STRAY_ENTRY.test(name) || /[,|/]$/.test(name) || (sign === ' ' && / \d+ /.test(name))) return null;
+    entries.push([parts[i], name]);
+  }
+  // So may `2: From 12:00`.
+  return sign === ':' && rest.startsWith(' ') && /\d:\d/.test(rest) ? null : entries;
 }
 
 function splitEntries(text: string): Parsed<Entry[]> {
@@ -45,7 +49,7 @@ function splitEntries(text: string): Parsed<Entry[]> {
     const line = toPlain(typed).replace(/ +/g, ' ').trim();
     const found = line === '' ? [] : splitLine(line);
     if (!found) return reject(`Give “${line.slice(0, 40)}” as a number and a name, ${EXAMPLE}`);
-    if (entries.length + found.length > MAX_NAMES) return reject(TOO_MANY);
+    if (entries.length + found.length > MAX_NAMES) return reject(`At most ${MAX_NAMES} names`);
     entries.push(...found);
   }
   return accept(entries);

@@ -4,9 +4,16 @@ import type { LogRow } from '../../types/model';
 
 const NEWLINE = '\r\n';
 const STARTS_LIKE_FORMULA = /^[=+\-@\t\r]/;
+/** A spreadsheet would drop a serial number's first zeros and last digits, or make a date of a version. */
+const LOOKS_LIKE_NUMBER = /^(?=.*\d)[\d .,:/%$()e+-]+$/i;
 
 /** The byte-order mark makes spreadsheets read the file as UTF-8. */
 export const CSV_HEAD = `\ufefftimestamp,register,alias,raw,value,error${NEWLINE}`;
+
+/** For the `value` column, in which only the recorder can tell text from a number. */
+export function guardDeviceText(text: string): string {
+  return STARTS_LIKE_FORMULA.test(text) || LOOKS_LIKE_NUMBER.test(text) ? `'${text}` : text;
+}
 
 /** Only the alias is the user's text. Guarding every column would turn negative values into text. */
 function guardAlias(row: LogRow): LogRow {

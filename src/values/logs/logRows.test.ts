@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
 
-import { blockOf } from '../../../tools/testing/fixtures';
+import { blockOf, SEEDED } from '../../../tools/testing/fixtures';
 import { CSV_HEAD, csvLines } from './csv';
 import { exportName } from './exportName';
 import { appendLogRows } from './logRows';
@@ -30,6 +31,49 @@ test('a wide value stands in its first register’s row, and its partner logs th
     ['U1.HR2', '', '0xFFFF', '-1', ''],
     ['U1.HR3', '', '0x0000', 'ERR', 'Division by zero'],
   ]);
+});
+
+test('names and bits log their number, decimals every digit, and n/a no value', () => {
+  const block = blockOf(
+    {},
+    {
+      0: { showAs: 'names', names: '4=MPPT' },
+      1: { showAs: 'bits', names: '0=Ready' },
+      2: { formula: 'x/1000', decimals: 1, displayMode: 'int16' },
+      3: { notAvailable: '0x8000' },
+    },
+  );
+  expect(log(block, { cells: [4, 0x0201, 0xfb2e, 0x8000] }).map((row) => row.slice(3))).toEqual([
+    ['0x0004', '4', ''],
+    ['0x0201', '513', ''],
+    ['0xFB2E', '-1.234', ''],
+    ['0x8000', '', 'Not available'],
+  ]);
+});
+
+function loggedText(bytes) {
+  const buffer = Buffer.concat([Buffer.from(bytes)], 8);
+  const cells = [0, 2, 4, 6].map((at) => buffer.readUInt16BE(at));
+  const csv = csvLines(log(blockOf({}, { 0: { showAs: 'text:4' } }), { cells }));
+  expect(csv.split(/\r\n|[\r\n]/)).toHaveLength(5);
+  return parse(csv)[0][4];
+}
+
+test.each([
+  ...['=1+1', ' +A1', '-5', '@SUM(A1)', '00712', '1.2.3', '12E45'].map((text) => [text, `'${text.trim()}`]),
+  ...['SMA', 'a,"b"', '°C', 'SN 12'].map((text) => [text, text]),
+])('the device’s text %j stays text in a spreadsheet as %j', (text, cell) => {
+  expect(loggedText(text)).toBe(cell);
+});
+
+test('any words log as one line of text, of the counted size', () => {
+  const byte = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('=+-@",; \t\r\n\u2028\ufeff')));
+  fc.assert(
+    fc.property(fc.array(byte, { minLength: 8, maxLength: 8 }), (bytes) => {
+      expect(loggedText(bytes)).not.toMatch(/^[=+\-@]|[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u);
+    }),
+    SEEDED,
+  );
 });
 
 test('a failed read logs its error for every address, and no value', () => {

@@ -2,12 +2,12 @@ import { format } from 'date-fns/format';
 
 import { describeFailure } from '../../modbus/messages/failure';
 import type { Block, LogRow } from '../../types/model';
-import { DIVISION_BY_ZERO } from '../codecs/codec';
+import { DIVISION_BY_ZERO, NOT_AVAILABLE, type Value } from '../codecs/codec';
 import { registerKey } from '../registers/addressing';
 import { type Row, rowsOf } from '../registers/rows';
 import type { Sample } from '../registers/sample';
-import { rawText, shownText } from '../registers/shownValue';
-import { csvLines, utf8Length } from './csv';
+import { rawText, valueOf } from '../registers/shownValue';
+import { csvLines, guardDeviceText, utf8Length } from './csv';
 
 /** What stays the same for one address from cycle to cycle. */
 interface Column {
@@ -21,9 +21,22 @@ interface Column {
 
 const EMPTY_LINE_BYTES = utf8Length(csvLines([['', '', '', '', '', '']]));
 
-/** Only these two fields can need quotes, or more than a byte a character. Measuring them is slow. */
-function freeTextBytes(alias: string, error: string): number {
-  return alias || error ? utf8Length(csvLines([['', '', alias, '', '', error]])) - EMPTY_LINE_BYTES : 0;
+const PLAIN_TEXT = /^[\w .'/:+-]*$/;
+
+/** Only free text can need quotes, or more than a byte a character. Measuring it is slow. */
+function freeTextBytes(alias: string, other: string): number {
+  if (!alias && PLAIN_TEXT.test(other) && other === other.trim()) return other.length;
+  return utf8Length(csvLines([['', '', alias, '', '', other]])) - EMPTY_LINE_BYTES;
+}
+
+/** Fills a line's `value` and `error`, and returns their size as CSV. */
+function putValue(line: LogRow, value: Value): number {
+  if (value.is === 'number') return (line[4] = value.text).length;
+  if (value.is === 'text') return freeTextBytes('', (line[4] = guardDeviceText(value.text)));
+  if (value === NOT_AVAILABLE) line[5] = 'Not available';
+  else line[4] = value.text;
+  if (value === DIVISION_BY_ZERO) line[5] = 'Division by zero';
+  return line[4].length + line[5].length;
 }
 
 function layOutColumns(block: Block): Column[] {
@@ -51,7 +64,7 @@ function columnsOf(block: Block): Column[] {
 export function appendLogRows(
   rows: LogRow[],
   block: Block,
-  { at, cells, failure }: Sample,
+  { at, cells, failure, peers }: Sample,
   limit: number,
 ): number {
   const timestamp = format(at, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
@@ -62,10 +75,10 @@ export function appendLogRows(
   for (let offset = 0; offset < columns.length && offset < limit; offset++) {
     const { key, alias, row, fixedBytes } = columns[offset];
     const raw = cells ? rawText(cells, offset, row?.width ?? 1) : '';
-    const value = cells && row ? shownText(row, cells) : '';
-    const note = value === DIVISION_BY_ZERO.text ? 'Division by zero' : '';
-    rows.push([timestamp, key, alias, raw, value, error || note]);
-    bytes += fixedBytes + timestamp.length + raw.length + value.length + errorBytes + note.length;
+    const line: LogRow = [timestamp, key, alias, raw, '', error];
+    bytes += fixedBytes + timestamp.length + raw.length + errorBytes;
+    if (cells && row) bytes += putValue(line, valueOf(row, cells, peers));
+    rows.push(line);
   }
   return bytes;
 }

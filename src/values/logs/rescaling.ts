@@ -9,7 +9,14 @@ function formulaText({ block, address, formula }: Row): string | undefined {
 
 function sameScale(a: Row, b: Row): boolean {
   return (
-    a.address === b.address && a.mode === b.mode && a.unit === b.unit && formulaText(a) === formulaText(b)
+    a.address === b.address &&
+    a.mode === b.mode &&
+    a.codec === b.codec &&
+    a.width === b.width &&
+    a.scaleRegister === b.scaleRegister &&
+    a.notAvailable?.text === b.notAvailable?.text &&
+    a.unit === b.unit &&
+    formulaText(a) === formulaText(b)
   );
 }
 
@@ -21,7 +28,7 @@ function rowsLike({ block, address }: Row, blocks: Block[]): Row[] {
 }
 
 /**
- * The first register to which an edit gives another mode, formula or unit than it was logged with.
+ * The first register to which an edit gives another mode, kind, scale, unit or "not available" than it was logged with.
  * `logged` holds every version of a block in the log, as a register can leave and come back.
  */
 export function rescaledRegister(logged: Iterable<Block>, before: Block[], after: Block[]): string | null {

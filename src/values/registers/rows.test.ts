@@ -25,3 +25,13 @@ test('only settings inside a wider value count as hidden', () => {
   expect(hiddenAddresses(blockOf(FLOATS, registers))).toEqual([13]);
   expect(hiddenAddresses(blockOf({ ...FLOATS, functionCode: 1 }, registers))).toEqual([]);
 });
+
+test('text takes its own registers in a block of any mode, and says so when the block is too short', () => {
+  const registers = { 11: { showAs: 'text:3' }, 13: { alias: 'Inside' } };
+  const block = blockOf({ ...FLOATS, quantity: 6 }, registers);
+  expect(rowsOf(block).map(({ width }) => width)).toEqual([1, 3, 2]);
+  expect(hiddenAddresses(block)).toEqual([13]);
+  expect(reasons({ ...block, quantity: 3 })[1]).toBe(
+    'This text needs registers 11–13, but the block ends at 12.',
+  );
+});

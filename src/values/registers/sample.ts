@@ -8,7 +8,7 @@ export interface Sample {
   at: number;
   /** On the connection's timeline, which never runs backwards: for ages and charts. */
   steadyAt: number;
-  /** Samples of different runs have a stop or a pause between them. */
+  /** Samples of different runs have a stop, a pause or a time with their unit off between them. */
   run: number;
   cells: Cells | null;
   failure: Failure | null;

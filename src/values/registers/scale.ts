@@ -6,6 +6,7 @@ import { readsRegister } from './addressing';
 /** Finds the blocks that read a register, and searches only once for each. */
 export class Readers {
   private readonly found = new Map<number, Block[]>();
+  private readonly scales = new Map<Block, Block[]>();
 
   constructor(private readonly blocks: readonly Block[]) {}
 
@@ -16,6 +17,19 @@ export class Readers {
     if (!readers)
       this.found.set(key, (readers = this.blocks.filter((block) => readsRegister(block, range, address))));
     return readers;
+  }
+
+  /** The other blocks that read this one's scale registers. */
+  scalesOf(block: Block): Block[] {
+    let scales = this.scales.get(block);
+    if (!scales) {
+      const readers = Object.values(block.registers).flatMap((settings) => {
+        const address = settings?.scaleRegister;
+        return address === undefined || readsRegister(block, block, address) ? [] : this.of(block, address);
+      });
+      this.scales.set(block, (scales = [...new Set(readers)]));
+    }
+    return scales;
   }
 }
 

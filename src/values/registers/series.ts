@@ -1,4 +1,4 @@
-import type { Value } from '../codecs/codec';
+import { NOT_AVAILABLE, type Value } from '../codecs/codec';
 import { type Decimal, type Extremes, extremesOf } from '../numbers/decimal';
 import type { Row } from './rows';
 import type { Sample } from './sample';
@@ -50,8 +50,11 @@ function memoOf(row: Row): Memo {
 }
 
 function recall({ points }: Memo, row: Row, sample: Sample): Point {
-  let point = points.get(sample);
-  if (!point) points.set(sample, (point = derive(row, sample)));
+  const known = points.get(sample);
+  if (known) return known;
+  const point = derive(row, sample);
+  // A scale register that is not saved yet is not waited for, and may still come in this cycle.
+  if (row.scaleRegister === null || point.value !== NOT_AVAILABLE) points.set(sample, point);
   return point;
 }
 

@@ -1,0 +1,80 @@
+import type { Block } from '../../types/model';
+import type { Sample } from '../../values/registers/sample';
+import { CycleReads, type Readers } from '../../values/registers/scale';
+
+export interface RoundListener {
+  /** The sample has all the scale registers that it will get. */
+  onReady(block: Block, sample: Sample): void;
+  /** The same, but in the order of reading. */
+  onReadyInOrder?(block: Block, sample: Sample): void;
+}
+
+interface Held {
+  block: Block;
+  sample: Sample;
+  /** How many blocks it still waits for. */
+  missing: number;
+  isOvertaken: boolean;
+}
+
+/** One cycle, or the reads after one write. A sample waits here for the blocks that hold its scale registers. */
+export class ReadingRound {
+  private readonly reads: CycleReads;
+  /** From the first sample that waits. */
+  private readonly held: Held[] = [];
+  private readonly waitingFor = new Map<string, Held[]>();
+
+  constructor(
+    private readonly readers: Readers,
+    private readonly listener: RoundListener,
+  ) {
+    this.reads = new CycleReads(readers);
+  }
+
+  /** Gives the sample its peers. */
+  add(block: Block, sample: Sample): void {
+    const peers = (sample.peers = this.reads.add(block, sample.cells));
+    const entry: Held = { block, sample, missing: 0, isOvertaken: false };
+    for (const { id } of sample.cells ? this.readers.scalesOf(block) : []) {
+      if (!peers.cells.has(id)) this.wait(entry, id);
+    }
+    if (entry.missing === 0) this.listener.onReady(block, sample);
+    if (this.held.length > 0) this.release(block, sample);
+    this.held.push(entry);
+    this.drain();
+  }
+
+  /** A newer sample of the block is in view, which the one that waits must not replace. */
+  overtake(blockId: string): void {
+    for (const entry of this.held) if (entry.block.id === blockId) entry.isOvertaken = true;
+  }
+
+  /** A sample that still waits counts as not read. */
+  end(): void {
+    for (const { block, sample, missing } of this.held.splice(0))
+      if (missing === 0) this.listener.onReadyInOrder?.(block, sample);
+  }
+
+  private wait(entry: Held, blockId: string): void {
+    const waiting = this.waitingFor.get(blockId) ?? [];
+    this.waitingFor.set(blockId, waiting);
+    waiting.push(entry);
+    entry.missing++;
+  }
+
+  private release(scales: Block, { cells, steadyAt }: Sample): void {
+    for (const entry of this.waitingFor.get(scales.id) ?? []) {
+      if (--entry.missing > 0 || entry.isOvertaken) continue;
+      // Its age counts from now, or a slow but healthy cycle would leave it overdue.
+      this.listener.onReady(entry.block, cells ? { ...entry.sample, steadyAt } : entry.sample);
+    }
+    this.waitingFor.delete(scales.id);
+  }
+
+  private drain(): void {
+    while (this.held.length > 0 && this.held[0].missing === 0) {
+      const { block, sample } = this.held.shift() as Held;
+      this.listener.onReadyInOrder?.(block, sample);
+    }
+  }
+}
