@@ -78,6 +78,18 @@ test('min and max follow each change of the settings, and leave out text and n/a
   expect(extremes({ showAs: 'text:1' })).toEqual(['—', '—']);
 });
 
+test('a scaled integer has the same digits as exact arithmetic gives', () => {
+  const [fast, exact] = ['', 'x'].map((formula) =>
+    rowWith({ displayMode: 'int32-abcd', scaleRegister: 2, formula }),
+  );
+  fc.assert(
+    fc.property(fc.nat(0xffff), fc.nat(0xffff), fc.integer({ min: -10, max: 10 }), (...words) => {
+      expect(showSample(fast, sampleOf(words))).toBe(showSample(exact, sampleOf(words)));
+    }),
+    SEEDED,
+  );
+});
+
 test('a write shows every digit, and text is not written', () => {
   const inFull = (settings) => showInFull(rowWith({ unit: 'V', ...settings }), [2345], 0);
   expect(inFull({ formula: 'x/100', decimals: 0 })).toBe('23.45 V');

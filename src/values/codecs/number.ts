@@ -29,6 +29,9 @@ function read({ mode, formula }: WholeRow, cells: Cells, offset: number, exponen
   const raw = decodeValue(mode, cells, offset);
   if (!formula && exponent === 0 && (mode.range || Number.isFinite(raw)))
     return { is: 'number', text: rawValueText(mode, raw) };
+  // A double gives back the ten digits of a 32-bit integer unchanged, at a fraction of the cost.
+  if (!formula && mode.range && mode.words <= 2)
+    return { is: 'number', text: String(Number(`${raw}e${exponent}`)) };
   const unscaled = exactValue(mode, raw);
   if (!unscaled) return nonFiniteValue(formula, Number(raw));
   const x = timesPowerOfTen(unscaled, exponent);
