@@ -6,6 +6,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useRoutes } from '../../hooks/useRoutes';
+import { useShareMap } from '../../hooks/useShareMap';
 import type { Connection, Target } from '../../types/model';
 import { describeTarget } from '../../values/connections/describeTarget';
 import { AboutAction } from '../About/AboutAction';
@@ -36,32 +37,50 @@ function AddActions(look: Pick<ActionProps, 'look' | 'stacked'>): ReactNode {
   ));
 }
 
+function ImportAction({ stacked }: Pick<ActionProps, 'stacked'>): ReactNode {
+  const navigation = useRoutes();
+  return (
+    <Action
+      stacked={stacked}
+      icon="file-import-outline"
+      label="Import"
+      onPress={() => navigation.navigate('MapImport', {})}
+    />
+  );
+}
+
 export function ConnectionList(): ReactNode {
   const changes = useConnectionChanges();
   const navigation = useRoutes();
   const attempt = useAttempt();
+  const share = useShareMap();
   const connections = useAppState((state) => state.connections);
   const [question, ask] = useQuestion();
   const [menuFor, setMenuFor] = useState<Connection | null>(null);
 
-  const menuItems = ({ id, name, target }: Connection): MenuItem[] => [
+  const menuItems = (connection: Connection): MenuItem[] => [
     {
       label: 'Edit',
       icon: 'pencil-outline',
-      run: () => navigation.navigate('ConnectionEditor', { type: target.type, connectionId: id }),
+      run: () =>
+        navigation.navigate('ConnectionEditor', {
+          type: connection.target.type,
+          connectionId: connection.id,
+        }),
     },
     {
       label: 'Duplicate',
       icon: 'content-copy',
-      run: () => attempt('duplicate', () => changes.duplicate(id)),
+      run: () => attempt('duplicate', () => changes.duplicate(connection.id)),
     },
+    { label: 'Share', icon: 'share-variant-outline', run: () => share(connection) },
     {
       label: 'Delete',
       icon: 'delete-outline',
       async run() {
         const message = 'Its blocks, aliases and logs are deleted with it.';
-        const answer = await ask({ title: `Delete “${name}”?`, message, yes: 'Delete' });
-        if (answer === 'yes') await attempt('delete', () => changes.remove(id));
+        const answer = await ask({ title: `Delete “${connection.name}”?`, message, yes: 'Delete' });
+        if (answer === 'yes') await attempt('delete', () => changes.remove(connection.id));
       },
     },
   ];
@@ -76,6 +95,7 @@ export function ConnectionList(): ReactNode {
           advice="Add a device by its address, or scan to find one."
         >
           <AddActions look="filled" />
+          <ImportAction />
           <AboutAction />
         </EmptyState>
       </ScrollView>
@@ -108,6 +128,7 @@ export function ConnectionList(): ReactNode {
       />
       <BottomBar>
         <AddActions stacked />
+        <ImportAction stacked />
         <AboutAction stacked />
       </BottomBar>
       {menuFor && (

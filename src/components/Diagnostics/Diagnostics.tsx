@@ -7,10 +7,10 @@ import { useShareDiagnostics } from '../../hooks/useShareDiagnostics';
 import type { Connection } from '../../types/model';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
+import { Tabs } from '../ui/Tabs';
 import { layout } from '../ui/textStyles';
 import { FigureList } from './FigureList';
 import { FrameList } from './FrameList';
-import { Tabs } from './Tabs';
 
 const TABS = ['Figures', 'Frames'] as const;
 

@@ -19,6 +19,9 @@ const INERT_ADDRESSES = [
   'https://reactnavigation.org/',
   'https://redux-toolkit.js.org/',
   'https://redux.js.org/',
+  // XML namespaces of a workbook.
+  'http://purl.oclc.org/',
+  'http://schemas.openxmlformats.org/',
   // The bundler, in development.
   'http://localhost:8081',
   // Assets, in Expo Go.

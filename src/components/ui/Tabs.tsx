@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { TOUCH_SIZE } from '../../constants/metrics';
-import { layout, text } from '../ui/textStyles';
+import { layout, text } from './textStyles';
 
 interface Props<Label> {
   labels: readonly Label[];

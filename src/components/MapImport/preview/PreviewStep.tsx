@@ -1,0 +1,105 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { onEachUnit } from '../../../maps/addContents';
+import { blocksFor } from '../../../maps/blocksFor';
+import type { MapDraft } from '../../../maps/import/draft';
+import { previewMap } from '../../../maps/import/preview';
+import type { Answers } from '../../../maps/import/questions';
+import { MAX_QUANTITY } from '../../../modbus/pdu/pdu';
+import type { Connection, ConnectionSettings, NewBlock } from '../../../types/model';
+import { accept, type Parsed } from '../../../values/input/parsed';
+import { parseInteger } from '../../../values/input/typedNumber';
+import { FieldPair, Fields } from '../../forms/Fields';
+import { TextField } from '../../forms/TextField';
+import { FinishBar } from '../FinishBar';
+import { parseUnits, UnitsField, unitsLabel } from '../UnitsField';
+import { PreviewList } from './PreviewList';
+import { TrialRead } from './TrialRead';
+
+export interface Picks {
+  /** By line of the file. */
+  unticked: ReadonlySet<number>;
+  /** Null follows the unit that the live values came from. */
+  units: string | null;
+  limit: string;
+}
+
+export const UNTOUCHED: Picks = { unticked: new Set(), units: null, limit: '' };
+
+const LIMIT_LABEL = 'Request limit';
+
+function parseLimit(text: string): Parsed<number> {
+  return text.trim() === '' ? accept(Infinity) : parseInteger(text, { min: 1, max: MAX_QUANTITY[1] });
+}
+
+interface Props {
+  draft: MapDraft;
+  answers: Answers;
+  connection: Connection | undefined;
+  device: ConnectionSettings | null;
+  picks: Picks;
+  onChange(changes: Partial<Picks>): void;
+  onFinish(blocks: NewBlock[]): void;
+}
+
+export function PreviewStep({
+  draft,
+  answers,
+  connection,
+  device,
+  picks,
+  onChange,
+  onFinish,
+}: Props): ReactNode {
+  const { unticked } = picks;
+  const { target, defaultUnit: liveUnit = 1 } = device ?? {};
+  const unitsText = picks.units ?? String(liveUnit);
+  const units = parseUnits(unitsText, target);
+  const limit = parseLimit(picks.limit);
+  const unitIds = units.ok ? units.value : [];
+  const maxQuantity = limit.ok ? limit.value : Infinity;
+
+  const preview = useMemo(() => previewMap(draft, answers), [draft, answers]);
+  // Of one unit only, as the units that were typed may make far more blocks than fit.
+  const blocks = useMemo(() => {
+    const listed = preview.rows.map(({ value }) => value);
+    const ticked = listed.filter((_, at) => !unticked.has(preview.rows[at].line));
+    return blocksFor(ticked, { unitIds: [liveUnit], listed, maxQuantity });
+  }, [preview, unticked, liveUnit, maxQuantity]);
+
+  const problem = (): string | null => {
+    if (!units.ok) return `${unitsLabel(target)}: ${units.error}`;
+    if (!limit.ok) return `${LIMIT_LABEL}: ${limit.error}`;
+    if (preview.rows.length === 0) return 'No row can be taken. Go back to change the columns or an answer.';
+    return blocks.length === 0 ? 'Tick at least one value.' : null;
+  };
+
+  return (
+    <>
+      <PreviewList preview={preview} unticked={unticked} onChange={(lines) => onChange({ unticked: lines })}>
+        <Fields>
+          <FieldPair>
+            <UnitsField target={target} value={unitsText} onChange={(text) => onChange({ units: text })} />
+            <TextField
+              label={LIMIT_LABEL}
+              keys="digits"
+              hint="Optional, in registers"
+              value={picks.limit}
+              error={limit.ok ? undefined : limit.error}
+              refusals={0}
+              onChange={(text) => onChange({ limit: text })}
+            />
+          </FieldPair>
+        </Fields>
+        <TrialRead device={device} blocks={blocks} />
+      </PreviewList>
+      <FinishBar
+        connection={connection}
+        blockCount={blocks.length * unitIds.length}
+        skippedCount={preview.skipped.length}
+        problem={problem()}
+        onFinish={() => onFinish(onEachUnit(blocks, unitIds))}
+      />
+    </>
+  );
+}
