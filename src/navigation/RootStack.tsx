@@ -13,6 +13,7 @@ import { ConnectionEditorScreen } from '../screens/ConnectionEditorScreen';
 import { ConnectionsScreen } from '../screens/ConnectionsScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { LogExportScreen } from '../screens/LogExportScreen';
+import { MapImportScreen } from '../screens/MapImportScreen';
 import { PollTableScreen } from '../screens/PollTableScreen';
 import { RegisterDetailScreen } from '../screens/RegisterDetailScreen';
 import { RtuScanScreen } from '../screens/RtuScanScreen';
@@ -69,6 +70,7 @@ export function RootStack(): ReactNode {
         />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="LogExport" component={LogExportScreen} options={{ title: 'Log Export' }} />
+        <Stack.Screen name="MapImport" component={MapImportScreen} options={{ title: 'Import' }} />
         <Stack.Screen name="TcpScan" component={TcpScanScreen} options={{ title: 'TCP Scan' }} />
         <Stack.Screen name="RtuScan" component={RtuScanScreen} options={{ title: 'RTU Scan' }} />
         <Stack.Screen name="About" component={AboutScreen} />
