@@ -54,7 +54,8 @@ export class BlockGatherer {
     if (!settings.ok) return settings.error;
 
     const value = { functionCode, address, settings: settings.value };
-    const width = isAsSaved ? 1 : widthOf(value);
+    const displayMode = settings.value.displayMode ?? note?.displayMode ?? null;
+    const width = isAsSaved ? 1 : widthOf({ ...value, settings: { ...settings.value, displayMode } });
     if (address + width > 0x10000) return 'The value runs past address 65535';
     if (note && !(readsRegister(note, place, address) && readsRegister(note, place, address + width - 1)))
       return `Block ${rangeText(note)} does not read ${spanText(address, width)}`;

@@ -8,7 +8,7 @@ import { toPlain } from '../../values/input/typedText';
 import { readsRegister, sameRange, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE } from '../../values/registers/displayModes';
 import { parseTable } from './header';
-import { firstProblem } from './lineProblems';
+import { firstProblem } from './firstProblem';
 import { parseMode } from './registerCells';
 
 /** What a file says of a block beside its rows. */

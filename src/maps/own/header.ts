@@ -1,7 +1,7 @@
 import type { ReadCode } from '../../types/model';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { READ_CODES, readManualNotation, TABLES } from '../../values/registers/addressing';
-import type { SheetRow } from './sheetRow';
+import type { SheetRow } from '../tables/sheet';
 import { fromCell } from './cellText';
 import { parseMode, REGISTER_COLUMNS } from './registerCells';
 

@@ -3,10 +3,10 @@ import type { ConnectionContents, ConnectionSettings } from '../../types/model';
 import { TOO_MANY_BLOCKS } from '../../values/connections/connectionEdits';
 import { accept, checkFields, type Parsed, reject } from '../../values/input/parsed';
 import { parseInteger } from '../../values/input/typedNumber';
-import type { SheetRow } from './sheetRow';
+import { type SheetRow, type SkippedRow, skippedRow } from '../tables/sheet';
 import { BlockGatherer } from './blockGatherer';
 import { cellsOf, findHeader, isComment, isOwnMap, parseTable, valueRows } from './header';
-import { firstProblem, type SkippedLine, skippedLine } from './lineProblems';
+import { firstProblem } from './firstProblem';
 import { readPreamble } from './settingLines';
 
 export { isOwnMap };
@@ -14,7 +14,7 @@ export { isOwnMap };
 export interface OwnMap {
   settings: Partial<ConnectionSettings>;
   contents: ConnectionContents;
-  skipped: SkippedLine[];
+  skipped: SkippedRow[];
   /** False if the file names no unit id, so that it could serve for any. */
   namesUnits: boolean;
 }
@@ -61,14 +61,14 @@ export function readOwnMap(rows: readonly SheetRow[], unitId?: number): Parsed<O
 
   const badRows = valueRows(rows, header).flatMap((row) => {
     const problem = addRow(row);
-    return problem ? skippedLine(row, problem) : [];
+    return problem ? skippedRow(row, problem) : [];
   });
   const blocks = gatherer.blocks();
   if (blocks.length > MAX_BLOCKS) return reject(`${TOO_MANY_BLOCKS}, and this map needs ${blocks.length}`);
   if (blocks.length === 0 && badRows.length > 0)
     return reject(`No row of the map can be read. Line ${badRows[0].line}: ${badRows[0].reason}`);
   if (blocks.length === 0 && !settings.target) return reject('The map has no rows below its header');
-  const unread = foreign.map((name) => skippedLine(rows[index], `The column “${name}” is not read`));
+  const unread = foreign.map((name) => skippedRow(rows[index], `The column “${name}” is not read`));
   return accept({
     settings,
     contents: { ...contents, blocks },

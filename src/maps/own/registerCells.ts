@@ -8,7 +8,7 @@ import { accept, checkFields, type Parsed, reject } from '../../values/input/par
 import { parseInteger } from '../../values/input/typedNumber';
 import { parseLabel } from '../../values/input/typedText';
 import { DEFAULT_MODE, MODE_LIST, MODES } from '../../values/registers/displayModes';
-import { firstProblem } from './lineProblems';
+import { firstProblem } from './firstProblem';
 
 export const REGISTER_COLUMNS = [
   'name',

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { blockOf, SEEDED, tcpSettings } from '../../../tools/testing/fixtures';
 import { MODE_LIST } from '../../values/registers/displayModes';
-import { readOwnMap } from './readOwnMap';
+import { openMap } from '../import/openMap';
 import { connectionMapText } from './writeOwnMap';
 
 const between = (min, max) => fc.integer({ min, max });
@@ -120,11 +120,8 @@ function resaved(text, options) {
 }
 
 async function imported(text) {
-  return readOwnMap(
-    Papa.parse(text, { delimiter: /table"?(.)"?address/.exec(text)[1], skipEmptyLines: true }).data.map(
-      (cells, at) => ({ line: at + 1, cells }),
-    ),
-  ).value;
+  const opened = await openMap(new TextEncoder().encode(text));
+  return opened.value?.map ?? opened;
 }
 
 test.each([

@@ -11,18 +11,18 @@ import { accept, checkFields, type Parsed, reject } from '../../values/input/par
 import { parseEndpoint } from '../../values/input/typedHost';
 import { parseInteger } from '../../values/input/typedNumber';
 import { parseLabel } from '../../values/input/typedText';
-import type { SheetRow } from './sheetRow';
+import { type SheetRow, type SkippedRow, skippedRow } from '../tables/sheet';
 import { type BlockNote, parseBlockLine } from './blockLines';
 import { fromCell, toCell } from './cellText';
 import { keyOf } from './header';
-import { firstProblem, type SkippedLine, skippedLine } from './lineProblems';
+import { firstProblem } from './firstProblem';
 
 /** What the `#` lines above the header say. */
 export interface Preamble {
   settings: Partial<ConnectionSettings>;
   contents: Omit<ConnectionContents, 'blocks'>;
   notes: BlockNote[];
-  skipped: SkippedLine[];
+  skipped: SkippedRow[];
 }
 
 const integer = (bounds: Bounds) => (text: string) => parseInteger(text, bounds);
@@ -151,7 +151,7 @@ export function readPreamble(comments: readonly SheetRow[]): Preamble {
 
   const skipped = comments.flatMap((row) => {
     const problem = readLine(row.cells);
-    return problem ? skippedLine(row, problem) : [];
+    return problem ? skippedRow(row, problem) : [];
   });
   const settings = withoutAbsent({
     name: given.name,

@@ -11,6 +11,7 @@ import type {
 } from '../../types/model';
 import { textLengthOf } from '../../values/codecs/kinds';
 import { utf8Length } from '../../values/logs/csv';
+import { countText } from '../../values/numbers/counts';
 import { TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE } from '../../values/registers/displayModes';
 import { BLANK_REGISTER, rowsOf } from '../../values/registers/rows';
@@ -85,7 +86,7 @@ export function connectionMapText(connection: Connection): string {
     (sum, { registers }) => sum + (Object.keys(registers).length || 1),
     0,
   );
-  if (rowCount > MAX_MAP_ROWS) throw tooLarge(`${MAX_MAP_ROWS.toLocaleString('en-US')} rows`);
+  if (rowCount > MAX_MAP_ROWS) throw tooLarge(countText(MAX_MAP_ROWS, 'row'));
   // The byte-order mark makes spreadsheets read the file as UTF-8.
   const text = `\ufeff${mapText(connection, connection)}`;
   if (utf8Length(text) > MAX_MAP_BYTES) throw tooLarge(`${MAX_MAP_BYTES / 1e6} MB`);

@@ -5,11 +5,14 @@ import { Traffic } from '../../../src/modbus/client/traffic';
 import { describeWrite } from '../../../src/modbus/client/writeOutcome';
 import { systemClock } from '../../../src/modbus/link/clock';
 import { describeFailure } from '../../../src/modbus/messages/failure';
+import type { Cells } from '../../../src/modbus/pdu/pdu';
 import type { Block } from '../../../src/types/model';
 import { rowsOf } from '../../../src/values/registers/rows';
+import { Readers } from '../../../src/values/registers/scale';
 import { shownText } from '../../../src/values/registers/shownValue';
 import { runCommand } from '../../node/commandLine';
 import { parsePollArguments, USAGE } from './arguments';
+import { rowLines } from './rowLines';
 
 const FLUSH_MS = 10;
 let unwritten = '';
@@ -34,9 +37,8 @@ function readingFields(block: Block, outcome: ReadOutcome, showValues: boolean):
 
 async function main(): Promise<void> {
   if (process.argv.includes('--help')) return console.log(USAGE);
-  const { route, timing, blocks, writes, cycles, intervalMs, showValues } = parsePollArguments(
-    process.argv.slice(2),
-  );
+  const { route, timing, blocks, writes, cycles, intervalMs, showValues, showRows } =
+    await parsePollArguments(process.argv.slice(2));
   const traffic = new Traffic(systemClock);
   const client = createClient({ ...route, clock: systemClock, traffic, timing: () => timing });
   const release = client.hold();
@@ -51,14 +53,19 @@ async function main(): Promise<void> {
     );
   }
   let cycle = 1;
+  const readers = new Readers(blocks);
+  const readings = new Map<Block, Cells | null>();
   const loop: PollLoop<Block> = new PollLoop({
     client,
     clock: systemClock,
     blocks: () => blocks,
     intervalMs: () => intervalMs,
-    onReading: (block, outcome) =>
-      print(`{"cycle":${cycle},"block":${block.id},${readingFields(block, outcome, showValues)}}`),
+    onReading: (block, outcome) => {
+      readings.set(block, outcome.ok ? outcome.cells : null);
+      print(`{"cycle":${cycle},"block":${block.id},${readingFields(block, outcome, showValues)}}`);
+    },
     onCycle: () => {
+      if (showRows) rowLines(cycle, readings, readers).forEach(print);
       if (cycle++ === cycles) loop.stop();
     },
   });

@@ -1,4 +1,0 @@
-export interface SheetRow {
-  line: number;
-  cells: string[];
-}
