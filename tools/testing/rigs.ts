@@ -9,7 +9,7 @@ import { wordAt } from '../../src/modbus/pdu/bytes';
 import { usbService } from '../../src/services/usb';
 import { dialNodeSocket } from '../node/links';
 import { Converter } from '../simulator/converter';
-import { startSimulator } from '../simulator/server';
+import { startConverter, startSimulator } from '../simulator/server';
 import { TcpDevice } from '../simulator/tcpDevice';
 import { SIMULATED_ADAPTER, SimulatedUsb } from '../standIns/usbSerial';
 import { MemoryNetwork } from './memoryNetwork';
@@ -135,15 +135,21 @@ export async function rtuRig({ echoes = false, baud = 19200, ...timing } = {}) {
   };
 }
 
-export function converterRig(timing = {}) {
+export function converterRig({ framing = 'rtu', echoes = false, ...timing } = {}) {
   const clock = new PausedClock();
   const converter = new Converter(clock);
   const network = new MemoryNetwork(clock, converter);
-  const { bus } = converter;
+  const bus = Object.assign(converter.bus, { echoes });
   return {
-    ...rig({ clock, peer: bus, dial: network.dial, framing: 'rtu', unitId: bus.unitId, timing }),
+    ...rig({ clock, peer: bus, dial: network.dial, framing, unitId: bus.unitId, timing }),
     network,
   };
+}
+
+export async function converterSocketRig() {
+  const { tcp, host, port, stop } = await startConverter();
+  const dial = dialNodeSocket(host, port);
+  return rig({ clock: systemClock, peer: tcp.bus, dial, framing: 'rtu', unitId: tcp.bus.unitId, stop });
 }
 
 export const bytes = (text) => Uint8Array.from(text.trim().split(/\s+/), (pair) => parseInt(pair, 16));

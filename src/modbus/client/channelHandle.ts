@@ -1,6 +1,13 @@
 import type { Pacing } from '../link/carrier';
 import type { Route } from '../link/route';
-import type { ModbusTransport, Response, TransportListener } from '../link/transport';
+import {
+  cancelled,
+  DEAF,
+  type ModbusTransport,
+  type Response,
+  type TransportListener,
+} from '../link/transport';
+import { isWrite } from '../pdu/pdu';
 import type { Channel, Member } from './channel';
 
 export interface HandleOptions {
@@ -19,7 +26,8 @@ export const ADAPTER_IN_USE: Response = {
   sent: false,
 };
 
-const DEAF: TransportListener = { frame() {}, opened() {}, lost() {} };
+/** A block on unit 0 may be left from before a change of framing. */
+const BROADCAST = cancelled('In an RTU frame, unit 0 would write to every slave', false);
 
 /** One user's hold on a channel, from its first request until `close`. */
 export class ChannelHandle implements ModbusTransport, Member {
@@ -45,6 +53,7 @@ export class ChannelHandle implements ModbusTransport, Member {
     keepsLink?: boolean,
   ): Promise<Response> {
     return new Promise((resolve) => {
+      if (unitId === 0 && this.route.framing === 'rtu' && isWrite(pdu[0])) return resolve(BROADCAST);
       const channel = this.channel ?? this.open();
       if (!channel) return resolve(ADAPTER_IN_USE);
       channel.submit({

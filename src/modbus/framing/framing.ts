@@ -37,6 +37,8 @@ export interface Framing {
   readonly damage: Failure | null;
   /** Returns the frame to send, and awaits its reply from now on. */
   encode(request: Request): Uint8Array;
+  /** Whether a device of the other framing could take this for a write, after `before` on one socket. */
+  mayPassAsWrite(request: Request, before: Request[]): boolean;
   push(bytes: Uint8Array): void;
   /** Time is up: reports a last verdict on the awaited reply, if the bytes allow one. */
   expire(): void;

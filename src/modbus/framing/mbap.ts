@@ -2,6 +2,7 @@ import type { Failure } from '../messages/failure';
 import { joinBytes, NO_BYTES, wordAt } from '../pdu/bytes';
 import { announcedPduSize, EXCEPTION_PDU_SIZE } from '../pdu/sizes';
 import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from './framing';
+import { isRtuWriteAt } from './misreading';
 
 export const MBAP_UNIT_AT = 6;
 const HEADER_SIZE = 7;
@@ -14,6 +15,16 @@ const MAX_FRAME_SIZE = 260;
 const LAST_ID = 0xffff;
 /** A frame with one of the latest ids is late or a second copy, not a mismatch. */
 const RECENT_IDS = 4096;
+
+function mbapFrame(id: number, { unitId, pdu }: Request): Uint8Array {
+  const frame = new Uint8Array(HEADER_SIZE + pdu.length);
+  frame[0] = id >> 8;
+  frame[1] = id;
+  frame[5] = pdu.length + 1;
+  frame[MBAP_UNIT_AT] = unitId;
+  frame.set(pdu, HEADER_SIZE);
+  return frame;
+}
 
 /** The frame's size if its length, function code and byte count agree, or else 0. */
 function consistentSize(data: Uint8Array, at: number): number {
@@ -69,13 +80,14 @@ export class MbapFraming implements Framing {
     this.awaited = request;
     this.mismatch = null;
     this.heard = false;
-    const frame = new Uint8Array(HEADER_SIZE + request.pdu.length);
-    frame[0] = this.id >> 8;
-    frame[1] = this.id;
-    frame[5] = request.pdu.length + 1;
-    frame[MBAP_UNIT_AT] = request.unitId;
-    frame.set(request.pdu, HEADER_SIZE);
-    return frame;
+    const frame = mbapFrame(this.id, request);
+    // On a serial bus, the id would stand for a slave and a function code.
+    return isRtuWriteAt(frame, 0) ? this.encode(request) : frame;
+  }
+
+  /** A serial slave starts afresh after each silence, so what came before plays no part. */
+  mayPassAsWrite(request: Request): boolean {
+    return mbapFrame(0, request).some((_, at, frame) => isRtuWriteAt(frame, at));
   }
 
   push(chunk: Uint8Array): void {

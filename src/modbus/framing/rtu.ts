@@ -1,8 +1,10 @@
+import { RTU_UNIT } from '../../constants/limits';
 import type { Failure } from '../messages/failure';
 import { joinBytes, matchLength, NO_BYTES, wordAt } from '../pdu/bytes';
 import { announcedPduSize, requestPduSize } from '../pdu/sizes';
 import { crc16 } from './crc';
 import { type FrameSink, type Framing, isAnswer, judgeHead, type Request } from './framing';
+import { holdsMbapWrite } from './misreading';
 
 /** The unit byte and the CRC. */
 const OVERHEAD = 3;
@@ -10,6 +12,10 @@ const OVERHEAD = 3;
 const HEAD_SIZE = 3;
 /** An echo and a reply, each of the largest size. */
 const MAX_BUFFERED = 512;
+
+export function isSlaveId(unitId: number): boolean {
+  return unitId >= RTU_UNIT.min && unitId <= RTU_UNIT.max;
+}
 
 export function rtuFrame(unitId: number, pdu: Uint8Array): Uint8Array {
   const frame = new Uint8Array(pdu.length + OVERHEAD);
@@ -75,6 +81,11 @@ export class RtuFraming implements Framing {
     this.exchange = { request, frame, echoed: false, strayBytes: 0, wrongUnit: null };
     this.damage = null;
     return frame;
+  }
+
+  mayPassAsWrite(request: Request, before: Request[]): boolean {
+    const frames = [...before, request].map(({ unitId, pdu }) => rtuFrame(unitId, pdu));
+    return holdsMbapWrite(frames.reduce(joinBytes));
   }
 
   push(chunk: Uint8Array): void {

@@ -1,5 +1,5 @@
 import type { Timing } from '../../types/model';
-import type { Framing } from '../framing/framing';
+import type { Framing, Request } from '../framing/framing';
 import { type AdapterFailure, type Failure, TIMEOUT } from '../messages/failure';
 import { isWrite } from '../pdu/pdu';
 import { expectedPduSize } from '../pdu/sizes';
@@ -8,7 +8,7 @@ import { Connector } from './connector';
 import type { Exchange } from './exchange';
 import type { LinkFault } from './link';
 import type { ReplySorter } from './replySorter';
-import { FRAMINGS, type Route } from './route';
+import { type FramingName, FRAMINGS, type Route } from './route';
 import { characterMs, silenceMs } from './serialLine';
 import { type Lag, SocketHistory } from './socketHistory';
 import type { Response } from './transport';
@@ -45,7 +45,9 @@ export class Carrier {
 
   private readonly clock: Clock;
   private readonly sorter: ReplySorter;
-  private readonly framing: Framing;
+  /** Each keeps what it has learnt, while connections with different framings take turns. */
+  private readonly framings: Partial<Record<FramingName, Framing>> = {};
+  private framing: Framing;
   private readonly connector: Connector;
   /** A socket can hold undelivered data or die unnoticed. Null for an adapter, which cannot. */
   private readonly socket: SocketHistory | null;
@@ -64,7 +66,7 @@ export class Carrier {
     const { line, framing } = options.route;
     this.clock = options.clock;
     this.sorter = options.sorter;
-    this.framing = new FRAMINGS[framing](this.sorter);
+    this.framing = this.framingNamed(framing);
     this.socket = line ? null : new SocketHistory();
     this.characterMs = line ? characterMs(line) : 0;
     this.silenceMs = line ? silenceMs(line) : 0;
@@ -96,6 +98,18 @@ export class Carrier {
     if (this.socket) this.dropLink(false);
   }
 
+  /** Between exchanges. A socket never carries two framings, whose bytes could join into a write. */
+  reframe(name: FramingName): void {
+    this.close('Another framing');
+    this.framing = this.framingNamed(name);
+    if (this.socket) this.socket.isFramingProven = false;
+  }
+
+  /** The device may expect the other framing, and would then take this request for a write. */
+  needsProof(request: Request): boolean {
+    return this.socket?.isFramingProven === false && this.framing.mayPassAsWrite(request, []);
+  }
+
   retest(): void {
     this.socket?.retest();
   }
@@ -109,6 +123,10 @@ export class Carrier {
 
   private get isWriting(): boolean {
     return this.isAwaiting && this.exchange !== null && isWrite(this.exchange.pdu[0]);
+  }
+
+  private framingNamed(name: FramingName): Framing {
+    return (this.framings[name] ??= new FRAMINGS[name](this.sorter));
   }
 
   private advance(now: number): void {
@@ -125,6 +143,8 @@ export class Carrier {
     // Only a read that can be sent again may find out whether the device is closing the socket.
     if (midFrame || (socket?.mayBeClosing && (this.followsCheck || isWrite(exchange.pdu[0]))))
       this.dropLink(false);
+    if (socket?.unheard?.length && this.framing.mayPassAsWrite(exchange, socket.unheard))
+      this.dropLink(false);
     if (this.connector.isReady) return this.send(exchange, now);
     const timeoutMs = socket ? exchange.timeoutMs : SERIAL_OPEN_MS;
     this.connector.open({ timeoutMs, retry: !exchange.user.isProbing });
@@ -140,7 +160,7 @@ export class Carrier {
 
     this.expiresAt = now + exchange.timeoutMs;
     if (this.socket) {
-      this.socket.sent();
+      this.socket.sent(exchange);
     } else {
       const replySize = frame.length - exchange.pdu.length + expectedPduSize(exchange.pdu);
       this.expiresAt += (frame.length + replySize) * this.characterMs;
@@ -167,7 +187,7 @@ export class Carrier {
     const { outcome } = sorter;
     if (socket) {
       socket.received(bytes.length, sorter.frameCount !== frameCount);
-      if (outcome) socket.replied(now);
+      if (outcome) socket.replied(now, outcome.ok || outcome.failure.kind === 'exception');
       else if (socket.isFlooded) return this.onBroken({ kind: 'not-modbus', flood: true }, now);
     }
     if (framing.outOfStep || socket?.isSpent) this.dropLink(false);

@@ -1,3 +1,4 @@
+import type { Request } from '../framing/framing';
 import { RETRY_MS } from './connector';
 
 /** How long a new socket is watched after its first reply, for a close that follows it. */
@@ -19,6 +20,10 @@ export class SocketHistory {
   isSpent = false;
   /** Sockets in a row that the device has closed without a frame. */
   barrenSockets = 0;
+  /** The device has answered in this framing, and no socket since has been silent from its start. */
+  isFramingProven = false;
+  /** What this socket has carried, or null once it has given an answer. */
+  unheard: Request[] | null = [];
 
   private requests = 0;
   private replies = 0;
@@ -42,8 +47,11 @@ export class SocketHistory {
     return this.closesAfterOneReply > 0 && this.replies === 1;
   }
 
-  sent(): void {
+  sent(request: Request): void {
     this.requests++;
+    if (!this.unheard) return;
+    this.unheard.push(request);
+    this.isFramingProven = false;
   }
 
   received(byteCount: number, hasFrame: boolean): void {
@@ -55,7 +63,12 @@ export class SocketHistory {
     }
   }
 
-  replied(now: number): void {
+  /** `isSound`: the frame was no misfit, as an echo of the request would be. */
+  replied(now: number, isSound: boolean): void {
+    if (isSound) {
+      this.isFramingProven = true;
+      this.unheard = null;
+    }
     this.lagsInRow = 0;
     this.isSpent = now < this.singleUseUntil;
     if (++this.replies === 1) this.usableFrom = now + CLOSE_WATCH_MS;
@@ -86,6 +99,7 @@ export class SocketHistory {
     this.usableFrom = this.requests = this.replies = 0;
     this.bytesSinceFrame = this.timeoutsInRow = this.lagsInRow = 0;
     this.isSpent = this.hasGivenFrame = false;
+    this.unheard = [];
   }
 
   /** Tests afresh whether the device closes after each reply. */

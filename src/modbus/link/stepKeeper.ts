@@ -51,6 +51,7 @@ export class StepKeeper {
 
   /** Between requests. The record stays, as the same devices may answer. */
   reroute(route: Route): void {
+    if (!route.line) return this.carrier.reframe(route.framing);
     this.carrier.close('Other settings');
     this.carrier = this.carrierFor(route);
   }
@@ -84,20 +85,29 @@ export class StepKeeper {
 
   private step(request: Exchange, isAwake: boolean = false): void {
     const { record, carrier } = this;
-    if (record.size === 0 || !this.needsCheck(request)) return carrier.carry(request);
+    const needsProof = carrier.needsProof(request);
+    if (!needsProof && (record.size === 0 || !this.needsCheck(request))) return carrier.carry(request);
     if (++this.steps > MAX_STEPS) return this.finish({ ok: false, failure: TIMEOUT, sent: request.sent });
 
-    const { unitId, pdu, user, timeoutMs } = request;
     const habits = this.habitsOf(request);
-    if (habits.isWorthChecking || isWrite(pdu[0])) {
-      const { answered, twinFirst } = habits;
-      const check = chooseCheck({ pdu, answered, twinFirst, isAwake, owed: record.owedBy(unitId) });
-      carrier.carry({ unitId, pdu: check, isCheck: true, user, timeoutMs, sent: false });
+    if (needsProof || habits.isWorthChecking || isWrite(request.pdu[0])) {
+      this.check(request, isAwake);
     } else if (habits.ignoresChecks && this.quietMs > 0) {
       this.quiet.set(this.options.clock.now() + this.quietMs);
     } else {
       carrier.carry(request);
     }
+  }
+
+  private check(request: Exchange, isAwake: boolean): void {
+    const { unitId, pdu, user, timeoutMs } = request;
+    const habits = this.habitsOf(request);
+    const { answered, twinFirst } = habits;
+    const read = chooseCheck({ pdu, answered, twinFirst, isAwake, owed: this.record.owedBy(unitId) });
+    const check = { unitId, pdu: read, isCheck: true, user, timeoutMs, sent: false };
+    if (!this.carrier.needsProof(check)) return this.carrier.carry(check);
+    habits.missedCheck();
+    this.step(request);
   }
 
   private needsCheck(request: Exchange): boolean {

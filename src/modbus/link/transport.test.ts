@@ -1,11 +1,21 @@
-import { converterRig, memoryRig, rtuRig, socketRig, TIMEOUT_MS, upTo } from '../../../tools/testing/rigs';
+import {
+  converterRig,
+  converterSocketRig,
+  memoryRig,
+  rtuRig,
+  socketRig,
+  TIMEOUT_MS,
+  upTo,
+} from '../../../tools/testing/rigs';
 import { describeWrite } from '../client/writeOutcome';
 
 describe.each([
   ['TCP in memory', memoryRig],
   ['TCP on a socket', socketRig],
   ['RTU', rtuRig],
-  ['RTU over a socket', converterRig],
+  ['RTU over TCP in memory', converterRig],
+  ['RTU over TCP on a socket', converterSocketRig],
+  ['RTU over TCP with an echoing converter', () => converterRig({ echoes: true })],
   ['RTU with an echoing adapter', () => rtuRig({ echoes: true })],
 ])('%s', (_, makeRig) => {
   let rig;

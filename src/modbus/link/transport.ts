@@ -30,6 +30,8 @@ export interface TransportListener {
   answeredLate?(request: Request): void;
 }
 
+export const DEAF: TransportListener = { frame() {}, opened() {}, lost() {} };
+
 /** Carries one request at a time, and opens its link when a request needs it. */
 export interface ModbusTransport {
   /** After one that `keepsLink`, the link's other users wait for the next `request`, `withdraw` or `close`. */
