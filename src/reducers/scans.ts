@@ -16,6 +16,8 @@ export interface ScanHit {
   /** The units that a gateway said it has no device at. */
   absentUnitIds: number[];
   untriedUnitIds: number[];
+  /** On a port where nothing has answered, the first silent unit that a serial slave could be. */
+  silentSlaveId?: number;
   flaw: Flaw | null;
   /** A timeout that every answer would have met. */
   timeoutMs: number;

@@ -6,11 +6,10 @@ import type { Clock } from '../../modbus/link/clock';
 import type { Dial } from '../../modbus/link/link';
 import { framingOf, type Route } from '../../modbus/link/route';
 import type { ModbusTransport, TransportListener } from '../../modbus/link/transport';
-import type { Target } from '../../types/model';
+import type { Target, Timing } from '../../types/model';
 
 /** How many scanned ports are remembered as owing a reply. */
 const MAX_SCANNED = 256;
-const NO_PACING = { settleMs: 0, gapMs: 0 };
 
 function keyOf(target: Target): string {
   return target.type === 'tcp' ? `${target.host.toLowerCase()} ${target.port}` : target.adapterId;
@@ -40,10 +39,20 @@ export class Channels {
   }
 
   /** For scans, which show no values: it connects once and sends no check reads. Close it when done. */
-  probe(target: Target, listener: TransportListener): ModbusTransport {
+  probe(
+    target: Target,
+    listener: TransportListener,
+    { settleMs = 0, gapMs = 0 }: Partial<Timing> = {},
+  ): ModbusTransport {
     const route = this.routeTo(target);
     const channel = (): Channel => this.channelAt(keyOf(target), route);
-    return new ChannelHandle({ route, channel, listener, pacing: () => NO_PACING, isProbing: true });
+    return new ChannelHandle({
+      route,
+      channel,
+      listener,
+      pacing: () => ({ settleMs, gapMs }),
+      isProbing: true,
+    });
   }
 
   private routeTo(target: Target): Route {

@@ -1,4 +1,5 @@
 import { MAX_SCAN_SOCKETS, PORT } from '../../constants/limits';
+import { isSlaveId } from '../../modbus/framing/rtu';
 import type { ScanHit } from '../../reducers/scans';
 import type { TcpTarget } from '../../types/model';
 import type { TcpScanPlan } from '../../values/input/scanForms';
@@ -19,12 +20,13 @@ function summarise(survey: UnitSurvey, plan: TcpScanPlan): Omit<ScanHit, 'rank' 
   const answers = survey.judged('answered');
   const flawed = answers.filter(({ flaw }) => flaw);
   const absent = survey.judged('absent');
-  const telling = answers.length + absent.length > 0 ? flawed : survey.judged('silent');
+  const silent = answers.length + absent.length > 0 ? [] : survey.judged('silent');
   return {
     unitIds: [...answers.filter(({ flaw }) => !flaw), ...flawed].map(({ unitId }) => unitId),
     absentUnitIds: absent.map(({ unitId }) => unitId),
     untriedUnitIds: survey.untried(),
-    flaw: telling.find(({ flaw }) => flaw)?.flaw ?? null,
+    silentSlaveId: silent.map(({ unitId }) => unitId).find(isSlaveId),
+    flaw: [...flawed, ...silent].find(({ flaw }) => flaw)?.flaw ?? null,
     timeoutMs: timeoutFor(answers, plan.timeoutMs),
   };
 }

@@ -44,6 +44,7 @@ export class Traffic {
   private ring: FrameRing;
   /** False after a reset, so that a request from before it counts nowhere. */
   private isInFlight = false;
+  private hasAnsweredLate = false;
   private sentAt = 0;
   private heardAt = -1;
 
@@ -69,7 +70,7 @@ export class Traffic {
     this.ring = new FrameRing(this.clock);
     this.units.clear();
     this.linkTrouble = null;
-    this.isInFlight = false;
+    this.isInFlight = this.hasAnsweredLate = false;
   }
 
   /** A caller that has just read the monotonic clock passes `now`. */
@@ -94,6 +95,7 @@ export class Traffic {
 
   /** A late frame has settled `request`, which had ended without an answer. */
   answeredLate(request: Request): void {
+    this.hasAnsweredLate = true;
     const unit = this.units.get(request.unitId);
     unit?.answeredLate(unit.tallyOf(request));
   }
@@ -131,7 +133,12 @@ export class Traffic {
       this.linkTrouble = { failure, evidence: { hasAnswered: counts.rx > 0 }, at, recoveredAt: null };
     } else {
       tally.err++;
-      unit.failed(tally, request.pdu[0], failure, at);
+      unit.failed(
+        tally,
+        { functionCode: request.pdu[0], isLinkMute: counts.rx === 0 && !this.hasAnsweredLate },
+        failure,
+        at,
+      );
     }
   }
 

@@ -1,6 +1,7 @@
 import { MAX_BLOCKS } from '../../constants/limits';
 import type { Request } from '../framing/framing';
 import type { Clock } from '../link/clock';
+import type { Evidence } from '../messages/advice';
 import { type Failure, isFinalException, isGatewayException } from '../messages/failure';
 import { isWrite } from '../pdu/pdu';
 import { addFigures, newTally, type Tally, type Trouble } from './trafficTally';
@@ -54,10 +55,10 @@ export class UnitTraffic {
     if (this.misses > 0) this.endSilence();
   }
 
-  failed(tally: Tally, functionCode: number, failure: Failure, at: number): void {
+  failed(tally: Tally, known: Evidence, failure: Failure, at: number): void {
     const { answers, misses, lateUntil } = this;
     const evidence = {
-      functionCode,
+      ...known,
       earlierWrongId: this.wrongId,
       hasAnswered: answers > 0,
       answersOthers: tally.trouble?.recoveredAt === null && answers > tally.unitAnswers,

@@ -10,6 +10,14 @@ test.each([
   ['a port that has always refused', REFUSED, {}, /Wrong port/, /restarting/],
   ['a device that worked and now refuses', REFUSED, { hasAnswered: true }, /off or restarting/, /port/],
   ['silence on TCP', TIMEOUT, {}, /unit ID/, /baud|timeout/],
+  ['a port that has never answered', TIMEOUT, { isLinkMute: true }, /RTU over TCP/, /Check the unit ID/],
+  [
+    'a converter that has never answered',
+    TIMEOUT,
+    { isLinkMute: true, isSerial: true, hasConverter: true },
+    /converter’s baud rate/,
+    /RTU over TCP/,
+  ],
   ['silence on a serial bus', TIMEOUT, { isSerial: true }, /baud rate, parity and A\/B wiring/, /connecting/],
   [
     'a slave that falls silent',

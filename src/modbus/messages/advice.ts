@@ -6,6 +6,10 @@ export interface Evidence {
   functionCode?: number;
   /** The request went onto a serial bus as an RTU frame, with no gateway to report a silent slave. */
   isSerial?: boolean;
+  /** Those RTU frames went through a socket. */
+  hasConverter?: boolean;
+  /** No unit on this link has ever sent a frame. */
+  isLinkMute?: boolean;
   /** The device had answered before this failure. */
   hasAnswered?: boolean;
   /** A reply of this unit came late around the time of the failure. */
@@ -63,19 +67,27 @@ const BY_LOST_CONNECTION: Partial<Record<ConnectProblem, string>> = {
   'no-route': 'The device answered before. It may be off or restarting, or the phone has left its network.',
 };
 
-function adviseOnSilence({ isSerial, hasAnswered, answersLate, answersOthers }: Evidence): string {
+function adviseOnFirstSilence({ isSerial, hasConverter, isLinkMute }: Evidence): string {
+  if (hasConverter && isLinkMute) {
+    return 'Check the converter’s baud rate and parity, that it is in transparent mode, the A/B wiring and the unit ID.';
+  }
+  if (isSerial)
+    return 'Check the slave ID, baud rate, parity and A/B wiring. A slave ignores a frame that it cannot read.';
+  return isLinkMute
+    ? 'The port is open but has never answered. A serial converter needs the framing RTU over TCP. Other devices may need another unit ID, or a wait after connecting.'
+    : 'Check the unit ID. Some devices also need a wait after connecting, or a gap between requests.';
+}
+
+function adviseOnSilence(evidence: Evidence): string {
+  const { isSerial, hasAnswered, answersLate, answersOthers } = evidence;
   if (answersLate) return 'Its replies come late: raise the timeout.';
   if (answersOthers) {
     return 'It answers other requests. Check this one’s address and quantity, or set a gap between requests.';
   }
-  if (hasAnswered) {
-    return isSerial
-      ? 'It answered before. Check its power and the A/B wiring, and whether its baud rate or parity has changed.'
-      : 'It answered before. It may be busy, off or restarting; check its power and cable.';
-  }
+  if (!hasAnswered) return adviseOnFirstSilence(evidence);
   return isSerial
-    ? 'Check the slave ID, baud rate, parity and A/B wiring. A slave ignores a frame that it cannot read.'
-    : 'Check the unit ID. Some devices also need a wait after connecting, or a gap between requests.';
+    ? 'It answered before. Check its power and the A/B wiring, and whether its baud rate or parity has changed.'
+    : 'It answered before. It may be busy, off or restarting; check its power and cable.';
 }
 
 function adviseOnTransaction(expected: number, got: number, { earlierWrongId }: Evidence): string {

@@ -27,6 +27,10 @@ export function describeTarget(target: Target): string {
   return `${describeAdapter(adapterId)}, ${baud} baud ${dataBits}${parity}${stopBits}`;
 }
 
+export function overRtu(target: Target): Target {
+  return target.type === 'tcp' ? { ...target, framing: 'rtu' } : target;
+}
+
 export function sameTarget(a: Target, b: Target): boolean {
   const keys = Object.keys({ ...a, ...b }) as (keyof Target)[];
   return keys.every((key) => a[key] === b[key]);

@@ -20,7 +20,8 @@ export function troubleText({ failure, at, recoveredAt }: Trouble): string {
 }
 
 export function adviceText(trouble: Trouble, target: Target): string {
-  const evidence = { ...trouble.evidence, isSerial: framingOf(target) === 'rtu' };
+  const isSerial = framingOf(target) === 'rtu';
+  const evidence = { ...trouble.evidence, isSerial, hasConverter: isSerial && target.type === 'tcp' };
   if (isOngoing(trouble)) return adviseOn(trouble.failure, evidence);
   return `If it happens again: ${adviseOn(trouble.failure, { ...evidence, hasAnswered: true })}`;
 }
