@@ -15,6 +15,9 @@ interface Props {
   connection: Connection;
   plan: WritePlan;
   present: ReadOutcome | null;
+  notice?: ReactNode;
+  /** Options, between the facts and the buttons. */
+  children?: ReactNode;
   onRetry(): void;
   onConfirm(): void;
   onCancel(): void;
@@ -24,6 +27,8 @@ export function WriteConfirmation({
   connection,
   plan,
   present,
+  notice,
+  children,
   onRetry,
   onConfirm,
   onCancel,
@@ -36,10 +41,12 @@ export function WriteConfirmation({
         failure={present?.ok ? undefined : present?.failure}
         onRetry={onRetry}
       />
+      {notice}
       {planWarnings(plan).map((warning) => (
         <Banner key={warning} tone="notice" message={warning} />
       ))}
       <Facts facts={planFacts(connection, plan, present)} />
+      {children}
       <ConfirmAction label="Confirm write" onPress={onConfirm} />
       <Action label="Cancel" onPress={onCancel} />
     </Sheet>

@@ -1,10 +1,11 @@
-import { type ReactNode, useMemo } from 'react';
+import { Fragment, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Form } from '../../hooks/useForm';
 import type { ReadOutcome } from '../../modbus/client/client';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection } from '../../types/model';
+import { namedValues } from '../../values/codecs/names';
 import { spanText } from '../../values/registers/addressing';
 import type { Row } from '../../values/registers/rows';
 import { presentFacts } from '../../values/writes/describeWrite';
@@ -15,8 +16,9 @@ import { useDismissGuard } from '../dialogs/useQuestion';
 import { TextField } from '../forms/TextField';
 import { Action } from '../ui/Action';
 import { Facts } from '../ui/Facts';
-import { SwitchPill } from '../ui/SwitchPill';
 import { LinkBanner } from './LinkBanner';
+import { MultipleSwitch } from './MultipleSwitch';
+import { NameChoices } from './NameChoices';
 
 interface Props {
   connection: Connection;
@@ -31,6 +33,8 @@ interface Props {
 function hintFor(row: Row, withAlias: boolean): string {
   if (isBitCode(row.block.functionCode)) return 'For several coils from here on, type a list: 1,0,1';
   const kind = [withAlias && row.alias, row.mode?.label].filter(Boolean).join(' · ');
+  if (row.scaleRegister !== null)
+    return `${kind}. This takes the raw value, which register ${row.scaleRegister} scales.`;
   if (takesRawValue(row)) return `${kind}. The formula cannot be reversed, so this takes the raw value.`;
   return row.formula
     ? `${kind}. Type the value as it is shown, in ${row.unit || 'the formula’s units'}.`
@@ -51,6 +55,8 @@ export function WriteEntry({
   const [question, dismiss] = useDismissGuard(texts.some(Boolean), onCancel);
   const coils = isBitCode(row.block.functionCode);
   const setTexts = (next: string[]): void => form.change({ texts: next });
+  const setText = (index: number) => (typed: string) =>
+    setTexts(texts.map((old, at) => (at === index ? typed : old)));
   const actions = (
     <>
       <Action look="filled" label="Review" onPress={onReview} />
@@ -71,19 +77,21 @@ export function WriteEntry({
       />
       <Facts facts={presentFacts([row], present)} />
       {texts.map((value, index) => (
-        <TextField
-          key={index}
-          autoFocus={!coils}
-          label={texts.length > 1 ? `Value at ${spanText(run[index].address, run[index].width)}` : 'Value'}
-          keys="symbols"
-          prefix={run[index].mode?.radix?.prefix}
-          hint={hintFor(run[index], texts.length > 1)}
-          value={value}
-          error={form.errors[index]}
-          refusals={form.refusals}
-          onChange={(typed) => setTexts(texts.map((old, at) => (at === index ? typed : old)))}
-          onSubmit={onReview}
-        />
+        <Fragment key={index}>
+          <TextField
+            autoFocus={!coils && namedValues(run[index]).length === 0}
+            label={texts.length > 1 ? `Value at ${spanText(run[index].address, run[index].width)}` : 'Value'}
+            keys="symbols"
+            prefix={run[index].mode?.radix?.prefix}
+            hint={hintFor(run[index], texts.length > 1)}
+            value={value}
+            error={form.errors[index]}
+            refusals={form.refusals}
+            onChange={setText(index)}
+            onSubmit={onReview}
+          />
+          <NameChoices row={run[index]} value={value} onChange={setText(index)} />
+        </Fragment>
       ))}
       <View style={styles.tools}>
         {coils && <Action icon="toggle-switch" label="On (1)" onPress={() => setTexts(['1'])} />}
@@ -95,10 +103,9 @@ export function WriteEntry({
           <Action icon="minus" label="Remove last" onPress={() => setTexts(texts.slice(0, -1))} />
         )}
       </View>
-      {texts.length === 1 && row.width === 1 && (
-        <SwitchPill
-          inset
-          label={coils ? 'Always use FC15' : 'Use FC16, not FC06'}
+      {texts.length === 1 && (
+        <MultipleSwitch
+          row={row}
           value={preferMultiple}
           onChange={(on) => form.change({ preferMultiple: on })}
         />

@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
-  const { stage, form, present, ...flow } = useWriteFlow(connection, row, onClose);
+  const { stage, sending, form, present, ...flow } = useWriteFlow(connection, row, onClose);
+  if (sending.progress) return <WriteProgress sending={sending} onClose={onClose} />;
 
   switch (stage.name) {
     case 'entry':
@@ -41,9 +42,6 @@ export function WriteSheet({ connection, row, onClose }: Props): ReactNode {
           onCancel={flow.edit}
         />
       );
-    case 'waiting':
-    case 'sent':
-      return <WriteProgress sent={stage.name === 'sent'} onCancel={flow.cancel} onClose={onClose} />;
     case 'result':
       return (
         <WriteResult

@@ -1,4 +1,4 @@
-import type { ReadOutcome } from '../../modbus/client/client';
+import type { ReadOutcome, WriteGuard } from '../../modbus/client/client';
 import type { WriteOutcome } from '../../modbus/client/writeOutcome';
 import type { Failure } from '../../modbus/messages/failure';
 import { selectConnection } from '../../reducers/store';
@@ -29,6 +29,19 @@ function cancelled(reason: string): Failure {
 }
 
 const CANCELLED = 'Cancelled';
+
+/** A bit is written with its whole word, which must not undo what has happened to the other bits since. */
+function guardOf({ flip, rows }: WritePlan, obstacle: () => Failure | null): WriteGuard | null {
+  if (!flip) return null;
+  return {
+    range: rangeOfRows(rows),
+    objection(read) {
+      if (!read.ok) return read.failure;
+      const isSame = flip.cells.every((word, index) => word === read.cells[index]);
+      return isSame ? obstacle() : cancelled('The value changed on the device');
+    },
+  };
+}
 
 /** Sends confirmed writes, and makes the reads around them, which reach neither table nor log. */
 export class Writer {
@@ -92,7 +105,10 @@ export class Writer {
     const { client } = session;
     const cancel = (): void => client.cancelWaitingWrites(CANCELLED);
     signal?.addEventListener('abort', cancel);
-    const outcome = await client.write(plan.request, onSent);
+    const guard = guardOf(plan, obstacle);
+    const outcome = await (guard
+      ? client.writeGuarded(plan.request, guard, onSent)
+      : client.write(plan.request, onSent));
     signal?.removeEventListener('abort', cancel);
     return outcome;
   }

@@ -4,9 +4,11 @@ import { describeFailure } from '../../modbus/messages/failure';
 import { type Cells, codeLabel, isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection, WriteCode } from '../../types/model';
 import { describeTarget, unitWord } from '../connections/describeTarget';
+import { unitIdText } from '../connections/units';
 import { manualSpanText, placeText, spanText } from '../registers/addressing';
+import { decodePattern, patternText } from '../registers/displayModes';
 import type { Row } from '../registers/rows';
-import { rawText, shownText, withUnit } from '../registers/shownValue';
+import { rawRow, rawText, showInFull, shownText } from '../registers/shownValue';
 import { takesRawValue } from './typedValue';
 import type { WritePlan } from './writePlan';
 import { isVerified, type WriteReport } from './writeReport';
@@ -26,8 +28,9 @@ const WRITE_NAMES: Record<WriteCode, string> = {
 };
 
 function valueText(row: Row, cells: Cells, offset: number): string {
-  const shown = withUnit(row, shownText(row, cells, offset));
-  return takesRawValue(row) ? `${shown} (raw ${shownText({ ...row, formula: null }, cells, offset)})` : shown;
+  const shown = showInFull(row, cells, offset);
+  const hidesRaw = takesRawValue(row) && row.scaleRegister === null;
+  return hidesRaw ? `${shown} (raw ${shownText(rawRow(row), cells, offset)})` : shown;
 }
 
 /** `cells` start at the first row. */
@@ -46,13 +49,31 @@ export function newValuesText({ rows, request }: WritePlan): string {
   return valuesText(rows, Uint16Array.from(request.values));
 }
 
+function nameFacts(label: string, names: string[]): Fact[] {
+  const text = names.filter(Boolean).join(', ');
+  return text ? [{ label, text }] : [];
+}
+
+function aliasFacts(rows: Row[]): Fact[] {
+  const aliases = rows.map(({ alias }) => alias);
+  return nameFacts('Alias', aliases);
+}
+
 /** What the rows are called, and what they hold now. */
 export function presentFacts(rows: Row[], present: ReadOutcome | null): Fact[] {
-  const aliases = rows.map((row) => row.alias).filter(Boolean);
-  return [
-    ...(aliases.length > 0 ? [{ label: 'Alias', text: aliases.join(', ') }] : []),
-    { label: 'Present value', text: readText(rows, present), mono: present?.ok },
-  ];
+  return [...aliasFacts(rows), { label: 'Present value', text: readText(rows, present), mono: present?.ok }];
+}
+
+function changeFacts(plan: WritePlan, present: ReadOutcome | null): Fact[] {
+  const { rows, flip, request } = plan;
+  const { mode } = rows[0];
+  if (!flip || !mode)
+    return [...presentFacts(rows, present), { label: 'New value', text: newValuesText(plan), mono: true }];
+  const [from, to] = [flip.cells, Uint16Array.from(request.values)].map((cells) =>
+    patternText(mode, decodePattern(mode, cells, 0)),
+  );
+  const text = `bit ${flip.bit}: ${flip.isSet ? '1 → 0' : '0 → 1'}, ${from} → ${to}`;
+  return [...aliasFacts(rows), ...nameFacts('Bit', [flip.name]), { label: 'Change', text, mono: true }];
 }
 
 /** Everything that the user confirms. The new value comes from the words that will be sent. */
@@ -64,11 +85,10 @@ export function planFacts(connection: Connection, plan: WritePlan, present: Read
   return [
     { label: 'Connection', text: connection.name },
     { label: 'Target', text: describeTarget(connection.target) },
-    { label: unitWord(connection.target.type), text: String(unitId) },
+    { label: unitWord(connection.target.type), text: unitIdText(connection, unitId) },
     { label: 'Function', text: `${codeLabel(functionCode)} ${WRITE_NAMES[functionCode]}` },
     { label: 'Address', text: `${spanText(startAddress, values.length)} (${manual})`, mono: true },
-    ...presentFacts(plan.rows, present),
-    { label: 'New value', text: newValuesText(plan), mono: true },
+    ...changeFacts(plan, present),
     {
       label: 'Raw',
       text: functionCode === 15 ? values.join(' ') : rawText(words, 0, words.length),
@@ -81,6 +101,9 @@ export function planWarnings(plan: WritePlan): string[] {
   return [
     plan.rounded
       ? `The register cannot hold exactly what you typed. It will be set to ${newValuesText(plan)}`
+      : '',
+    plan.rows.some((row) => row.scaleRegister !== null)
+      ? 'A value with a scale register is shown and written raw here, without its scale or formula.'
       : '',
     plan.request.unitId === 0 ? 'Unit 0: a gateway may pass this write to every device behind it.' : '',
   ].filter(Boolean);

@@ -5,7 +5,7 @@ import { toPlain } from '../input/typedText';
 import { compare, type Ratio, round, toNumber } from '../numbers/ratio';
 import { type DisplayMode, encodeValue } from '../registers/displayModes';
 import type { Row } from '../registers/rows';
-import { shownRatio, shownText } from '../registers/shownValue';
+import { rawRow, shownRatio, shownText } from '../registers/shownValue';
 
 export interface EncodedValue {
   words: number[];
@@ -13,9 +13,9 @@ export interface EncodedValue {
   rounded: boolean;
 }
 
-/** True if the row has a formula that a write cannot undo. */
+/** True if the row has a formula that a write cannot undo, or a scale that the device may change meanwhile. */
 export function takesRawValue(row: Row): boolean {
-  return row.formula !== null && inverseOf(row.formula) === null;
+  return row.scaleRegister !== null || (row.formula !== null && inverseOf(row.formula) === null);
 }
 
 /** By a field's prefix, a number that names the other base. Up to four digits, `0b10` is a hex word. */
@@ -49,8 +49,8 @@ function encodeFloat(mode: DisplayMode, raw: Ratio): Parsed<number[]> {
 export function parseValue(shownRow: Row, text: string): Parsed<EncodedValue> {
   const { mode } = shownRow;
   if (!mode) return reject('This register lacks its partners');
-  const inverse = shownRow.formula && inverseOf(shownRow.formula);
-  const row: Row = { ...shownRow, offset: 0, formula: inverse && shownRow.formula };
+  const row: Row = { ...(takesRawValue(shownRow) ? rawRow(shownRow) : shownRow), offset: 0 };
+  const inverse = row.formula && inverseOf(row.formula);
 
   if (mode.range && !inverse) {
     const raw = mode.radix ? parseDigits(mode.radix.prefix, text) : parseWhole(text);

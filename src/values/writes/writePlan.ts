@@ -1,8 +1,10 @@
-import { isBitCode, rangeProblem, type WriteRequest } from '../../modbus/pdu/pdu';
+import { type Cells, isBitCode, rangeProblem, type WriteRequest } from '../../modbus/pdu/pdu';
 import type { ReadRange, WriteCode } from '../../types/model';
+import type { Bit } from '../codecs/bits';
 import { accept, type Checked, checkFields, type Parsed, reject } from '../input/parsed';
 import { parseBitList } from '../input/typedList';
-import { isWritable, type Row, rowsOf } from '../registers/rows';
+import { TABLES } from '../registers/addressing';
+import { isWritable, type Row, rowsOf, whyNoValue } from '../registers/rows';
 import { type EncodedValue, parseValue } from './typedValue';
 
 /** A write as the user is asked to confirm it. */
@@ -10,6 +12,14 @@ export interface WritePlan {
   request: WriteRequest;
   rows: Row[];
   rounded: boolean;
+  /** For a write of one bit: that bit and the row's words before it. It is sent only if they still stand. */
+  flip?: Omit<Bit, 'flipped'> & { cells: Cells };
+}
+
+export function whyNotWritable(row: Row): string {
+  const { name, writable } = TABLES[row.block.functionCode];
+  if (!writable) return `${name} are read-only`;
+  return row.mode ? 'Text cannot be written' : whyNoValue(row);
 }
 
 /** `first` and the rows after it that one request could write with it. */
@@ -31,6 +41,12 @@ export function rangeOfRows(rows: Row[]): ReadRange {
   return { unitId: block.unitId, functionCode: block.functionCode, startAddress: address, quantity };
 }
 
+export function requestFor({ block, address }: Row, values: number[], preferMultiple: boolean): WriteRequest {
+  const [single, multiple]: WriteCode[] = isBitCode(block.functionCode) ? [5, 15] : [6, 16];
+  const functionCode = values.length > 1 || preferMultiple ? multiple : single;
+  return { unitId: block.unitId, functionCode, startAddress: address, values };
+}
+
 function parseCoils(run: Row[], text: string): Parsed<EncodedValue[]> {
   const bits = parseBitList(text);
   if (!bits.ok) return bits;
@@ -49,6 +65,7 @@ export interface WriteDraft {
 
 /** Errors are keyed by the index of the text. */
 export function planWrite(first: Row, { texts, preferMultiple }: WriteDraft): Checked<WritePlan> {
+  if (!isWritable(first)) return { ok: false, errors: { 0: whyNotWritable(first) } };
   const run = writableRun(first);
   const coils = isBitCode(first.block.functionCode);
   const fields = texts.map((text, index): Parsed<EncodedValue[] | EncodedValue> =>
@@ -61,12 +78,10 @@ export function planWrite(first: Row, { texts, preferMultiple }: WriteDraft): Ch
 
   const encoded = Object.values(checked.value).flat();
   const values = encoded.flatMap(({ words }) => words);
-  const [single, multiple]: WriteCode[] = coils ? [5, 15] : [6, 16];
-  const functionCode = values.length > 1 || preferMultiple ? multiple : single;
   return {
     ok: true,
     value: {
-      request: { unitId: first.block.unitId, functionCode, startAddress: first.address, values },
+      request: requestFor(first, values, preferMultiple),
       rows: run.slice(0, encoded.length),
       rounded: encoded.some(({ rounded }) => rounded),
     },

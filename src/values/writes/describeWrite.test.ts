@@ -1,0 +1,34 @@
+import { blockOf } from '../../../tools/testing/fixtures';
+import { rowsOf } from '../registers/rows';
+import { newValuesText, planWarnings } from './describeWrite';
+import { planWrite, writableRun } from './writePlan';
+
+const plan = (settings, text) =>
+  planWrite(rowsOf(blockOf({}, { 0: settings }))[0], { texts: [text], preferMultiple: false });
+
+test('a row with a scale register is written raw, whatever its formula, and says so', () => {
+  const { value } = plan({ scaleRegister: 1, formula: 'x/10', unit: 'W' }, '25000');
+  expect([value.request.values, newValuesText(value)]).toEqual([[25000], '25000']);
+  expect(planWarnings(value)).toEqual([expect.stringContaining('raw')]);
+});
+
+test('decimals do not round what is confirmed', () => {
+  const { value } = plan({ decimals: 0, formula: 'x/100', unit: 'Hz' }, '49.95');
+  expect([newValuesText(value), planWarnings(value)]).toEqual(['49.95 Hz', []]);
+});
+
+test('an unsigned 64-bit value is written up to all ones, and no further', () => {
+  const unsigned = { displayMode: 'int64-ghefcdab', showAs: 'unsigned' };
+  const { value } = plan(unsigned, '18446744073709551615');
+  expect([value.request.values, newValuesText(value)]).toEqual([
+    Array(4).fill(0xffff),
+    '18446744073709551615',
+  ]);
+  for (const text of ['18446744073709551616', '-1'])
+    expect(plan(unsigned, text).errors[0]).toMatch(/holds 0 to 18446744073709551615$/);
+});
+
+test('text is written neither alone nor after another register', () => {
+  expect(plan({ showAs: 'text:2' }, '1').errors[0]).toBe('Text cannot be written');
+  expect(writableRun(rowsOf(blockOf({}, { 1: { showAs: 'text:2' } }))[0])).toHaveLength(1);
+});
