@@ -1,14 +1,29 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { RegisterForm } from '../components/RegisterDetail/RegisterForm';
 import { useConnection } from '../hooks/useAppState';
 import type { ScreenProps } from '../types/routes';
-import { rowAt } from '../values/registers/rows';
+import { type Row, rowAt } from '../values/registers/rows';
 
-export function RegisterDetailScreen({ route }: ScreenProps<'RegisterDetail'>): ReactNode {
+export function RegisterDetailScreen({ route, navigation }: ScreenProps<'RegisterDetail'>): ReactNode {
   const { connectionId, blockId, address } = route.params;
   const connection = useConnection(connectionId);
+  const [isNaming, setNaming] = useState(false);
   const block = connection?.blocks.find(({ id }) => id === blockId);
   const row = block && rowAt(block, address);
-  return connection && row && <RegisterForm connection={connection} row={row} />;
+  if (!connection || !row) return null;
+
+  const show = (next: Row, wasRenamed: boolean): void => {
+    setNaming(wasRenamed);
+    navigation.setParams({ blockId: next.block.id, address: next.address });
+  };
+  return (
+    <RegisterForm
+      key={`${blockId} ${address}`}
+      connection={connection}
+      row={row}
+      startsTyping={isNaming}
+      onNext={show}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { SimulatedDevice } from './device';
+import { RegisterDevice } from './registerDevice';
 
 /** Holding registers. The reference is in hertz × 10; the output, in hertz, is a float with its low word first. */
 export const DRIVE = { control: 100, reference: 101, status: 102, state: 103, output: 104, direction: 106 };
@@ -12,27 +12,23 @@ export const DRIVE_NAMES = {
 
 const CONTROL = { ready: 0x0007, run: 0x000f, reset: 0x0080, remote: 0x0800 };
 const MAX_REFERENCE = 600;
-/** Hertz × 10 for each request. */
+/** Hertz × 10 for each read. */
 const RAMP = 25;
 
-/** A running motor drive. It shares no code with the client. */
-export class SimulatedDrive extends SimulatedDevice {
+/** A running motor drive. */
+export class SimulatedDrive extends RegisterDevice {
   /** Stops the motor until the control word's reset bit is set. */
   isTripped = false;
   private speed = 425;
 
   constructor() {
-    super();
+    super(1000);
+    this.identity = ['Simulated Drives', 'SD-7', '1.0'];
     this.holding[DRIVE.control] = CONTROL.run;
     this.holding[DRIVE.reference] = this.speed;
   }
 
-  override handle(pdu: Uint8Array): Uint8Array {
-    this.step();
-    return super.handle(pdu);
-  }
-
-  private step(): void {
+  protected override beforeRead(): void {
     const { holding } = this;
     const asks = (bits: number): boolean => (holding[DRIVE.control] & bits) === bits;
     if (asks(CONTROL.reset)) this.isTripped = false;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { useFeedState } from '../../hooks/useAppState';
-import { useLastValue } from '../../hooks/usePacedPoll';
+import { useShownValue } from '../../hooks/usePacedPoll';
 import type { Row } from '../../values/registers/rows';
-import { NO_VALUE, withUnit } from '../../values/registers/shownValue';
+import { NO_VALUE } from '../../values/registers/shownValue';
 import { FieldNote } from '../forms/FieldFrame';
 
 export function FormulaPreview({ connectionId, row }: { connectionId: string; row: Row }): ReactNode {
-  const raw = useLastValue(connectionId, { ...row, formula: null });
-  const result = withUnit(row, useLastValue(connectionId, row));
+  const raw = useShownValue(connectionId, { ...row, formula: null, decimals: null, unit: '' });
+  const result = useShownValue(connectionId, row);
   const { isCurrent } = useFeedState(connectionId, row.block.id);
   if (row.mode?.radix) return <FieldNote hint="Hex and binary show the raw word, without the formula." />;
   if (raw === NO_VALUE || !row.formula)

@@ -5,13 +5,14 @@ import { colors } from '../../constants/colors';
 import { MAX_SAMPLES } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useFeedState, usePoll } from '../../hooks/useAppState';
-import { useLastValue, usePacedPoll } from '../../hooks/usePacedPoll';
+import { usePacedPoll, useShownValue } from '../../hooks/usePacedPoll';
+import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Poll } from '../../reducers/polls';
 import { timeText } from '../../values/numbers/durations';
 import type { Row } from '../../values/registers/rows';
 import type { Sample } from '../../values/registers/sample';
-import { seriesOf } from '../../values/registers/series';
-import { NO_VALUE, withUnit } from '../../values/registers/shownValue';
+import { showExtreme } from '../../values/registers/series';
+import { NO_VALUE, rawText } from '../../values/registers/shownValue';
 import { Banner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
 import { text } from '../ui/textStyles';
@@ -29,8 +30,9 @@ function samplesOf(poll: Poll, row: Row): readonly Sample[] {
   return poll.feeds[row.block.id]?.samples ?? NO_SAMPLES;
 }
 
-function extremeText(row: Row, samples: readonly Sample[], end: 'min' | 'max'): string {
-  return withUnit(row, seriesOf(row, samples).extremes?.[end].text ?? NO_VALUE);
+function rawWords({ feeds }: Poll, { block, offset, width }: Row): string {
+  const cells = feeds[block.id]?.lastGood?.cells;
+  return cells ? rawText(cells, offset, width) : NO_VALUE;
 }
 
 function Chart({ connectionId, row }: Props): ReactNode {
@@ -42,8 +44,8 @@ function Chart({ connectionId, row }: Props): ReactNode {
     [width, count],
   );
   if (count === 0) return null;
-  const min = extremeText(row, samples, 'min');
-  const max = extremeText(row, samples, 'max');
+  const min = showExtreme(row, samples, 'min');
+  const max = showExtreme(row, samples, 'max');
   return (
     <View accessible role="img" aria-label={`Chart of the last ${count} samples, from ${min} to ${max}`}>
       <Text style={text.monoDetail}>{max}</Text>
@@ -60,23 +62,23 @@ function Chart({ connectionId, row }: Props): ReactNode {
   );
 }
 
-/** All three at one pace, so that the last value never lies outside min and max. */
+/** All at one pace, so that the last value never lies outside min and max. */
 function Figures({ connectionId, row, isCurrent }: Props & { isCurrent: boolean }): ReactNode {
-  const last = withUnit(row, useLastValue(connectionId, row));
-  const min = usePacedPoll(connectionId, 'numbers', (poll) => extremeText(row, samplesOf(poll, row), 'min'));
-  const max = usePacedPoll(connectionId, 'numbers', (poll) => extremeText(row, samplesOf(poll, row), 'max'));
+  const last = useShownValue(connectionId, row);
+  const raw = usePacedPoll(connectionId, 'numbers', (poll) => rawWords(poll, row));
+  const min = usePacedPoll(connectionId, 'numbers', (poll) => showExtreme(row, samplesOf(poll, row), 'min'));
+  const max = usePacedPoll(connectionId, 'numbers', (poll) => showExtreme(row, samplesOf(poll, row), 'max'));
+  const figures = {
+    [isCurrent ? 'Last' : 'Last (not live)']: last,
+    ...(!isBitCode(row.block.functionCode) && { 'Raw words': raw }),
+    ...(row.codec.isCharted && { Min: min, Max: max }),
+  };
   return (
-    <Facts
-      facts={[
-        { label: isCurrent ? 'Last' : 'Last (not live)', text: last, mono: true },
-        { label: 'Min', text: min, mono: true },
-        { label: 'Max', text: max, mono: true },
-      ]}
-    />
+    <Facts facts={Object.entries(figures).map(([label, figure]) => ({ label, text: figure, mono: true }))} />
   );
 }
 
-/** The chart of the last samples, with min, max and last. */
+/** The chart of the last samples, with the last value, its words, min and max. */
 export function History({ connectionId, row }: Props): ReactNode {
   const hasSamples = usePoll(connectionId, (poll) => samplesOf(poll, row).length > 0);
   const { isCurrent, problem } = useFeedState(connectionId, row.block.id);
@@ -86,7 +88,7 @@ export function History({ connectionId, row }: Props): ReactNode {
     <>
       {problem && <Banner tone="failure" message={problem} />}
       <View style={styles.box}>
-        <Chart connectionId={connectionId} row={row} />
+        {row.codec.isCharted && <Chart connectionId={connectionId} row={row} />}
         <Figures connectionId={connectionId} row={row} isCurrent={isCurrent} />
       </View>
     </>

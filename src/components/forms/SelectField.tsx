@@ -77,7 +77,7 @@ export function SelectField<Value>(props: Props<Value>): ReactNode {
           )}
           renderRightIcon={() => <Icon name="chevron-down" color={colors.secondaryText} />}
           activeColor={colors.band}
-          style={[styles.box, error !== undefined && styles.failedBox]}
+          style={[SELECT_BOX, error !== undefined && styles.failedBox]}
           selectedTextStyle={text.body}
         />
       </View>
@@ -85,16 +85,17 @@ export function SelectField<Value>(props: Props<Value>): ReactNode {
   );
 }
 
+export const SELECT_BOX: ViewStyle = {
+  minHeight: 56,
+  paddingLeft: 16,
+  paddingRight: space.small,
+  paddingVertical: space.small,
+  borderWidth: 1,
+  borderRadius: 4,
+  borderColor: colors.outline,
+};
+
 const styles = StyleSheet.create({
-  box: {
-    minHeight: 56,
-    paddingLeft: 16,
-    paddingRight: space.small,
-    paddingVertical: space.small,
-    borderWidth: 1,
-    borderRadius: 4,
-    borderColor: colors.outline,
-  },
   list: { position: 'absolute', borderWidth: 1, borderColor: colors.outline },
   untouchable: { pointerEvents: 'none' },
   failedBox: { borderWidth: 2, borderColor: colors.failure },

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type KeyboardTypeOptions, Platform, View } from 'react-native';
+import { type KeyboardTypeOptions, Platform, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import type { FieldBinding } from '../../hooks/useForm';
@@ -9,11 +9,13 @@ import { FieldFrame } from './FieldFrame';
 /**
  * `symbols` has minus, separators and, one tap away, the hex letters, all of which number pads lack.
  * A `list` wraps, so that none of it is out of sight. Android's password keyboard would prevent that.
+ * In `lines`, the return key starts a new line.
  */
-type Keys = 'words' | 'digits' | 'symbols' | 'list';
+type Keys = 'words' | 'digits' | 'symbols' | 'list' | 'lines';
 
 const KEYBOARDS: Record<Keys, KeyboardTypeOptions> = {
   words: 'default',
+  lines: 'default',
   digits: 'number-pad',
   symbols: Platform.select({
     ios: 'numbers-and-punctuation',
@@ -38,6 +40,7 @@ interface Props extends FieldBinding<string> {
 export function TextField(props: Props): ReactNode {
   const { label, keys = 'words', value, error, hint, prefix, suffix } = props;
   const [focused, setFocused] = useState(false);
+  const hasLines = keys === 'lines';
   return (
     <FieldFrame label={label} focused={focused} error={error} hint={hint} refusals={props.refusals}>
       <View {...TAKES_DOUBLE_TAPS}>
@@ -50,9 +53,10 @@ export function TextField(props: Props): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
-          returnKeyType="done"
-          multiline={keys === 'list'}
-          submitBehavior="blurAndSubmit"
+          returnKeyType={hasLines ? 'default' : 'done'}
+          multiline={hasLines || keys === 'list'}
+          submitBehavior={hasLines ? 'newline' : 'blurAndSubmit'}
+          contentStyle={hasLines && styles.lines}
           autoFocus={props.autoFocus}
           disabled={props.disabled}
           left={prefix ? <TextInput.Affix text={prefix} /> : undefined}
@@ -69,3 +73,5 @@ export function TextField(props: Props): ReactNode {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ lines: { minHeight: 140 } });
