@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { ReadOutcome } from '../modbus/client/client';
+import { hideToast } from '../services/toast';
 import type { Connection } from '../types/model';
 import type { Row } from '../values/registers/rows';
 import { type BitGoal, planBitFlip } from '../values/writes/bitWrite';
@@ -35,7 +36,10 @@ export function useBitWrite(connection: Connection, row: Row, tapped: BitGoal, o
     cancelled: onEnd,
     other(last) {
       setEnding(last);
-      if (last.report.outcome.status === 'not-sent') readAgain([row]);
+      if (last.report.outcome.status !== 'not-sent') return;
+      // The next confirmation says the same, and needs the room.
+      hideToast();
+      readAgain([row]);
     },
   });
 

@@ -41,9 +41,7 @@ const LampFace = memo(function LampFace({ bit, name, isSet, isLive }: LampProps)
           {isSet === null ? '?' : Number(isSet)}
         </Text>
       </View>
-      {name !== '' && (
-        <Text style={[text.detail, layout.shrink, ink, isSet && styles.litName]}>{shortName(name)}</Text>
-      )}
+      {name !== '' && <Text style={[text.detail, layout.shrink, ink]}>{shortName(name)}</Text>}
     </>
   );
 });
@@ -118,5 +116,4 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   litDigit: { color: colors.onAccent },
-  litName: { fontWeight: 'bold' },
 });

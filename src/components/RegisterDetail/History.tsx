@@ -44,8 +44,9 @@ function Chart({ connectionId, row }: Props): ReactNode {
     [width, count],
   );
   if (count === 0) return null;
-  const min = showExtreme(row, samples, 'min');
-  const max = showExtreme(row, samples, 'max');
+  const unnamed: Row = { ...row, names: new Map() };
+  const min = showExtreme(unnamed, samples, 'min');
+  const max = showExtreme(unnamed, samples, 'max');
   return (
     <View accessible role="img" aria-label={`Chart of the last ${count} samples, from ${min} to ${max}`}>
       <Text style={text.monoDetail}>{max}</Text>

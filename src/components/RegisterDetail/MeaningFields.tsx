@@ -10,7 +10,7 @@ import { TextField } from '../forms/TextField';
 
 const TEXT_FIELDS = [
   { name: 'textLength', label: 'Text length', keys: 'digits', hint: 'In registers, of two characters each' },
-  { name: 'names', label: 'Names', keys: 'lines', hint: 'One a line, such as 0=Ready. Bit 0 is the lowest.' },
+  { name: 'names', label: 'Names', keys: 'lines', hint: 'One a line, such as 0=Ready' },
   {
     name: 'decimals',
     label: 'Decimals',
@@ -35,13 +35,14 @@ const NAMES = ['kind', ...TEXT_FIELDS.map(({ name }) => name)] as const;
 const BLANK = registerDraft(BLANK_REGISTER);
 
 /** The settings that give a number its meaning, each only where it applies. */
-export function MeaningFields({ form, used }: Pick<RegisterEdit, 'form' | 'used'>): ReactNode {
+export function MeaningFields({ form, used, drafted }: RegisterEdit): ReactNode {
   const { draft, errors } = form;
   // A kind that no longer suits the mode stays listed, so that its error has something to stand under.
   const kinds = new Set([...kindsFor(draft.displayMode ?? draft.blockMode), draft.kind]);
   return (
     <FoldedFields
       label="More"
+      movedBy={drafted.codec}
       startsOpen={NAMES.some((name) => draft[name] !== BLANK[name])}
       hasError={NAMES.some((name) => errors[name])}
     >

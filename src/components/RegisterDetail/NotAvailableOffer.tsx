@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
+import { space } from '../../constants/metrics';
 import { useLastCells } from '../../hooks/useLastCells';
 import { suggestNotAvailable } from '../../values/codecs/notAvailable';
 import type { Row } from '../../values/registers/rows';
@@ -19,10 +21,12 @@ export function NotAvailableOffer({ connectionId, row, onAccept }: Props): React
   if (suggested && suggested !== offered) setOffered(suggested);
   if (!offered) return null;
   return (
-    <Banner
-      tone="notice"
-      message={`Some devices send “${offered}” when they have no reading.`}
-      action={{ label: 'Mark as not available', onPress: () => onAccept(offered) }}
-    />
+    <View style={{ paddingTop: space.medium }}>
+      <Banner
+        tone="notice"
+        message={`Some devices send “${offered}” when they have no reading.`}
+        action={{ label: 'Mark as not available', onPress: () => onAccept(offered) }}
+      />
+    </View>
   );
 }

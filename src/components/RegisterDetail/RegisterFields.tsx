@@ -46,7 +46,7 @@ export function RegisterFields({ connectionId, row, edit, startsTyping }: Props)
           {formula.ok && <FormulaPreview connectionId={connectionId} row={drafted} />}
         </View>
       )}
-      {used.kind && <MeaningFields form={form} used={used} />}
+      {used.kind && <MeaningFields {...edit} />}
     </Fields>
   );
 }

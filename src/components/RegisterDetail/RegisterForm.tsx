@@ -52,7 +52,7 @@ export function RegisterForm({ connection, row, startsTyping, onNext }: Props): 
         title={row.alias || place}
         detail={[row.alias && place, manual, unitTitle(connection, block.unitId)].filter(Boolean).join(' · ')}
       >
-        {isWritable(row) && <Action label="Write" onPress={() => write()} />}
+        {isWritable(drafted) && <Action label="Write" onPress={() => write()} />}
       </HeadBand>
       <BitLamps {...live} onWrite={write} />
       <History {...live} />

@@ -12,7 +12,7 @@ afterEach(() => void jest.useRealTimers());
 test('Confirm write ignores a tap that comes before anyone could have read the confirmation', async () => {
   const onConfirm = jest.fn();
   const plan = planWrite(rowOf('uint16'), { texts: ['42'], preferMultiple: false }).value;
-  const connection = tcpSettings(0, { target: RTU_TARGET });
+  const connection = tcpSettings(0, { target: RTU_TARGET, units: {} });
   render(<WriteConfirmation {...{ connection, plan, onConfirm }} present={null} />, {
     wrapper: PaperProvider,
   });

@@ -23,9 +23,7 @@ export function FieldPair({ children }: { children: ReactNode }): ReactNode {
   const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
   return (
     <View style={styles.pair}>
-      {Children.map(children, (child) => (
-        <View style={{ flexGrow: 1, flexBasis }}>{child}</View>
-      ))}
+      {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexBasis }}>{child}</View>)}
     </View>
   );
 }
