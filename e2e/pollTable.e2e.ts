@@ -28,7 +28,7 @@ check('no scroll, however long or short, leaves a blank strip', BUSY_BLOCK, asyn
     await user.page.waitForFunction((element) => {
       const { left, top, bottom } = element.getBoundingClientRect();
       const isRowAt = (y) => document.elementFromPoint(left + 5, y).closest('[data-testid^="U1."]');
-      return isRowAt(top + 40) && isRowAt(bottom - 2);
+      return isRowAt(top + 50) && isRowAt(bottom - 2);
     }, list);
   }
 });
@@ -53,6 +53,7 @@ check(
     await user.seesIn('stuck heading', 'Unit 2 · FC03');
     tcp.chooseFault = ({ unitId }) => (unitId === 1 ? 'exception' : null);
     await user.seesIn('stuck heading', 'Unit 1 · FC03');
+    await user.byId('registers').evaluate((list) => (list.scrollTop -= 300));
     await user.byId('stuck heading').getByText('Unit 1 · FC03').click();
     await user.seesWhole(user.text('Exception 06 Server device busy'));
 

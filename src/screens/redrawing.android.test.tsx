@@ -27,9 +27,9 @@ jest.mock('../navigation/WhileInSight', () => ({
     ({ navigation }) => navigation.getState().routes.at(-1).name,
   ),
 }));
-jest.mock('../components/PollTable/RegisterRow', () => ({
+jest.mock('../components/PollTable/rows/RegisterRow', () => ({
   RegisterRow: mockProfiled(
-    jest.requireActual('../components/PollTable/RegisterRow').RegisterRow,
+    jest.requireActual('../components/PollTable/rows/RegisterRow').RegisterRow,
     ({ row }) => `row ${row.address}`,
   ),
 }));

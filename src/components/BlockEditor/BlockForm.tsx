@@ -14,7 +14,7 @@ import {
 import { unitWord } from '../../values/connections/describeTarget';
 import { POLLING_OFF } from '../../values/connections/units';
 import { type BlockDraft, checkBlock } from '../../values/input/blockForm';
-import { unitBounds } from '../../values/input/connectionForm';
+import { unitBoundsOf } from '../../values/input/connectionForm';
 import { parseInteger } from '../../values/input/typedNumber';
 import { manualSpanText, READ_CODES, spanText, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE, MODES } from '../../values/registers/displayModes';
@@ -44,7 +44,7 @@ function draftOf(connection: Connection, block: Block | undefined): BlockDraft {
 }
 
 function unitHint(connection: Connection, typed: string): string | undefined {
-  const unitId = parseInteger(typed, unitBounds(connection.target.type));
+  const unitId = parseInteger(typed, unitBoundsOf(connection.target));
   const unit = unitId.ok ? connection.units[unitId.value] : undefined;
   return unit && [shortName(unit.name), unit.isOff && POLLING_OFF].filter(Boolean).join(' · ');
 }
@@ -81,12 +81,12 @@ export function BlockForm({
   block: Block | undefined;
 }): ReactNode {
   const changes = useConnectionChanges();
-  const { type } = connection.target;
+  const { target } = connection;
   const form = useForm(draftOf(connection, block ?? connection.blocks.at(-1)), (draft) =>
-    checkBlock(draft, type),
+    checkBlock(draft, target),
   );
   const { draft } = form;
-  const checked = checkBlock(draft, type);
+  const checked = checkBlock(draft, target);
 
   const save = async (settings: BlockSettings, ask: Ask): Promise<boolean> => {
     if (!(await agrees(ask, repeatQuestion(connection, block, settings)))) return false;
@@ -99,7 +99,7 @@ export function BlockForm({
     <Editor form={form} save={save}>
       <Fields>
         <TextField
-          label={`${unitWord(type)} ID`}
+          label={`${unitWord(target.type)} ID`}
           keys="digits"
           hint={unitHint(connection, draft.unitId)}
           {...form.bind('unitId')}

@@ -1,5 +1,6 @@
 import type { Block, BlockSettings, Connection } from '../../types/model';
 import { droppedAddresses, withSettings } from '../../values/connections/connectionEdits';
+import { shortList } from '../../values/connections/shortList';
 import { unitTitle } from '../../values/connections/units';
 import { countText } from '../../values/numbers/counts';
 import { placeText, sameRange, TABLES } from '../../values/registers/addressing';
@@ -7,16 +8,13 @@ import { hiddenAddresses } from '../../values/registers/rows';
 import type { Question } from '../dialogs/useQuestion';
 import { shortName } from '../ui/shortName';
 
-const MOST_LISTED = 6;
-
 /** As in `1 (Current), 4 and 12 more`. */
-function listText({ registers }: Block, addresses: number[]): string {
-  const listed = addresses.slice(0, MOST_LISTED).map((address) => {
+export function listText({ registers }: Block, addresses: number[]): string {
+  const listed = addresses.map((address) => {
     const alias = registers[address]?.alias;
     return alias ? `${address} (${shortName(alias)})` : address;
   });
-  const others = addresses.length - listed.length;
-  return listed.join(', ') + (others > 0 ? ` and ${others} more` : '');
+  return shortList(listed);
 }
 
 /** A new block starts as the last one, so a Save too early would repeat it. */

@@ -18,7 +18,7 @@ import { useTableView } from './list/useTableView';
 import { NoBlocks } from './NoBlocks';
 import { NoMatch } from './NoMatch';
 import { PollActions } from './PollActions';
-import { RegisterRow } from './RegisterRow';
+import { RegisterRow } from './rows/RegisterRow';
 import { TableMenu } from './TableMenu';
 
 export function PollTable({ connection }: { connection: Connection }): ReactNode {

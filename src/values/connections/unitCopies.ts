@@ -5,6 +5,7 @@ import { countText } from '../numbers/counts';
 import { placeText, sameRange } from '../registers/addressing';
 import { TOO_MANY_BLOCKS } from './connectionEdits';
 import { unitWord } from './describeTarget';
+import { shortList } from './shortList';
 import { blocksOfUnit } from './units';
 
 export interface UnitCopies {
@@ -13,8 +14,6 @@ export interface UnitCopies {
   /** What will be added, and what will not. */
   summary: string;
 }
-
-const MOST_LISTED = 8;
 
 function overlap(a: ReadRange, b: ReadRange): boolean {
   return (
@@ -46,17 +45,12 @@ function withScaleBlocks(wanted: Block[], siblings: Block[], own: Block[]): Bloc
   return siblings.filter((block) => needed.includes(block));
 }
 
-function listText(items: (string | number)[]): string {
-  const more = items.length - MOST_LISTED;
-  return items.slice(0, MOST_LISTED).join(', ') + (more > 0 ? ` and ${more} more` : '');
-}
-
 function summaryOf(connection: Connection, chosen: Block[], unitIds: number[], copies: Block[]): string {
   const unit = unitWord(connection.target.type).toLowerCase();
   const chosenIds = new Set(chosen.map(({ id }) => id));
   const sentence = (start: string, concerns: (added: Block[], unitId: number) => boolean): string[] => {
     const ids = unitIds.filter((unitId) => concerns(blocksOfUnit({ blocks: copies }, unitId), unitId));
-    return ids.length > 0 ? [`${start} ${unit}${ids.length > 1 ? 's' : ''} ${listText(ids)}.`] : [];
+    return ids.length > 0 ? [`${start} ${unit}${ids.length > 1 ? 's' : ''} ${shortList(ids)}.`] : [];
   };
   const forScales = copies
     .filter(({ id }) => !chosenIds.has(id))
@@ -64,7 +58,7 @@ function summaryOf(connection: Connection, chosen: Block[], unitIds: number[], c
   return [
     ...sentence(`Adds ${countText(copies.length, 'block')} to`, (added) => added.length > 0),
     ...(forScales.length > 0
-      ? [`Included for the scale registers: ${listText([...new Set(forScales)])}.`]
+      ? [`Included for the scale registers: ${shortList([...new Set(forScales)])}.`]
       : []),
     ...sentence(
       'A block that is already there stays as it is, on',

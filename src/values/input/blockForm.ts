@@ -2,7 +2,7 @@ import { ADDRESS } from '../../constants/limits';
 import { isBitCode, rangeProblem } from '../../modbus/pdu/pdu';
 import type { BlockSettings, ModeId, ReadCode, Target } from '../../types/model';
 import { MODES } from '../registers/displayModes';
-import { unitBounds } from './connectionForm';
+import { unitBoundsOf } from './connectionForm';
 import { accept, type Checked, checkFields, type Parsed, reject } from './parsed';
 import { parseInteger, parseWhole } from './typedNumber';
 
@@ -24,10 +24,10 @@ function parseQuantity(draft: BlockDraft, start: number): Parsed<number> {
   return holdsNoValue ? reject(`${label} needs at least ${words} registers`) : accept(Number(quantity.value));
 }
 
-export function checkBlock(draft: BlockDraft, type: Target['type']): Checked<BlockSettings> {
+export function checkBlock(draft: BlockDraft, target: Target): Checked<BlockSettings> {
   const startAddress = parseInteger(draft.startAddress, ADDRESS);
   return checkFields({
-    unitId: parseInteger(draft.unitId, unitBounds(type)),
+    unitId: parseInteger(draft.unitId, unitBoundsOf(target)),
     functionCode: accept(draft.functionCode),
     startAddress,
     quantity: parseQuantity(draft, startAddress.ok ? startAddress.value : 0),

@@ -217,8 +217,9 @@ test('the manuals’ notation is shown and offered, but a typed address is sent 
     null,
   ]);
   const draft = { unitId: '0', functionCode: 3, startAddress: '40001', quantity: '1', displayMode: 'uint16' };
-  expect(checkBlock(draft, 'tcp').value).toMatchObject({ startAddress: 40001, unitId: 0 });
-  expect(checkBlock(draft, 'rtu').errors).toEqual({ unitId: 'Must be from 1 to 247' });
+  expect(checkBlock(draft, { type: 'tcp' }).value).toMatchObject({ startAddress: 40001, unitId: 0 });
+  for (const target of [{ type: 'rtu' }, { type: 'tcp', framing: 'rtu' }])
+    expect(checkBlock(draft, target).errors).toEqual({ unitId: 'Must be from 1 to 247' });
 });
 
 test('a connection takes the spec’s defaults, a pasted port, and its address as a name', () => {

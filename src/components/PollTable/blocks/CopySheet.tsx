@@ -6,7 +6,7 @@ import { addBlocks } from '../../../values/connections/connectionEdits';
 import { unitWord } from '../../../values/connections/describeTarget';
 import { planCopies, type UnitCopies } from '../../../values/connections/unitCopies';
 import { blocksOfUnit, unitTitle } from '../../../values/connections/units';
-import { unitBounds } from '../../../values/input/connectionForm';
+import { unitBoundsOf } from '../../../values/input/connectionForm';
 import { checkFields, type Parsed } from '../../../values/input/parsed';
 import { parseIntegerList } from '../../../values/input/typedList';
 import { TextField } from '../../forms/TextField';
@@ -26,7 +26,7 @@ export function CopySheet({ connection, block, onClose }: Props): ReactNode {
   const { type } = connection.target;
   const siblings = blocksOfUnit(connection, block.unitId);
   const plan = ({ units, isWholeUnit }: typeof BLANK): Parsed<UnitCopies> => {
-    const unitIds = parseIntegerList(units, unitBounds(type), true);
+    const unitIds = parseIntegerList(units, unitBoundsOf(connection.target), true);
     return unitIds.ok ? planCopies(connection, isWholeUnit ? siblings : [block], unitIds.value) : unitIds;
   };
   const form = useForm(BLANK, (draft) => checkFields({ units: plan(draft) }));

@@ -1,4 +1,12 @@
-import { type ReactNode, type Ref, type RefObject, useImperativeHandle, useMemo, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Block } from '../../../types/model';
@@ -12,15 +20,15 @@ interface Props {
   renderHeading(block: Block): ReactNode;
 }
 
-/** The last heading that has passed the table's top edge, and how far the next one pushes it up. */
-function findStuck(table: Table, headings: number[]): { index: number; lift: number } | null {
+/** The last heading that has passed the table's top edge, and the room that the next one leaves it. */
+function findStuck(table: Table, headings: number[]): { index: number; room: number } | null {
   const edge = table.getAbsoluteLastScrollOffset() - table.getFirstItemOffset();
   const topOf = (index: number): number => (table.getLayout(index)?.y ?? Infinity) - edge;
   const firstVisible = table.getFirstVisibleIndex();
   const place = headings.findLastIndex((index) => index <= firstVisible);
   const index = headings[place];
   if (place < 0 || topOf(index) >= 0) return null;
-  return { index, lift: Math.max(0, (table.getLayout(index)?.height ?? 0) - topOf(headings[place + 1])) };
+  return { index, room: topOf(headings[place + 1]) };
 }
 
 /**
@@ -31,20 +39,26 @@ export function StuckHeading({ ref, table, items, renderHeading }: Props): React
   const headings = useMemo(() => items.flatMap((item, index) => (isRow(item) ? [] : index)), [items]);
   const [index, setIndex] = useState(-1);
   const [lift, setLift] = useState(0);
-  useImperativeHandle(
-    ref,
-    () => () => {
-      const stuck = table.current?.getLayout(0) && findStuck(table.current, headings);
-      setIndex(stuck?.index ?? -1);
-      setLift(stuck?.lift ?? 0);
-    },
-    [table, headings],
-  );
+  // The list's figure for it is out of date once the heading has scrolled far away.
+  const height = useRef(0);
+  const place = (): void => {
+    const stuck = table.current?.getLayout(0) && findStuck(table.current, headings);
+    setIndex(stuck?.index ?? -1);
+    setLift(stuck ? Math.max(0, height.current - stuck.room) : 0);
+  };
+  useImperativeHandle(ref, () => place);
 
   const block = items[index];
   if (!block || isRow(block)) return null;
   return (
-    <View testID="stuck heading" style={[styles.heading, { top: -lift }]}>
+    <View
+      testID="stuck heading"
+      style={[styles.heading, { top: -lift }]}
+      onLayout={({ nativeEvent }) => {
+        height.current = nativeEvent.layout.height;
+        place();
+      }}
+    >
       {renderHeading(block)}
     </View>
   );

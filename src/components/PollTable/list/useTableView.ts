@@ -1,6 +1,7 @@
 import { type RefObject, useCallback, useMemo, useState } from 'react';
 
 import { useNotify } from '../../../hooks/useNotify';
+import { usePreference } from '../../../hooks/usePreference';
 import type { Block, Connection } from '../../../types/model';
 import { filterRows, NO_FILTER, type RowFilter } from '../../../values/connections/rowFilter';
 import { type Item, itemsOf, type Table } from './items';
@@ -29,9 +30,26 @@ function toggled(ids: ReadonlySet<string>, id: string): ReadonlySet<string> {
   return next.delete(id) ? next : next.add(id);
 }
 
-export function useTableView({ blocks, units }: Connection): TableView {
+/** A search is for the moment, and "Named rows only" is remembered. */
+function useFilter(connectionId: string): [RowFilter, (changes: Partial<RowFilter>) => void] {
+  const [query, setQuery] = useState('');
+  const [isNamedOnly, setNamedOnly] = usePreference({
+    name: `named-rows-only:${connectionId}`,
+    initial: false,
+  });
+  const change = useCallback(
+    (changes: Partial<RowFilter>) => {
+      if (changes.query !== undefined) setQuery(changes.query);
+      if (changes.isNamedOnly !== undefined) setNamedOnly(changes.isNamedOnly);
+    },
+    [setNamedOnly],
+  );
+  return [useMemo(() => ({ query, isNamedOnly }), [query, isNamedOnly]), change];
+}
+
+export function useTableView({ id, blocks, units }: Connection): TableView {
   const notify = useNotify();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useFilter(id);
   // A search has folds of its own: it starts with every match in view, and leaves the table as it was.
   const tableFolds = useState(NONE);
   const [searchFolds, setSearchFolds] = useState(NONE);
@@ -42,7 +60,7 @@ export function useTableView({ blocks, units }: Connection): TableView {
   const uncover = useCallback(() => {
     setFilter(NO_FILTER);
     notify('info', 'Filter cleared to show what was added');
-  }, [notify]);
+  }, [setFilter, notify]);
   const [table, follow] = useBlockInView(blocks, items, uncover);
   const isAllFolded = sections.every(({ block }) => folded.has(block.id));
 
@@ -55,7 +73,7 @@ export function useTableView({ blocks, units }: Connection): TableView {
     isAllFolded,
     follow,
     changeFilter(changes) {
-      setFilter((current) => ({ ...current, ...changes }));
+      setFilter(changes);
       setSearchFolds(NONE);
       table.current?.scrollToTop({ animated: false });
     },
@@ -67,7 +85,7 @@ export function useTableView({ blocks, units }: Connection): TableView {
       [follow, setFolded],
     ),
     toggleAllFolds() {
-      setFolded(isAllFolded ? NONE : new Set(blocks.map(({ id }) => id)));
+      setFolded(isAllFolded ? NONE : new Set(blocks.map((block) => block.id)));
       table.current?.scrollToTop({ animated: false });
     },
   };

@@ -1,19 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import { useFeedState } from '../../hooks/useAppState';
-import { useLastValue } from '../../hooks/usePacedPoll';
-import type { FeedState } from '../../reducers/feedState';
-import { registerKey, spanText } from '../../values/registers/addressing';
-import { isWritable, type Row, whyNoValue } from '../../values/registers/rows';
-import { withUnit } from '../../values/registers/shownValue';
-import type { Plot } from '../../values/registers/trend';
-import { shortName } from '../ui/shortName';
-import { layout, text } from '../ui/textStyles';
-import { Trend } from '../ui/Trend';
-import { ProblemLine } from './ProblemLine';
+import { colors } from '../../../constants/colors';
+import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../../constants/metrics';
+import { useFeedState } from '../../../hooks/useAppState';
+import { useShownValue } from '../../../hooks/usePacedPoll';
+import type { FeedState } from '../../../reducers/feedState';
+import { registerKey, spanText } from '../../../values/registers/addressing';
+import { isWritable, type Row, whyNoValue } from '../../../values/registers/rows';
+import type { Plot } from '../../../values/registers/trend';
+import { shortName } from '../../ui/shortName';
+import { layout, text } from '../../ui/textStyles';
+import { Trend } from '../../ui/Trend';
+import { ProblemLine } from '../ProblemLine';
+import { WordsBox } from './WordsBox';
 
 const SPARKLINE: Plot = { width: 52, height: 20, slots: 27 };
 const SWITCHED_OFF: FeedState = { isCurrent: false, isStale: true, problem: null };
@@ -32,7 +32,7 @@ interface Props {
  * Not memoised: when the row fails or goes live, it must show the value that goes with that.
  */
 function Value({ connectionId, row }: Pick<Props, 'connectionId' | 'row'>): string {
-  return withUnit(row, useLastValue(connectionId, row));
+  return useShownValue(connectionId, row);
 }
 
 export const RegisterRow = memo(function RegisterRow({
@@ -44,10 +44,23 @@ export const RegisterRow = memo(function RegisterRow({
 }: Props): ReactNode {
   const feed = useFeedState(connectionId, row.block.id);
   const { isCurrent, isStale, problem } = isOff ? SWITCHED_OFF : feed;
+  const { isQuantity, isCharted } = row.codec;
+  const key = registerKey(row.block, row.address);
+  const shown = (
+    <Text testID="value" style={[isCurrent ? styles.value : styles.staleValue, !isQuantity && styles.words]}>
+      <Value connectionId={connectionId} row={row} />
+    </Text>
+  );
+  const trend = (
+    <View>
+      {isCharted && <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />}
+      {isStale && <Text style={styles.notLive}>{isOff ? 'polling off' : 'not live'}</Text>}
+    </View>
+  );
   return (
     <Pressable
       role="button"
-      testID={registerKey(row.block, row.address)}
+      testID={key}
       accessibilityHint={
         isWritable(row) ? 'Opens Register Detail. Long press to write.' : 'Opens Register Detail'
       }
@@ -59,15 +72,14 @@ export const RegisterRow = memo(function RegisterRow({
         <Text style={text.monoDetail}>{spanText(row.address, row.width)}</Text>
         {row.alias !== '' && <Text style={styles.alias}>{shortName(row.alias)}</Text>}
       </View>
-      <View style={styles.reading}>
-        <Text testID="value" style={isCurrent ? styles.value : styles.staleValue}>
-          <Value connectionId={connectionId} row={row} />
-        </Text>
-        <View>
-          <Trend connectionId={connectionId} row={row} plot={SPARKLINE} />
-          {isStale && <Text style={styles.notLive}>{isOff ? 'polling off' : 'not live'}</Text>}
+      {isQuantity ? (
+        <View style={styles.reading}>
+          {shown}
+          {trend}
         </View>
-      </View>
+      ) : (
+        <WordsBox key={key} words={shown} trend={trend} />
+      )}
       {!row.mode && <Text style={styles.reason}>{whyNoValue(row)}</Text>}
       <ProblemLine problem={problem} />
     </Pressable>
@@ -102,6 +114,7 @@ const styles = StyleSheet.create({
   },
   value,
   staleValue: { ...value, color: colors.secondaryText },
+  words: { fontSize: 15, lineHeight: 19 },
   notLive: { fontSize: 12, color: colors.secondaryText, textAlign: 'right' },
   reason: { ...text.detail, width: '100%' },
 });
