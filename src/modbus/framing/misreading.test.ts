@@ -51,6 +51,13 @@ describe('MBAP bytes on a serial bus', () => {
     expect(rig.counts()).toEqual([4, 4, 0]);
   });
 
+  test('are never a check read that ends so', async () => {
+    const start = upTo(65_000).find((at) => crc16(Uint8Array.of(0, 6, 1, ...readOf(at, 1)), 0, 8) === 0);
+    const rig = converterRig({ framing: 'mbap' });
+    await rig.poll([[start, 2, 1]], 4);
+    expect(rig.sent()).toEqual(Array(4).fill(`sent 1:3:${start}:2`));
+  });
+
   test('are harmless as the scan’s probe and as identity requests, to any unit', () => {
     const requests = [readOf(0, 1), bytes('2B 0E 01 00'), bytes('11')].flatMap((pdu) =>
       EVERY_UNIT.map((unitId) => ({ unitId, pdu })),
