@@ -13,6 +13,8 @@ export interface CheckChoice {
   pdu: Uint8Array;
   /** The read that the unit last answered with values. */
   answered: Uint8Array | null;
+  /** Whole reads that it has answered, to be taken before any part of one. */
+  proven?: Uint8Array[];
   /** What the unit may still reply to, oldest first. */
   owed: Request[];
   /** Parts of a range have got replies that proved nothing. */
@@ -33,13 +35,13 @@ function partsOf(read: Uint8Array): Uint8Array[] {
 }
 
 /** Likeliest to be answered first. */
-function candidatesFor({ pdu, answered, twinFirst }: CheckChoice): Uint8Array[] {
+function candidatesFor({ pdu, answered, proven = [], twinFirst }: CheckChoice): Uint8Array[] {
   const own = isRead(pdu[0]) ? pdu : readAt(pdu, isBitCode(pdu[0]) ? 1 : 3, 1);
   const base = answered ?? own;
   const twin = readAt(base, TWIN_TABLES[base[0] as ReadCode], 1);
   // A write cannot be tried and sent again, so its check is one that even a fussy unit answers.
   const parts = [...(isWrite(pdu[0]) ? [base] : []), ...partsOf(base), ...partsOf(own)];
-  return twinFirst ? [twin, ...parts] : [...parts, twin];
+  return twinFirst ? [...proven, twin, ...parts] : [...proven, ...parts, twin];
 }
 
 /** A read whose reply shows that the unit has passed the requests that it left unanswered. */

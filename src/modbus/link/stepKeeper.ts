@@ -102,8 +102,8 @@ export class StepKeeper {
   private check(request: Exchange, isAwake: boolean): void {
     const { unitId, pdu, user, timeoutMs } = request;
     const habits = this.habitsOf(request);
-    const { answered, twinFirst } = habits;
-    const read = chooseCheck({ pdu, answered, twinFirst, isAwake, owed: this.record.owedBy(unitId) });
+    const { answered, provenChecks: proven, twinFirst } = habits;
+    const read = chooseCheck({ pdu, answered, proven, twinFirst, isAwake, owed: this.record.owedBy(unitId) });
     const check = { unitId, pdu: read, isCheck: true, user, timeoutMs, sent: false };
     if (!this.carrier.needsProof(check)) return this.carrier.carry(check);
     habits.missedCheck();
@@ -148,6 +148,7 @@ export class StepKeeper {
     const { failure } = response;
     if (!exchange.isCheck) {
       habits.wasAsked(response === DOUBTFUL);
+      if (exchange.user.triesFirst && !isFinalException(failure)) habits.isSilentAtHoles = true;
     } else if (isFinalException(failure)) {
       habits.answeredCheck();
       // Exceptions differ by function code alone.

@@ -7,7 +7,11 @@ export class UnitHabits {
   /** The read that it last answered with values. */
   answered: Uint8Array | null = null;
   twinFirst = false;
+  /** It has ignored a search's read, so it may ignore part of a range too. */
+  isSilentAtHoles = false;
 
+  /** The last one before `answered` of another table or quantity. */
+  private answeredBefore: Uint8Array | null = null;
   private missedChecks = 0;
   private answeredInstead = false;
   /** Times that it has answered the real request, and no check before or after. */
@@ -23,7 +27,13 @@ export class UnitHabits {
     return !this.ignoresChecks && this.missedChecks < MISSED_CHECKS_BEFORE_TRYING;
   }
 
+  get provenChecks(): Uint8Array[] {
+    return this.isSilentAtHoles ? [this.answered, this.answeredBefore].filter((read) => read !== null) : [];
+  }
+
   gaveValues(read: Uint8Array): void {
+    const { answered } = this;
+    if (answered && (answered[0] !== read[0] || answered[4] !== read[4])) this.answeredBefore = answered;
     this.answered = read;
     this.twinFirst = this.answeredInstead = false;
     this.missedChecks = 0;
