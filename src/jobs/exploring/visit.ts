@@ -1,6 +1,7 @@
 import type { ModbusClient, ReadOutcome } from '../../modbus/client/client';
 import { Traffic } from '../../modbus/client/traffic';
 import { cancelled, type Failed } from '../../modbus/link/transport';
+import type { AdapterFailure } from '../../modbus/messages/failure';
 import type { ConnectionSettings, ReadRange } from '../../types/model';
 import { type JobContext, prepareLink } from '../context';
 
@@ -24,6 +25,7 @@ export class Visit {
     this.client = channels.client(target, {
       traffic: new Traffic(services.clock),
       timing: () => settings,
+      triesFirst: true,
       onAdapterLost: (failure) => this.end({ ok: false, failure, sent: false }),
     });
     this.cleanUps = [
@@ -31,13 +33,27 @@ export class Visit {
       conditions.beginWork(),
       conditions.onChange(() => this.followConditions()),
     ];
-    this.prepared = prepareLink(context, target.type === 'rtu' ? target.adapterId : null).then((failure) => {
-      if (failure) this.end({ ok: false, failure, sent: false });
-    });
+    const ended = new Promise<void>((resolve) => this.sleepers.add(resolve));
+    this.prepared = Promise.race([this.prepare(), ended]);
   }
 
-  read(range: ReadRange): Promise<ReadOutcome> {
-    return this.ask((client) => client.read(range));
+  get timeoutMs(): number {
+    return this.settings.timeoutMs;
+  }
+
+  get isOver(): boolean {
+    return this.ending !== null;
+  }
+
+  /** If that is what ended the visit. */
+  get adapterFailure(): AdapterFailure | null {
+    return this.ending?.failure.kind === 'adapter' ? this.ending.failure : null;
+  }
+
+  async read(range: ReadRange): Promise<ReadOutcome> {
+    const outcome = await this.ask((client) => client.read(range));
+    if (!outcome.ok && outcome.failure.kind === 'adapter') this.end(outcome);
+    return outcome;
   }
 
   /** Asks again if a pause cut the question short. */
@@ -80,6 +96,12 @@ export class Visit {
 
   private get obstacle(): string | null {
     return this.context.conditions.obstacle(this.settings.target.type);
+  }
+
+  private async prepare(): Promise<void> {
+    const { target } = this.settings;
+    const failure = await prepareLink(this.context, target.type === 'rtu' ? target.adapterId : null);
+    if (failure) this.end({ ok: false, failure, sent: false });
   }
 
   private followConditions(): void {

@@ -2,7 +2,7 @@ import type { Failure } from '../../modbus/messages/failure';
 import type { ReadCode } from '../../types/model';
 import { likelyReads } from './likelyReads';
 import { Prober, SearchStopped } from './prober';
-import type { SearchLine, SearchPlan } from './searchPlan';
+import type { SearchLine, SearchPlan, Serves } from './searchPlan';
 import { type Span, spansOf } from './spans';
 import { TableWalk } from './tableWalk';
 
@@ -35,9 +35,11 @@ export class RegisterSearch {
     this.walks = plan.tables.map((functionCode) => new TableWalk(this.prober, plan, functionCode));
   }
 
-  async run(): Promise<Findings> {
+  /** `afterwards` may put further reads to the unit, as part of the search. */
+  async run(afterwards?: (spans: Span[], serves: Serves) => Promise<void>): Promise<Findings> {
     try {
       for (const walk of this.walks) await walk.run();
+      await afterwards?.(this.findings().spans, async (range) => (await this.prober.probe(range)).ok);
     } catch (error) {
       if (!(error instanceof SearchStopped)) throw error;
       this.stoppedBy = error.failure;

@@ -15,3 +15,5 @@ export interface SearchLine {
   /** What a silence costs. */
   timeoutMs: number;
 }
+
+export type Serves = (range: ReadRange) => Promise<boolean>;

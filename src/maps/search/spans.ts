@@ -1,5 +1,6 @@
 import type { Cells } from '../../modbus/pdu/pdu';
 import type { ReadRange } from '../../types/model';
+import { registerKey } from '../../values/registers/addressing';
 
 /** A read that the device has served. */
 export interface Piece {
@@ -37,4 +38,9 @@ export function rangesOf({ unitId, functionCode, pieces }: Span): ReadRange[] {
     startAddress,
     quantity: cells.length,
   }));
+}
+
+/** Stays the same while the span grows. */
+export function spanKey(span: Span): string {
+  return registerKey(span, span.startAddress);
 }

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+
+import type { SearchPlan } from '../../maps/search/searchPlan';
+import { suggestionFor } from '../../maps/search/spanBlocks';
+import { spanKey } from '../../maps/search/spans';
+import type { Connection } from '../../types/model';
+import { addBlocks } from '../../values/connections/connectionEdits';
+import { unitWord } from '../../values/connections/describeTarget';
+import { spanText, TABLES } from '../../values/registers/addressing';
+import { AboveKeyboard, FORM_SCROLLING } from '../forms/Fields';
+import { FormScroll } from '../forms/FormScroll';
+import { Action } from '../ui/Action';
+import { SectionBand } from '../ui/Bands';
+import { BottomBar } from '../ui/BottomBar';
+import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { DeviceHead } from './DeviceHead';
+import { ModelList } from './ModelList';
+import { SearchForm } from './SearchForm';
+import { SearchStatus } from './SearchStatus';
+import { SpanRow } from './SpanRow';
+import { type Explorer, useExplorer } from './useExplorer';
+import { useFinish } from './useFinish';
+
+interface Props {
+  connection: Connection;
+  explorer: Explorer;
+}
+
+function planText({ target }: Connection, { unitId, tables, first, last }: SearchPlan): string {
+  const names = tables.map((code) => TABLES[code].short).join(', ');
+  return `${unitWord(target.type)} ${unitId}: ${names} ${spanText(first, last + 1 - first)}`;
+}
+
+function Head({ connection, explorer }: Props): ReactNode {
+  const { form, isFormOpen, identity, search } = explorer;
+  const { found } = search;
+  return (
+    <>
+      {connection.target.type === 'tcp' && <OfflineBanner />}
+      <DeviceHead
+        connection={connection}
+        task={identity}
+        unitField={form.bind('unitId')}
+        onIdentify={explorer.identify}
+      />
+      <ModelList models={identity.found?.models ?? []} unticked={explorer.untickedModels} />
+      <SectionBand
+        title="Find registers"
+        detail={found && !isFormOpen ? planText(connection, found.plan) : undefined}
+      >
+        {explorer.toggleForm && (
+          <Action label={isFormOpen ? 'Hide' : found ? 'Change' : 'Set up'} onPress={explorer.toggleForm} />
+        )}
+      </SectionBand>
+      {isFormOpen && <SearchForm form={form} />}
+      <SearchStatus
+        title={`Readable spans: ${found?.spans.length}`}
+        target={connection.target}
+        task={search}
+        onRetry={explorer.findRegisters}
+      />
+    </>
+  );
+}
+
+function Actions({ connection, explorer }: Props): ReactNode {
+  const { search, suggested } = explorer;
+  const [isSaving, finish] = useFinish(connection.id);
+  if (explorer.isFormOpen)
+    return <Action look="filled" label="Find registers" onPress={explorer.findRegisters} />;
+  const suggestions = search.found?.spans.filter(suggestionFor).map(spanKey) ?? [];
+  return (
+    <>
+      {!suggestions.every(suggested.has) && (
+        <Action label="Use all suggested modes" onPress={() => suggested.reset(suggestions)} />
+      )}
+      <Action
+        look="filled"
+        label="Add as blocks"
+        disabled={isSaving || !explorer.hasTicks}
+        onPress={() => void finish(addBlocks(explorer.tickedBlocks()))}
+      />
+    </>
+  );
+}
+
+export function Explore({ connection }: { connection: Connection }): ReactNode {
+  const explorer = useExplorer(connection);
+  const { status, found } = explorer.search;
+  const nothingFound = (
+    <EmptyState
+      icon="magnify-close"
+      title="Nothing readable here"
+      advice="Tap Change, and try another start, table or unit."
+    />
+  );
+  return (
+    <AboveKeyboard>
+      <List
+        {...FORM_SCROLLING}
+        renderScrollComponent={FormScroll}
+        data={found?.spans}
+        keyExtractor={spanKey}
+        renderItem={({ item }) => (
+          <SpanRow span={item} unticked={explorer.untickedSpans} suggested={explorer.suggested} />
+        )}
+        ListHeaderComponent={<Head connection={connection} explorer={explorer} />}
+        ListEmptyComponent={status === 'done' && !found?.stoppedBy ? nothingFound : null}
+      />
+      <BottomBar column>
+        <Actions connection={connection} explorer={explorer} />
+      </BottomBar>
+    </AboveKeyboard>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { firstValues, modeLabel, suggestionFor } from '../../maps/search/spanBlocks';
+import { type Span, spanKey } from '../../maps/search/spans';
+import { countText } from '../../values/numbers/counts';
+import { placeText } from '../../values/registers/addressing';
+import { text } from '../ui/textStyles';
+import { TickRow } from '../ui/TickRow';
+import type { Marks } from './useMarks';
+
+const PLAIN_VALUES = 4;
+const SUGGESTED_VALUES = 3;
+
+interface Props {
+  span: Span;
+  unticked: Marks<string>;
+  /** The spans whose suggested mode the user has taken. */
+  suggested: Marks<string>;
+}
+
+export function SpanRow({ span, unticked, suggested }: Props): ReactNode {
+  const { functionCode, startAddress, quantity, pieces } = span;
+  const key = spanKey(span);
+  const suggestion = suggestionFor(span);
+  return (
+    <View testID={`span ${key}`}>
+      <TickRow
+        title={placeText(functionCode, startAddress, quantity)}
+        detail={pieces.length > 1 ? `Read in ${countText(pieces.length, 'block')}` : undefined}
+        ticked={!unticked.has(key)}
+        onPress={() => unticked.toggle(key)}
+      >
+        <Text style={text.monoDetail}>{firstValues(span, null, PLAIN_VALUES)}</Text>
+      </TickRow>
+      {suggestion && (
+        <View style={styles.suggestion}>
+          <TickRow
+            title={`Suggested: ${modeLabel(suggestion)}`}
+            ticked={suggested.has(key)}
+            disabled={unticked.has(key)}
+            onPress={() => suggested.toggle(key)}
+          >
+            <Text style={text.monoDetail}>{firstValues(span, suggestion, SUGGESTED_VALUES)}</Text>
+          </TickRow>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ suggestion: { paddingLeft: 36 } });

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import { usePartSearch } from '../../hooks/useExploring';
+import { lostAddresses, replaceWithParts } from '../../maps/search/splitBlock';
+import type { Block, Connection, ReadRange } from '../../types/model';
+import { unitWord } from '../../values/connections/describeTarget';
+import { countText } from '../../values/numbers/counts';
+import { placeText, sameRange } from '../../values/registers/addressing';
+import { listText } from '../BlockEditor/blockQuestions';
+import { agrees, type Question, useQuestion } from '../dialogs/useQuestion';
+import { Fields } from '../forms/Fields';
+import { FormScroll } from '../forms/FormScroll';
+import { Action } from '../ui/Action';
+import { HeadBand } from '../ui/Bands';
+import { BottomBar } from '../ui/BottomBar';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { text } from '../ui/textStyles';
+import { LatchNote } from './LatchNote';
+import { SearchStatus } from './SearchStatus';
+import { useFinish } from './useFinish';
+
+const PURPOSE =
+  'This finds the addresses of the block that the device serves, and makes blocks of those. Aliases and other settings stay with their registers.';
+
+function rangeText({ functionCode, startAddress, quantity }: ReadRange): string {
+  return placeText(functionCode, startAddress, quantity);
+}
+
+function whyNotSplit(block: Block, parts: Block[], readable: ReadRange[]): string | null {
+  if (parts.length > 0)
+    return sameRange(parts[0], block) ? 'The device now serves the whole block, so it needs no split.' : null;
+  if (readable.length === 0)
+    return 'The device serves none of these addresses. Check the block’s function code, and whether its manual counts from 1.';
+  return `The device serves ${readable.map(rangeText).join(', ').toLowerCase()}, but its values start elsewhere than the block’s. Check the block’s start address and display mode.`;
+}
+
+function lossQuestion(block: Block, parts: Block[]): Question | null {
+  const lost = lostAddresses(block, parts);
+  if (lost.length === 0) return null;
+  return {
+    title: `Drop the settings of ${countText(lost.length, 'register')}?`,
+    message: `The device does not serve ${listText(block, lost)}. Alias, unit, mode and formula are deleted there.`,
+    yes: 'Drop and split',
+  };
+}
+
+export function Split({ connection, block }: { connection: Connection; block: Block }): ReactNode {
+  const { target } = connection;
+  const search = usePartSearch(connection);
+  const [isSaving, finish] = useFinish(connection.id);
+  const [dialog, ask] = useQuestion();
+  const { parts, spans = [] } = search.found ?? {};
+  const obstacle = parts && whyNotSplit(block, parts, spans);
+  const start = (): void => search.start(block);
+  const split = async (into: Block[]): Promise<void> => {
+    if (await agrees(ask, lossQuestion(block, into))) await finish(replaceWithParts(block.id, into));
+  };
+
+  return (
+    <>
+      <FormScroll>
+        {target.type === 'tcp' && <OfflineBanner />}
+        <HeadBand
+          icon="content-cut"
+          title={rangeText(block)}
+          detail={`${unitWord(target.type)} ${block.unitId}`}
+        />
+        {search.status === 'idle' && <LatchNote />}
+        <SearchStatus
+          title={`Readable parts: ${(parts ?? spans).length}`}
+          target={target}
+          task={search}
+          onRetry={start}
+        />
+        <Fields>
+          {search.status === 'idle' && <Text style={text.body}>{PURPOSE}</Text>}
+          {(parts ?? spans).map((part) => (
+            <Text key={part.startAddress} style={text.strong}>
+              {rangeText(part)}
+            </Text>
+          ))}
+          {obstacle && <Text style={text.body}>{obstacle}</Text>}
+        </Fields>
+      </FormScroll>
+      <BottomBar column>
+        {parts && !obstacle ? (
+          <Action
+            look="filled"
+            label={`Replace with ${countText(parts.length, 'block')}`}
+            disabled={isSaving}
+            onPress={() => void split(parts)}
+          />
+        ) : (
+          <Action
+            look="filled"
+            label="Find the holes"
+            disabled={search.status === 'running'}
+            onPress={start}
+          />
+        )}
+      </BottomBar>
+      {dialog}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { type IdentifyTask, type Task, useIdentify, useRegisterSearch } from '../../hooks/useExploring';
+import { type Form, useForm } from '../../hooks/useForm';
+import type { Findings } from '../../maps/search/registerSearch';
+import { checkSearch, type SearchDraft, usualRange } from '../../maps/search/searchForm';
+import type { SearchPlan } from '../../maps/search/searchPlan';
+import { spanBlocks, suggestionFor } from '../../maps/search/spanBlocks';
+import { spanKey } from '../../maps/search/spans';
+import { sunSpecBlocks } from '../../maps/sunspec/sunSpecBlocks';
+import type { Connection, NewBlock } from '../../types/model';
+import { type Marks, useMarks } from './useMarks';
+
+export interface Explorer {
+  form: Form<SearchDraft, SearchPlan>;
+  /** It gives way to what has been found, until the user asks for it. */
+  isFormOpen: boolean;
+  /** Null while the form cannot be closed. */
+  toggleForm: (() => void) | null;
+  identity: IdentifyTask;
+  search: Task<SearchPlan, Findings>;
+  untickedModels: Marks<number>;
+  untickedSpans: Marks<string>;
+  suggested: Marks<string>;
+  hasTicks: boolean;
+  identify(): void;
+  findRegisters(): void;
+  tickedBlocks(): NewBlock[];
+}
+
+export function useExplorer(connection: Connection): Explorer {
+  const identity = useIdentify(connection);
+  const search = useRegisterSearch(connection);
+  const form = useForm<SearchDraft, SearchPlan>(
+    { unitId: String(connection.defaultUnit), tables: [3, 4], ...usualRange(0) },
+    (draft) => checkSearch(draft, connection.target.type),
+  );
+  const [wantsForm, setFormOpen] = useState(false);
+  const untickedModels = useMarks<number>();
+  const untickedSpans = useMarks<string>();
+  const suggested = useMarks<string>();
+  const onArrival = useEffectEvent(() => identity.start(connection.defaultUnit));
+  useEffect(() => onArrival(), []);
+
+  const { models = [], unitId = connection.defaultUnit } = identity.found ?? {};
+  const knownModels = models.filter(({ values }) => values.length > 0);
+  const tickedModels = knownModels.filter(({ address }) => !untickedModels.has(address));
+  const tickedSpans = search.found?.spans.filter((span) => !untickedSpans.has(spanKey(span))) ?? [];
+  const needsForm = form.hasErrors || (knownModels.length === 0 && search.status === 'idle');
+
+  const begin = (start: (plan: SearchPlan) => void) => (): void => {
+    const plan = form.submit();
+    if (!plan) return setFormOpen(true);
+    Keyboard.dismiss();
+    identity.cancel();
+    search.cancel();
+    setFormOpen(false);
+    start(plan);
+  };
+
+  return {
+    form,
+    isFormOpen: wantsForm || needsForm,
+    toggleForm: needsForm ? null : () => setFormOpen(!wantsForm),
+    identity,
+    search,
+    untickedModels,
+    untickedSpans,
+    suggested,
+    hasTicks: tickedModels.length + tickedSpans.length > 0,
+    identify: begin((plan) => {
+      untickedModels.reset();
+      identity.start(plan.unitId);
+    }),
+    findRegisters: begin((plan) => {
+      untickedSpans.reset();
+      suggested.reset();
+      search.start(plan);
+    }),
+    tickedBlocks: () => [
+      ...sunSpecBlocks(tickedModels, unitId),
+      ...tickedSpans.flatMap((span) =>
+        spanBlocks(span, suggested.has(spanKey(span)) ? suggestionFor(span) : null),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,60 @@
+import { adviseOn } from '../../modbus/messages/advice';
+import { describeFailure, isGatewayException } from '../../modbus/messages/failure';
+import type { ReadCode } from '../../types/model';
+import { countText } from '../../values/numbers/counts';
+import { TABLES } from '../../values/registers/addressing';
+import type { Findings } from './registerSearch';
+
+export interface Note {
+  message: string;
+  advice?: string;
+}
+
+/** A shorter range may well be full of real values. */
+const FEWEST_FOR_EVERYWHERE = 100;
+
+function tablesText(tables: ReadCode[]): string {
+  return tables.map((code) => TABLES[code].name.toLowerCase()).join(' and ');
+}
+
+/** Why the search ended early, unless the user ended it. */
+export function problemOf({ stoppedBy, hasAnswered, requests }: Findings, isSerial: boolean): Note | null {
+  if (!stoppedBy || stoppedBy.kind === 'cancelled') return null;
+  const cause = describeFailure(stoppedBy);
+  const advice = adviseOn(stoppedBy, { isSerial, hasAnswered });
+  if (hasAnswered) return { message: `The search broke off. ${cause}`, advice };
+  if (stoppedBy.kind !== 'timeout' && !isGatewayException(stoppedBy)) return { message: cause, advice };
+  return {
+    message: `No answer to ${countText(requests, 'read')} across the range. ${cause}`,
+    advice: `${advice} If it ignores addresses that it lacks, start the range at one that it has.`,
+  };
+}
+
+/** What the spans alone do not tell. */
+export function notesOn({ plan, spans, missingTables, wholeValueTables, isSilentAtHoles }: Findings): Note[] {
+  const size = plan.last + 1 - plan.first;
+  const fullTables = spans
+    .filter(({ quantity }) => quantity === size)
+    .map(({ functionCode }) => functionCode);
+  const notes = [
+    missingTables.length > 0 && { message: `Skipped the ${tablesText(missingTables)}: exception 01` },
+    fullTables.length > 0 &&
+      size >= FEWEST_FOR_EVERYWHERE && {
+        message: `The device answers everywhere in this range of the ${tablesText(fullTables)}`,
+        advice: 'Many do so for addresses that hold nothing. Only the values can tell which are real.',
+      },
+    wholeValueTables.length > 0 && {
+      message: `It takes only whole 32-bit values in the ${tablesText(wholeValueTables)}`,
+      advice: 'Their holes were not searched for lone 16-bit registers.',
+    },
+    isSilentAtHoles && {
+      message: 'It stays silent at addresses that it lacks',
+      advice: 'Each costs up to two timeouts, so a shorter timeout or range saves time.',
+    },
+  ];
+  return notes.filter((note) => note !== false);
+}
+
+export function noteText({ message, advice }: Note): string {
+  return advice ? `${message}. ${advice}` : `${message}.`;
+}

@@ -1,0 +1,81 @@
+import { setTimeout as wait } from 'node:timers/promises';
+
+import { mapText } from '../../../src/maps/own/writeOwnMap';
+import { RegisterSearch } from '../../../src/maps/search/registerSearch';
+import { notesOn, noteText, problemOf } from '../../../src/maps/search/searchNotes';
+import type { SearchLine, SearchPlan } from '../../../src/maps/search/searchPlan';
+import { spanBlocks, suggestionFor } from '../../../src/maps/search/spanBlocks';
+import { discoverSunSpec } from '../../../src/maps/sunspec/discover';
+import { sunSpecBlocks } from '../../../src/maps/sunspec/sunSpecBlocks';
+import { createClient } from '../../../src/modbus/client/createClient';
+import { Traffic } from '../../../src/modbus/client/traffic';
+import { systemClock } from '../../../src/modbus/link/clock';
+import { isBitCode } from '../../../src/modbus/pdu/pdu';
+import type { NewBlock } from '../../../src/types/model';
+import { BLANK_REGISTER, rowsOf } from '../../../src/values/registers/rows';
+import { runCommand } from '../../node/commandLine';
+import { parseExploreArguments, USAGE } from './arguments';
+
+interface Result {
+  blocks: NewBlock[];
+  notes: string[];
+  problem: string | null;
+}
+
+/** A map has a line only for a register with settings. */
+function withEveryRow(block: NewBlock): NewBlock {
+  const plain = { ...BLANK_REGISTER, displayMode: isBitCode(block.functionCode) ? null : block.displayMode };
+  const rows = rowsOf({ ...block, id: '' }).map(({ address }) => [
+    address,
+    block.registers[address] ?? plain,
+  ]);
+  return { ...block, registers: Object.fromEntries(rows) };
+}
+
+async function searchRange(line: SearchLine, plan: SearchPlan, isSerial: boolean): Promise<Result> {
+  const findings = await new RegisterSearch(plan, line).run();
+  const problem = problemOf(findings, isSerial);
+  const notes = notesOn(findings).map(noteText);
+  if (findings.spans.length === 0 && !problem) notes.push('Nothing is readable in this range.');
+  return {
+    blocks: findings.spans.flatMap((span) => spanBlocks(span, suggestionFor(span))).map(withEveryRow),
+    notes,
+    problem: problem && noteText(problem),
+  };
+}
+
+async function readSunSpec(line: SearchLine, unitId: number): Promise<Result> {
+  const { base, models, problem } = await discoverSunSpec({
+    read: (startAddress, quantity) => line.read({ unitId, functionCode: 3, startAddress, quantity }),
+    isCancelled: () => false,
+  });
+  const notes = models
+    .filter(({ values }) => values.length === 0)
+    .map(({ id, address }) => `Skipped SunSpec model ${id} at address ${address}.`);
+  if (base === null && !problem)
+    notes.push('The device has no SunSpec marker. Give --table and --range to search it.');
+  return { blocks: sunSpecBlocks(models, unitId), notes, problem };
+}
+
+async function main(): Promise<void> {
+  if (process.argv.includes('--help')) return console.log(USAGE);
+  const { route, unitId, timeoutMs, plan } = parseExploreArguments(process.argv.slice(2));
+  const client = createClient({
+    ...route,
+    clock: systemClock,
+    traffic: new Traffic(systemClock),
+    timing: () => ({ timeoutMs, settleMs: 0, gapMs: 0 }),
+    triesFirst: true,
+  });
+  const line: SearchLine = { read: (range) => client.read(range), wait, timeoutMs };
+  const release = client.hold();
+  const exploring = plan ? searchRange(line, plan, route.line !== undefined) : readSunSpec(line, unitId);
+  const { blocks, notes, problem } = await exploring.finally(release);
+
+  process.stdout.write(mapText({ blocks }));
+  for (const note of problem ? [...notes, problem] : notes) console.error(note);
+}
+
+// A reader such as `head` may leave early.
+process.stdout.on('error', () => process.exit(0));
+runCommand(main, USAGE);
