@@ -69,18 +69,16 @@ export class FloatMeter extends FussyDevice {
       stretches: METER_VALUES.map(({ address }) => ({ first: address, last: address + 1, width: 2 })),
       maxQuantity: 40,
     });
+    this.identity = ['Simulated', 'Meter 3P', '1.0'];
   }
 
-  protected override serve(pdu: Uint8Array): Uint8Array {
-    const start = (pdu[1] << 8) | pdu[2];
-    const quantity = pdu[4];
+  protected override beforeRead(): void {
     const time = ++this.served / 9;
-    const floats = new DataView(new ArrayBuffer(2 * quantity));
+    const float = new DataView(new ArrayBuffer(4));
     for (const { address, at } of METER_VALUES) {
-      const offset = address - start;
-      if (offset >= 0 && offset < quantity) floats.setFloat32(2 * offset, at(time, this.unitId));
+      float.setFloat32(0, at(time, this.unitId));
+      this.input.set([float.getUint16(0), float.getUint16(2)], address);
     }
-    return Uint8Array.of(pdu[0], floats.byteLength, ...new Uint8Array(floats.buffer));
   }
 }
 

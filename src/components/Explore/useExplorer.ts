@@ -10,6 +10,7 @@ import { spanBlocks, suggestionFor } from '../../maps/search/spanBlocks';
 import { spanKey } from '../../maps/search/spans';
 import { sunSpecBlocks } from '../../maps/sunspec/sunSpecBlocks';
 import type { Connection, NewBlock } from '../../types/model';
+import { unitBoundsOf } from '../../values/input/connectionForm';
 import { type Marks, useMarks } from './useMarks';
 
 export interface Explorer {
@@ -34,7 +35,7 @@ export function useExplorer(connection: Connection): Explorer {
   const search = useRegisterSearch(connection);
   const form = useForm<SearchDraft, SearchPlan>(
     { unitId: String(connection.defaultUnit), tables: [3, 4], ...usualRange(0) },
-    (draft) => checkSearch(draft, connection.target.type),
+    (draft) => checkSearch(draft, unitBoundsOf(connection.target)),
   );
   const [wantsForm, setFormOpen] = useState(false);
   const untickedModels = useMarks<number>();

@@ -34,7 +34,7 @@ async function search(layout, changes = {}, alter = (outcome) => outcome) {
   const isOutside = ({ startAddress, quantity }) =>
     startAddress < plan.first || startAddress + quantity > plan.last + 1;
   expect(asked.filter(isOutside)).toEqual([]);
-  expect(blocks.filter((block) => device.refusal(encodeRead(block)))).toEqual([]);
+  expect(blocks.filter((block) => device.handle(encodeRead(block))[0] & 0x80)).toEqual([]);
   return { ...findings, found, asked, waits, quantities: blocks.map(({ quantity }) => quantity) };
 }
 

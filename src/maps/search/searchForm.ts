@@ -1,6 +1,5 @@
-import { ADDRESS } from '../../constants/limits';
-import type { ReadCode, Target } from '../../types/model';
-import { unitBounds } from '../../values/input/connectionForm';
+import { ADDRESS, type Bounds } from '../../constants/limits';
+import type { ReadCode } from '../../types/model';
 import { accept, type Checked, checkFields, reject } from '../../values/input/parsed';
 import { parseInteger } from '../../values/input/typedNumber';
 import type { SearchPlan } from './searchPlan';
@@ -20,10 +19,10 @@ export function usualRange(start: number): Pick<SearchDraft, 'first' | 'last'> {
   return { first: String(start), last: String(start + USUAL_SIZE - 1) };
 }
 
-export function checkSearch(draft: SearchDraft, type: Target['type']): Checked<SearchPlan> {
+export function checkSearch(draft: SearchDraft, unitIds: Bounds): Checked<SearchPlan> {
   const first = parseInteger(draft.first, ADDRESS);
   return checkFields({
-    unitId: parseInteger(draft.unitId, unitBounds(type)),
+    unitId: parseInteger(draft.unitId, unitIds),
     tables: draft.tables.length > 0 ? accept(draft.tables) : reject('Choose at least one table'),
     first,
     last: parseInteger(draft.last, { ...ADDRESS, min: first.ok ? first.value : ADDRESS.min }),

@@ -1,15 +1,16 @@
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { ModeId, NewBlock } from '../../types/model';
+import { KINDS } from '../../values/codecs/kinds';
 import { DEFAULT_MODE, MODES } from '../../values/registers/displayModes';
 import { BLANK_REGISTER, rowsOf } from '../../values/registers/rows';
 import { showValue, valueOf } from '../../values/registers/shownValue';
-import { suggestMode } from '../suggest/suggestMode';
+import { type Suggestion, suggestMode } from '../suggest/suggestMode';
 import { type Piece, rangesOf, type Span } from './spans';
 
-export type SpanMode = Exclude<ReturnType<typeof suggestMode>, { kind: 'plain' }>;
+export type SpanMode = Exclude<Suggestion, { kind: 'plain' }>;
 
 /** By a span's last piece, which is new whenever the span has grown. */
-const suggestions = new WeakMap<Piece, ReturnType<typeof suggestMode>>();
+const suggestions = new WeakMap<Piece, Suggestion>();
 
 function wordsOf({ startAddress, quantity, pieces }: Span): Uint16Array {
   const words = new Uint16Array(quantity);
@@ -27,8 +28,7 @@ export function suggestionFor(span: Span): SpanMode | null {
 }
 
 export function modeLabel(spanMode: SpanMode): string {
-  if (spanMode.kind === 'floats') return MODES[spanMode.mode].label;
-  return spanMode.kind === 'text' ? 'Text' : 'Text, bytes swapped';
+  return (spanMode.kind === 'floats' ? MODES[spanMode.mode] : KINDS[spanMode.kind]).label;
 }
 
 function withFloats(block: NewBlock, displayMode: ModeId, firstFloat: number): NewBlock {

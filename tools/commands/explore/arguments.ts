@@ -1,11 +1,9 @@
 import { parseArgs } from 'node:util';
 
-import { TIMEOUT_MS } from '../../../src/constants/limits';
+import { type Bounds, RTU_UNIT, TCP_UNIT, TIMEOUT_MS } from '../../../src/constants/limits';
 import { checkSearch } from '../../../src/maps/search/searchForm';
 import type { SearchPlan } from '../../../src/maps/search/searchPlan';
 import type { Route } from '../../../src/modbus/link/route';
-import type { Target } from '../../../src/types/model';
-import { unitBounds } from '../../../src/values/input/connectionForm';
 import { toPlain } from '../../../src/values/input/typedText';
 import { READ_CODES, TABLES } from '../../../src/values/registers/addressing';
 import { integerArgument } from '../../node/commandLine';
@@ -27,7 +25,7 @@ export interface ExploreArguments {
 
 function parsePlan(
   options: { unit: string; table?: string; range?: string },
-  type: Target['type'],
+  unitIds: Bounds,
 ): SearchPlan | null {
   const { unit, table, range } = options;
   if (table === undefined && range === undefined) return null;
@@ -36,7 +34,7 @@ function parsePlan(
   if (tables.length === 0) throw new Error('--table: one of CO, DI, IR and HR');
   const ends = toPlain(range).split('-');
   if (ends.length !== 2) throw new Error('--range: FIRST-LAST, such as 0-999');
-  const checked = checkSearch({ unitId: unit, tables, first: ends[0], last: ends[1] }, type);
+  const checked = checkSearch({ unitId: unit, tables, first: ends[0], last: ends[1] }, unitIds);
   if (!checked.ok) throw new Error(`--range: ${Object.entries(checked.errors)[0].join(': ')}`);
   return checked.value;
 }
@@ -54,11 +52,11 @@ export function parseExploreArguments(args: string[]): ExploreArguments {
     },
   });
   const route = parseTarget(positionals, values);
-  const type = route.line ? 'rtu' : 'tcp';
+  const unitIds = route.framing === 'rtu' ? RTU_UNIT : TCP_UNIT;
   return {
     route,
-    unitId: integerArgument('--unit', values.unit, unitBounds(type)),
+    unitId: integerArgument('--unit', values.unit, unitIds),
     timeoutMs: integerArgument('--timeout', values.timeout, TIMEOUT_MS),
-    plan: parsePlan(values, type),
+    plan: parsePlan(values, unitIds),
   };
 }

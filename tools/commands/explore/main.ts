@@ -19,6 +19,7 @@ import { parseExploreArguments, USAGE } from './arguments';
 interface Result {
   blocks: NewBlock[];
   notes: string[];
+  /** Why the device could not be explored to the end. */
   problem: string | null;
 }
 
@@ -54,7 +55,9 @@ async function readSunSpec(line: SearchLine, unitId: number): Promise<Result> {
     .map(({ id, address }) => `Skipped SunSpec model ${id} at address ${address}.`);
   if (base === null && !problem)
     notes.push('The device has no SunSpec marker. Give --table and --range to search it.');
-  return { blocks: sunSpecBlocks(models, unitId), notes, problem };
+  // A list that ends badly still gives every model that can be had.
+  if (base !== null && problem) notes.push(problem);
+  return { blocks: sunSpecBlocks(models, unitId), notes, problem: base === null ? problem : null };
 }
 
 async function main(): Promise<void> {
@@ -74,6 +77,7 @@ async function main(): Promise<void> {
 
   process.stdout.write(mapText({ blocks }));
   for (const note of problem ? [...notes, problem] : notes) console.error(note);
+  if (problem) process.exitCode = 1;
 }
 
 // A reader such as `head` may leave early.
