@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 
 import { FloatMeter } from '../tools/simulator/floatMeter';
+import { FussyDevice } from '../tools/simulator/fussyDevice';
 import { SimulatedInverter } from '../tools/simulator/inverter';
+import { SDM630 } from '../tools/simulator/searchLayouts';
 import { check } from './check';
 
 /** Counts from the scan hit on. `choose` works the Explore screen. */
@@ -43,7 +45,7 @@ check('from a scan hit to an inverter’s named values in 8 taps', null, async (
 check('from a scan hit to an unknown meter’s floats in 10 taps', null, async (user, simulator) => {
   const taps = await tapsToPolling(user, simulator, new FloatMeter(), async () => {
     await user.sees('Simulated Meter 3P 1.0');
-    await user.sees(/a read clears a latched alarm/);
+    await user.seesWhole(user.text(/a read clears a latch/));
     await user.tap('Find registers');
     await user.sees(/^Finished, [\d,]+ requests/);
     await user.tap('Use all suggested modes');
@@ -72,4 +74,18 @@ check('Split around holes keeps aliases, and asks before it drops one', null, as
   await user.byId('U1.IR80').waitFor();
   await user.seesIn('U1.IR60', 'Total power');
   assert.equal(await user.text('Missing').count(), 0);
+});
+
+check('a search ends when its screen is left', null, async (user, { tcp, port }) => {
+  const device = new FussyDevice({ ...SDM630, atHoles: 'silence' });
+  tcp.deviceAt = () => device;
+  await user.addTcp('Meter', port);
+  await user.tap('Explore the device');
+  await user.sees(/no SunSpec/);
+  await user.tap('Find registers');
+  await user.sees('Readable spans: 1');
+  assert.equal(tcp.openCount, 1);
+  await user.back();
+  for (let waits = 0; waits < 100 && tcp.openCount > 0; waits++) await user.page.waitForTimeout(100);
+  assert.equal(tcp.openCount, 0);
 });

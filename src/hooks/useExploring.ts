@@ -23,20 +23,24 @@ export interface Task<Input, Found> extends TaskState<Found> {
   start(input: Input): void;
   /** Keeps what was found. */
   cancel(): void;
+  clear(): void;
 }
 
 export type IdentifyTask = Task<number, Portrait>;
 
+const IDLE: TaskState<never> = { status: 'idle', found: null, adapterFailure: null };
+
 function useTask<Input, Found>(settings: ConnectionSettings, job: Job<Input, Found>): Task<Input, Found> {
   const jobs = useJobs();
   const attempt = useAttempt();
-  const [state, setState] = useState<TaskState<Found>>({ status: 'idle', found: null, adapterFailure: null });
+  const [state, setState] = useState<TaskState<Found>>(IDLE);
   const latest = useRef<AbortController>(null);
   // Nothing reads a device from a screen that is gone.
   useEffect(() => () => latest.current?.abort(), []);
 
+  const cancel = (): void => latest.current?.abort();
   const start = async (input: Input): Promise<void> => {
-    latest.current?.abort();
+    cancel();
     const run = (latest.current = new AbortController());
     const change = (changes: Partial<TaskState<Found>>): void => {
       if (latest.current === run) setState((current) => ({ ...current, ...changes }));
@@ -50,7 +54,12 @@ function useTask<Input, Found>(settings: ConnectionSettings, job: Job<Input, Fou
     );
     if (!hasWorked) change({ status: 'cancelled' });
   };
-  return { ...state, start: (input) => void start(input), cancel: () => latest.current?.abort() };
+  const clear = (): void => {
+    cancel();
+    latest.current = null;
+    setState(IDLE);
+  };
+  return { ...state, start: (input) => void start(input), cancel, clear };
 }
 
 export function useIdentify(settings: ConnectionSettings): IdentifyTask {

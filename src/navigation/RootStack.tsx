@@ -12,6 +12,7 @@ import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { ConnectionEditorScreen } from '../screens/ConnectionEditorScreen';
 import { ConnectionsScreen } from '../screens/ConnectionsScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
+import { ExploreScreen } from '../screens/ExploreScreen';
 import { LogExportScreen } from '../screens/LogExportScreen';
 import { MapImportScreen } from '../screens/MapImportScreen';
 import { PollTableScreen } from '../screens/PollTableScreen';
@@ -71,6 +72,11 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="LogExport" component={LogExportScreen} options={{ title: 'Log Export' }} />
         <Stack.Screen name="MapImport" component={MapImportScreen} options={{ title: 'Import' }} />
+        <Stack.Screen
+          name="Explore"
+          component={ExploreScreen}
+          options={({ route }) => ({ title: route.params.blockId ? 'Split around holes' : 'Explore' })}
+        />
         <Stack.Screen name="TcpScan" component={TcpScanScreen} options={{ title: 'TCP Scan' }} />
         <Stack.Screen name="RtuScan" component={RtuScanScreen} options={{ title: 'RTU Scan' }} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -18,12 +18,15 @@ import { ProblemBanner } from './ProblemBanner';
 interface Props {
   connection: Connection;
   task: IdentifyTask;
+  unitId: number;
+  showsFacts: boolean;
   unitField: FieldBinding<string>;
   onIdentify(): void;
 }
 
 function statusText({ status, found }: IdentifyTask): string {
-  if (!found || status === 'running') return 'identifying…';
+  if (status === 'running') return 'identifying…';
+  if (!found) return 'not identified';
   if (status === 'cancelled') return 'identifying stopped';
   if (found.models.length > 0) return 'SunSpec';
   if (found.facts.length > 0) return 'no SunSpec found';
@@ -31,9 +34,16 @@ function statusText({ status, found }: IdentifyTask): string {
 }
 
 /** Who answers at this unit. */
-export function DeviceHead({ connection, task, unitField, onIdentify }: Props): ReactNode {
-  const { name, target, defaultUnit } = connection;
-  const { title, unitId = defaultUnit, facts = [], problem } = task.found ?? {};
+export function DeviceHead({
+  connection,
+  task,
+  unitId,
+  showsFacts,
+  unitField,
+  onIdentify,
+}: Props): ReactNode {
+  const { name, target } = connection;
+  const { title, facts = [], problem } = task.found ?? {};
   const unit = unitWord(target.type);
   const isRunning = task.status === 'running';
   return (
@@ -48,7 +58,7 @@ export function DeviceHead({ connection, task, unitField, onIdentify }: Props): 
         onRetry={onIdentify}
       />
       <Fields>
-        {facts.length > 0 && <Facts facts={facts} />}
+        {showsFacts && facts.length > 0 && <Facts facts={facts} />}
         <View style={styles.unit}>
           <View style={layout.fill}>
             <TextField label={`${unit} ID`} keys="digits" {...unitField} onSubmit={onIdentify} />

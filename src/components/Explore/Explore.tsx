@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { SearchPlan } from '../../maps/search/searchPlan';
-import { suggestionFor } from '../../maps/search/spanBlocks';
 import { spanKey } from '../../maps/search/spans';
 import type { Connection } from '../../types/model';
-import { addBlocks } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
 import { spanText, TABLES } from '../../values/registers/addressing';
 import { AboveKeyboard, FORM_SCROLLING } from '../forms/Fields';
@@ -16,12 +14,13 @@ import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { DeviceHead } from './DeviceHead';
+import { ExploreActions } from './ExploreActions';
+import { LatchNote } from './LatchNote';
 import { ModelList } from './ModelList';
 import { SearchForm } from './SearchForm';
 import { SearchStatus } from './SearchStatus';
 import { SpanRow } from './SpanRow';
 import { type Explorer, useExplorer } from './useExplorer';
-import { useFinish } from './useFinish';
 
 interface Props {
   connection: Connection;
@@ -42,6 +41,8 @@ function Head({ connection, explorer }: Props): ReactNode {
       <DeviceHead
         connection={connection}
         task={identity}
+        unitId={explorer.unitId}
+        showsFacts={isFormOpen || !found}
         unitField={form.bind('unitId')}
         onIdentify={explorer.identify}
       />
@@ -60,27 +61,6 @@ function Head({ connection, explorer }: Props): ReactNode {
         target={connection.target}
         task={search}
         onRetry={explorer.findRegisters}
-      />
-    </>
-  );
-}
-
-function Actions({ connection, explorer }: Props): ReactNode {
-  const { search, suggested } = explorer;
-  const [isSaving, finish] = useFinish(connection.id);
-  if (explorer.isFormOpen)
-    return <Action look="filled" label="Find registers" onPress={explorer.findRegisters} />;
-  const suggestions = search.found?.spans.filter(suggestionFor).map(spanKey) ?? [];
-  return (
-    <>
-      {!suggestions.every(suggested.has) && (
-        <Action label="Use all suggested modes" onPress={() => suggested.reset(suggestions)} />
-      )}
-      <Action
-        look="filled"
-        label="Add as blocks"
-        disabled={isSaving || !explorer.hasTicks}
-        onPress={() => void finish(addBlocks(explorer.tickedBlocks()))}
       />
     </>
   );
@@ -109,8 +89,9 @@ export function Explore({ connection }: { connection: Connection }): ReactNode {
         ListHeaderComponent={<Head connection={connection} explorer={explorer} />}
         ListEmptyComponent={status === 'done' && !found?.stoppedBy ? nothingFound : null}
       />
+      {explorer.isFormOpen && <LatchNote />}
       <BottomBar column>
-        <Actions connection={connection} explorer={explorer} />
+        <ExploreActions connection={connection} explorer={explorer} />
       </BottomBar>
     </AboveKeyboard>
   );

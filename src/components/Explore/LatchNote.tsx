@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../ui/Banner';
 
+/** Stands on the button that starts a search, so that it is never scrolled out of sight. */
 export function LatchNote(): ReactNode {
   return (
     <Banner
       tone="notice"
-      message="A search only reads"
-      advice="On a few devices, though, a read clears a latched alarm or takes an event from a queue."
+      message="A search only reads, but on a few devices a read clears a latch or queue."
     />
   );
 }

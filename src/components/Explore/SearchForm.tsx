@@ -9,7 +9,6 @@ import { FieldFrame } from '../forms/FieldFrame';
 import { FieldPair, Fields } from '../forms/Fields';
 import { TextField } from '../forms/TextField';
 import { Chips } from './Chips';
-import { LatchNote } from './LatchNote';
 
 interface Props {
   form: Form<SearchDraft, SearchPlan>;
@@ -20,32 +19,29 @@ export function SearchForm({ form }: Props): ReactNode {
   const toggle = (table: ReadCode): void =>
     form.change({ tables: READ_CODES.filter((code) => tables.includes(code) !== (code === table)) });
   return (
-    <>
-      <LatchNote />
-      <Fields>
-        <FieldFrame label="Tables" error={form.errors.tables} refusals={form.refusals}>
-          <Chips
-            role="checkbox"
-            choices={READ_CODES}
-            labelOf={(code) => TABLES[code].name}
-            isChosen={(code) => tables.includes(code)}
-            onPress={toggle}
-          />
-        </FieldFrame>
-        <FieldPair>
-          <TextField label="First address" keys="symbols" {...form.bind('first')} />
-          <TextField label="Last address" keys="symbols" {...form.bind('last')} />
-        </FieldPair>
-        <FieldFrame label="Usual starts" refusals={0}>
-          <Chips
-            role="radio"
-            choices={USUAL_STARTS}
-            labelOf={String}
-            isChosen={(start) => first === String(start)}
-            onPress={(start) => form.change(usualRange(start))}
-          />
-        </FieldFrame>
-      </Fields>
-    </>
+    <Fields>
+      <FieldFrame label="Tables" error={form.errors.tables} refusals={form.refusals}>
+        <Chips
+          role="checkbox"
+          choices={READ_CODES}
+          labelOf={(code) => TABLES[code].name}
+          isChosen={(code) => tables.includes(code)}
+          onPress={toggle}
+        />
+      </FieldFrame>
+      <FieldPair>
+        <TextField label="First address" keys="symbols" {...form.bind('first')} />
+        <TextField label="Last address" keys="symbols" {...form.bind('last')} />
+      </FieldPair>
+      <FieldFrame label="Usual starts" refusals={0}>
+        <Chips
+          role="radio"
+          choices={USUAL_STARTS}
+          labelOf={String}
+          isChosen={(start) => first === String(start)}
+          onPress={(start) => form.change(usualRange(start))}
+        />
+      </FieldFrame>
+    </Fields>
   );
 }

@@ -24,7 +24,7 @@ export function SpanRow({ span, unticked, suggested }: Props): ReactNode {
   const key = spanKey(span);
   const suggestion = suggestionFor(span);
   return (
-    <View testID={`span ${key}`}>
+    <View>
       <TickRow
         title={placeText(functionCode, startAddress, quantity)}
         detail={pieces.length > 1 ? `Read in ${countText(pieces.length, 'block')}` : undefined}

@@ -66,7 +66,6 @@ export function Split({ connection, block }: { connection: Connection; block: Bl
           title={rangeText(block)}
           detail={`${unitWord(target.type)} ${block.unitId}`}
         />
-        {search.status === 'idle' && <LatchNote />}
         <SearchStatus
           title={`Readable parts: ${(parts ?? spans).length}`}
           target={target}
@@ -83,6 +82,7 @@ export function Split({ connection, block }: { connection: Connection; block: Bl
           {obstacle && <Text style={text.body}>{obstacle}</Text>}
         </Fields>
       </FormScroll>
+      {search.status === 'idle' && <LatchNote />}
       <BottomBar column>
         {parts && !obstacle ? (
           <Action

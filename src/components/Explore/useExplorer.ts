@@ -19,6 +19,8 @@ export interface Explorer {
   isFormOpen: boolean;
   /** Null while the form cannot be closed. */
   toggleForm: (() => void) | null;
+  /** The one that all findings are of. */
+  unitId: number;
   identity: IdentifyTask;
   search: Task<SearchPlan, Findings>;
   untickedModels: Marks<number>;
@@ -37,15 +39,15 @@ export function useExplorer(connection: Connection): Explorer {
     { unitId: String(connection.defaultUnit), tables: [3, 4], ...usualRange(0) },
     (draft) => checkSearch(draft, unitBoundsOf(connection.target)),
   );
+  const [unitId, setUnitId] = useState(connection.defaultUnit);
   const [wantsForm, setFormOpen] = useState(false);
   const untickedModels = useMarks<number>();
   const untickedSpans = useMarks<string>();
   const suggested = useMarks<string>();
-  const onArrival = useEffectEvent(() => identity.start(connection.defaultUnit));
+  const onArrival = useEffectEvent(() => identity.start(unitId));
   useEffect(() => onArrival(), []);
 
-  const { models = [], unitId = connection.defaultUnit } = identity.found ?? {};
-  const knownModels = models.filter(({ values }) => values.length > 0);
+  const knownModels = identity.found?.models.filter(({ values }) => values.length > 0) ?? [];
   const tickedModels = knownModels.filter(({ address }) => !untickedModels.has(address));
   const tickedSpans = search.found?.spans.filter((span) => !untickedSpans.has(spanKey(span))) ?? [];
   const needsForm = form.hasErrors || (knownModels.length === 0 && search.status === 'idle');
@@ -54,8 +56,11 @@ export function useExplorer(connection: Connection): Explorer {
     const plan = form.submit();
     if (!plan) return setFormOpen(true);
     Keyboard.dismiss();
-    identity.cancel();
-    search.cancel();
+    for (const task of [identity, search]) {
+      if (plan.unitId === unitId) task.cancel();
+      else task.clear();
+    }
+    setUnitId(plan.unitId);
     setFormOpen(false);
     start(plan);
   };
@@ -64,6 +69,7 @@ export function useExplorer(connection: Connection): Explorer {
     form,
     isFormOpen: wantsForm || needsForm,
     toggleForm: needsForm ? null : () => setFormOpen(!wantsForm),
+    unitId,
     identity,
     search,
     untickedModels,
