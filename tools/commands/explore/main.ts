@@ -12,6 +12,7 @@ import { Traffic } from '../../../src/modbus/client/traffic';
 import { systemClock } from '../../../src/modbus/link/clock';
 import { isBitCode } from '../../../src/modbus/pdu/pdu';
 import type { NewBlock } from '../../../src/types/model';
+import { DEFAULT_MODE } from '../../../src/values/registers/displayModes';
 import { BLANK_REGISTER, rowsOf } from '../../../src/values/registers/rows';
 import { runCommand } from '../../node/commandLine';
 import { parseExploreArguments, USAGE } from './arguments';
@@ -30,7 +31,7 @@ function withEveryRow(block: NewBlock): NewBlock {
     address,
     block.registers[address] ?? plain,
   ]);
-  return { ...block, registers: Object.fromEntries(rows) };
+  return { ...block, displayMode: DEFAULT_MODE, registers: Object.fromEntries(rows) };
 }
 
 async function searchRange(line: SearchLine, plan: SearchPlan, isSerial: boolean): Promise<Result> {
