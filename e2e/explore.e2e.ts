@@ -39,7 +39,6 @@ check('from a scan hit to an inverter’s named values in 8 taps', null, async (
   await scrollTo(user, 'AC voltage L1');
   await user.sees('230.1 V');
   assert.ok(taps <= 8, `${taps} taps`);
-  console.log('TAPS', taps);
 });
 
 check('from a scan hit to an unknown meter’s floats in 10 taps', null, async (user, simulator) => {
@@ -55,7 +54,6 @@ check('from a scan hit to an unknown meter’s floats in 10 taps', null, async (
   await user.seesIn('U1.IR302', '17.3');
   assert.equal(await user.counter('err'), 0);
   assert.ok(taps <= 10, `${taps} taps`);
-  console.log('TAPS', taps);
 });
 
 check('Split around holes keeps aliases, and asks before it drops one', null, async (user, { tcp, port }) => {

@@ -111,6 +111,20 @@ it.each([
   expect(await spansAfter(search)).toEqual(ranges.map((ends) => ends.join('-')));
 });
 
+it('finds the registers of a device that hangs up at holes', async () => {
+  const device = serve(
+    new FussyDevice({
+      functionCode: 3,
+      stretches: stretchesOf(1, [
+        [5, 14],
+        [21, 22],
+      ]),
+    }),
+  );
+  tcp.chooseFault = ({ pdu }) => (device.handle(pdu)[0] & 0x80 ? 'close' : null);
+  expect(await spansAfter(run(findRegisters, { ...PLAN, last: 29 }))).toEqual(['5-14', '21-22']);
+});
+
 it('gives up on a dead unit after about 30 timeouts', async () => {
   serve(null);
   const { stoppedBy } = await app.clock.until(run(findRegisters, { ...PLAN, last: 9999 }));

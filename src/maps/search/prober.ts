@@ -68,7 +68,8 @@ export class Prober {
     const witness = this.witnessAfter(silent);
     const reads = witness ? Array<ReadRange>(WITNESS_TRIES).fill(witness) : this.likelyReads();
     for (const [index, read] of reads.entries()) {
-      if (!witness && failure.kind === 'unreachable') break;
+      // A device that hangs up at a hole looks like one that drops every socket.
+      if (!witness && failure.kind === 'unreachable' && failure.problem !== 'dropped') break;
       const silence = silenceIn(await this.send(read));
       if (!silence) return witness !== null && index === 0;
       failure = silence.failure;
