@@ -93,7 +93,7 @@ const judgeUnit: Judge = (column, hint) => {
 const judgeName: Judge = (column, hint) => {
   const fit = share(column.cells, (cell) => /[^\d\s.,+~-]/.test(cell) && !/^0x/i.test(cell));
   if (fit < SOME || column.hints.other || (!hint && variety(column) < SOME)) return 0;
-  return (hint + 2 * fit + variety(column)) * column.fill;
+  return (hint + 2 * fit + 3 * variety(column)) * column.fill;
 };
 
 const judgeValues: Judge = ({ cells, fill, hints }) => (hints.notes ? 0 : share(cells, findNameList) * fill);
