@@ -27,7 +27,7 @@ const NEARLY_ALL = 0.8;
 
 const SAMPLE_CELLS = 200;
 const POWER_OF_TEN = /^(1\/|[x*])?(10*([.,]0)?|0[.,]0*1)$/i;
-const ACCESS = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|read.*)$/i;
+const FLAG = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|read.*)$/i;
 
 function share(cells: string[], suits: (cell: string) => unknown): number {
   return cells.length === 0 ? 0 : cells.filter(remembered(suits)).length / cells.length;
@@ -48,15 +48,18 @@ function isRising({ cells }: Sample): boolean {
   return rises.length > 0 && rises.length >= NEARLY_ALL * (cells.length - 1);
 }
 
+/** R/W, or yes and no. */
+function holdsFlags({ cells }: Sample): boolean {
+  return share(cells, (cell) => FLAG.test(cell)) >= NEARLY_ALL;
+}
+
 /** For contents that give a role away. Under a sure heading they may be anything, and are asked about later. */
 function byContents(suits: (cell: string, hint: number) => unknown): Judge {
   return (column, hint) => {
+    if (!hint && Object.values(column.hints).includes(SURE)) return 0;
     const fit = share(column.cells, (cell) => suits(cell, hint));
-    if (fit >= (hint ? SOME : NEARLY_ALL) && (hint || !column.hints.other))
-      return hint + 4 * fit * column.fill;
-    return hint === SURE && column.fill > 0 && share(column.cells, (cell) => ACCESS.test(cell)) < SOME
-      ? 1
-      : 0;
+    if (fit >= (hint ? SOME : NEARLY_ALL)) return hint + 4 * fit * column.fill;
+    return hint === SURE && column.fill > 0 && !holdsFlags(column) ? 1 : 0;
   };
 }
 
@@ -70,13 +73,13 @@ const judgeAddress: Judge = (column, hint) => {
   const fit = share(cells, addressReader(heading, cells));
   if (fit < (hint ? SOME : NEARLY_ALL) || (!hint && variety(column) < SOME)) return 0;
   const countsRows = cells.every((cell, index) => cell === String(index + 1));
-  return hint + 3 * fit * fill + variety(column) - (countsRows ? 0.5 : 0);
+  return hint + 3 * fit * fill + 2 * variety(column) - (countsRows ? 0.5 : 0);
 };
 
 /** A scale that is passed over gives wrong values, so a column of 1, 10 and 0.1 counts under any unknown heading. */
 const judgeScale: Judge = (column, hint) => {
   const { cells } = column;
-  if (cells.length === 0) return 0;
+  if (cells.length === 0 || holdsFlags(column)) return 0;
   if (hint) {
     const fit = share(cells, (cell) => readScale(cell).ok);
     return hint > 1 || fit >= SOME ? hint + fit : 0;
@@ -92,7 +95,7 @@ const judgeUnit: Judge = (column, hint) => {
 
 const judgeName: Judge = (column, hint) => {
   const fit = share(column.cells, (cell) => /[^\d\s.,+~-]/.test(cell) && !/^0x/i.test(cell));
-  if (fit < SOME || column.hints.other || (!hint && variety(column) < SOME)) return 0;
+  if (fit < SOME || column.hints.other || holdsFlags(column) || (!hint && variety(column) < SOME)) return 0;
   return (hint + 2 * fit + 3 * variety(column)) * column.fill;
 };
 
@@ -108,16 +111,16 @@ const JUDGES: Record<Role, Judge> = {
     return type && (hint || type.kind !== 'foreign');
   }),
   // A lone digit or letter is a table only under a heading that says so.
-  table: byContents(
-    (cell, hint) => (hint > 1 || !/^(\w|\d\d|0x\w+|[\d.,]+)$/i.test(cell)) && readTable(cell),
-  ),
-  order: byContents(readOrder),
+  table: byContents((cell, hint) => (hint > 1 || !/^(\w|0x\w+|[-+\d.,/ ]+)$/i.test(cell)) && readTable(cell)),
+  order: (column, hint) => (hint ? column.fill : byContents(readOrder)(column, hint)),
+  unitId: byHeading(/^\d+$/),
   end: byHeading(/\d/),
   length: byHeading(/^\d+ ?[a-z]*$/i),
   bit: byHeading(/\d/),
   decimals: byHeading(/^\d$/),
   divisor: byHeading(/./),
   scale: judgeScale,
+  formula: byHeading(/./),
   // Beside an address, "Offset" is often the same address counted another way.
   offset: (column, hint) => (column.fill > 0 && !isRising(column) ? hint : 0),
   unit: judgeUnit,

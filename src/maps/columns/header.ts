@@ -66,6 +66,13 @@ function headerAt(rows: SheetRow[], index: number): Header {
   return { headings: cells, from: index, to: index + 1 };
 }
 
+/** A row that has lost its address may look like a header, but has no heading in common with the last one. */
+function isAmongValues(rows: SheetRow[], index: number, last: Header | undefined): boolean {
+  const { cells } = rows[index];
+  if (!last || !hasNumber(rows[index - 1].cells) || countRoles(cells) > 2) return false;
+  return !filledCells(cells).some((cell) => last.headings.includes(cell));
+}
+
 /** Rows of words that name an address and something else. A manual repeats them on each page and for each table. */
 function knownHeaders(rows: SheetRow[]): Header[] {
   const namesAddress = remembered((cell) => hintsOf(cell).address);
@@ -74,6 +81,7 @@ function knownHeaders(rows: SheetRow[]): Header[] {
   rows.forEach((row, index) => {
     if (!isWordsOnly(row) || index < (headers.at(-1)?.to ?? 0)) return;
     if (!row.cells.some(namesAddress) || row.cells.some(isType) || countRoles(row.cells) < 2) return;
+    if (isAmongValues(rows, index, headers.at(-1))) return;
     const header = headerAt(rows, index);
     // With no row under it, the one before was a title.
     if (header.from <= (headers.at(-1)?.to ?? -1)) headers.pop();

@@ -13,8 +13,9 @@ const ADDRESS = 'addr|adres|direccion|indirizzo|endereco|адрес|地址';
 
 /** Headings without case, spaces or accents. The first match counts, so "Register type" is no address. */
 const HEADINGS: [spelling: string, hints: Hints][] = [
+  ['slave|^unitid|^(device|station)(id|addr)', { unitId: SURE }],
   [
-    'slave|^unitid|^(device|station|ip)(id|addr)|bacnet|details|default|initial|^(min|max)|interval|version',
+    '^ipaddr|(hi|lo|high|low)byte|(addr|address|hex)(hi|lo|high|low)$|bacnet|details|default|initial|^(min|max)|interval|version',
     { other: SURE },
   ],
   ['^(access|rw|read(write|only)|writ|zugriff|step|group|category|page)|path', { other: SURE }],
@@ -23,10 +24,11 @@ const HEADINGS: [spelling: string, hints: Hints][] = [
   ['^(start)?bit(no|nr|num|number|index|pos|position|offset)?$', { bit: SURE }],
   ['divis|divide|teiler', { divisor: SURE }],
   [
-    'scal|fa[ck]tor|multipl|skalier|facteur|echelle|fattore|coeff|^(gain|sf|transform)|множит|系数|倍率|比例|增益',
+    'scal|fa[ck]tor|multipl|skalier|facteur|echelle|fattore|coeff|^(gain|sf$)|множит|系数|倍率|比例|增益',
     { scale: SURE },
   ],
-  ['resolution|auflosung|conversion|formula|精度|分辨率', { scale: LIKELY }],
+  ['formula|formel|transform|conversion', { scale: LIKELY, formula: SURE }],
+  ['resolution|auflosung|精度|分辨率', { scale: LIKELY }],
   ['decimals|decimalp|nachkomma|dezimalstellen|^precision|小数', { decimals: SURE }],
   ['^(modbus|read)?(fun[ck]tions?codes?|fc|fncode|table|tabelle)|功能码|寄存器类型', { table: SURE }],
   ['^(modbus)?(reg|register|object|memory|modbus)(typ|art|kind|table|area)', { table: SURE, type: POSSIBLE }],
@@ -37,7 +39,7 @@ const HEADINGS: [spelling: string, hints: Hints][] = [
   ['format', { type: LIKELY, scale: POSSIBLE }],
   ['type?$|encoding', { type: POSSIBLE, table: POSSIBLE }],
   [
-    'length|lange|longueur|anzahl|count$|^(len|qty|words?|bytes|regs)$|^(no|nr|num|number)(of)?(reg|word|byte)|长度|个数|数量',
+    'length|lange|longueur|anzahl|count$|span$|^(len|qty|words?|bytes|regs)$|^(no|nr|num|number)(of)?(reg|word|byte)|长度|个数|数量',
     { length: SURE },
   ],
   ['^(registers|quantity)$', { length: LIKELY, address: POSSIBLE, name: POSSIBLE }],

@@ -7,6 +7,7 @@ export const ROLE_LABELS = {
   unit: 'Unit',
   divisor: 'Divisor',
   offset: 'Offset',
+  formula: 'Formula',
   decimals: 'Decimals',
   length: 'Length',
   end: 'Last address',
@@ -14,6 +15,7 @@ export const ROLE_LABELS = {
   order: 'Byte order',
   values: 'Named values',
   notes: 'Description',
+  unitId: 'Unit ID',
 };
 
 export type Role = keyof typeof ROLE_LABELS;

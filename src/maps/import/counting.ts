@@ -23,8 +23,13 @@ function splitReference({ number, digits }: WrittenAddress): { table: ReadCode; 
   return table ? { table, number: number % size } : null;
 }
 
+function isSurelyReference(address: WrittenAddress): boolean {
+  return address.isReference ?? (address.number > ADDRESS.max && splitReference(address) !== null);
+}
+
 function readReference(entry: Entry, address: WrittenAddress): { table?: ReadCode; number: number } | null {
   if (address.isReference) return address;
+  if (address.digits === 0) return null;
   const stated = entry.table ?? address.table ?? entry.section;
   // A spreadsheet drops the zeros that start a coil's number.
   const isShortCoil = stated
@@ -65,7 +70,6 @@ export function possibleCountings(entries: Entry[]): Counting[] {
     return isStray ? ['wire', 'modicon'] : ['wire'];
   }
   // A stray row must not settle it.
-  if (count(({ number, isReference }) => isReference || number > ADDRESS.max + 1) > entries.length / 4)
-    return ['modicon'];
+  if (count(isSurelyReference) > entries.length / 4) return ['modicon'];
   return count(splitReference) > 0 ? ['wire', 'from-1', 'modicon'] : ['wire', 'from-1'];
 }

@@ -63,6 +63,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
   const scalingOf = scalingReader(sheet, addresses);
   const listOf = remembered(findNameList);
   const isMeasure = remembered(isCommonUnit);
+  const firstUnitId = cells.unitId.find((cell) => !isNothing(cell));
 
   return (index, section) => {
     const row = sheet.rows[index];
@@ -72,6 +73,11 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
     if (!address)
       return reject(
         isNothing(cells.address[index]) ? 'No address' : `${quoted(cells.address[index])} is not an address`,
+      );
+    const unitId = cells.unitId[index];
+    if (unitId !== firstUnitId && !isNothing(unitId))
+      return reject(
+        `For unit ${unitId}, while the rows above are for unit ${firstUnitId}: import one device at a time`,
       );
     const scaling = scalingOf(index);
     if (!scaling.ok) return scaling;

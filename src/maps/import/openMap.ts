@@ -1,11 +1,9 @@
-import { MAX_MAP_ROWS } from '../../constants/limits';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { hasNumber } from '../columns/header';
 import { type MapSheet, toMapSheet } from '../columns/mapSheet';
-import { isComment } from '../own/header';
 import { isOwnMap, type OwnMap, readOwnMap } from '../own/readOwnMap';
 import { readSheets } from '../tables/readSheets';
-import { EMPTY, TOO_MANY_ROWS } from '../tables/refusals';
+import { EMPTY } from '../tables/refusals';
 
 export type OpenedMap =
   | { kind: 'own'; map: OwnMap }
@@ -26,13 +24,10 @@ export async function openMap(source: Uint8Array | string): Promise<Parsed<Opene
   const filled = read.value.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) return reject(EMPTY);
   if (isOwnMap(filled[0].rows)) {
-    if (filled[0].rows.filter((row) => !isComment(row)).length > MAX_MAP_ROWS + 1)
-      return reject(TOO_MANY_ROWS);
     const map = readOwnMap(filled[0].rows);
     return map.ok ? accept({ kind: 'own', map: map.value }) : map;
   }
   const sheets = filled.map(toMapSheet);
-  if (sheets.some(({ rows }) => rows.length > MAX_MAP_ROWS)) return reject(TOO_MANY_ROWS);
   if (!sheets.some(({ rows }) => rows.some(({ cells }) => hasNumber(cells))))
     return reject(
       'No row has an address. A map has a row for each value, with commas, semicolons or tabs between its cells.',

@@ -1,4 +1,6 @@
 import { ADDRESS } from '../../constants/limits';
+import type { ReadCode } from '../../types/model';
+import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { type MapValue, widthOf } from '../mapValue';
 import { type SkippedRow, skippedRow } from '../tables/sheet';
 import type { MapDraft } from './draft';
@@ -17,36 +19,45 @@ export interface MapPreview {
 }
 
 const EXAMPLES = 3;
+const NO_SCALE_REGISTER = 'The row that its scale names is skipped, or is not one register of the same table';
+
+const placeKey = (table: ReadCode, address: number): number => table * (ADDRESS.max + 1) + address;
 
 /** Gives a row its addresses, or says which earlier row has one of them. */
-function claim(owners: Map<number, PreviewRow>, row: PreviewRow): string | null {
-  const first = row.value.functionCode * (ADDRESS.max + 1) + row.value.address;
+function claim(owners: Map<number, PreviewRow>, row: PreviewRow): Parsed<PreviewRow> {
+  const first = placeKey(row.value.functionCode, row.value.address);
   const end = first + widthOf(row.value);
   for (let place = first; place < end; place++) {
     const owner = owners.get(place);
     if (owner)
-      return `${owner.value.address === row.value.address ? 'Same address as' : 'Overlaps'} line ${owner.line}`;
+      return reject(
+        `${owner.value.address === row.value.address ? 'Same address as' : 'Overlaps'} line ${owner.line}`,
+      );
   }
   for (let place = first; place < end; place++) owners.set(place, row);
-  return null;
+  return accept(row);
+}
+
+function lacksScaleRegister(owners: Map<number, PreviewRow>, value: MapValue): boolean {
+  const address = value.settings.scaleRegister;
+  if (address === undefined) return false;
+  const owner = owners.get(placeKey(value.functionCode, address))?.value;
+  return !owner || owner === value || widthOf(owner) > 1;
 }
 
 export function previewMap(draft: MapDraft, answers: Answers): MapPreview {
   const resolve = resolver(decide(draft, answers));
   const owners = new Map<number, PreviewRow>();
+  const results = draft.entries.map((entry) => {
+    const resolved = resolve(entry);
+    return resolved.ok ? claim(owners, { line: entry.row.line, value: resolved.value }) : resolved;
+  });
   const rows: PreviewRow[] = [];
   const skipped = [...draft.skipped];
-  for (const entry of draft.entries) {
-    const resolved = resolve(entry);
-    if (!resolved.ok) {
-      skipped.push(skippedRow(entry.row, resolved.error));
-      continue;
-    }
-    const row = { line: entry.row.line, value: resolved.value };
-    const clash = claim(owners, row);
-    if (clash) skipped.push(skippedRow(entry.row, clash));
-    else rows.push(row);
-  }
+  results.forEach((result, index) => {
+    if (result.ok && !lacksScaleRegister(owners, result.value.value)) rows.push(result.value);
+    else skipped.push(skippedRow(draft.entries[index].row, result.ok ? NO_SCALE_REGISTER : result.error));
+  });
   return { rows, skipped: skipped.sort((a, b) => a.line - b.line) };
 }
 

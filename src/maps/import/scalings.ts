@@ -7,7 +7,7 @@ import { decimalMarkOf, readFactor, readNumber, readScale, type Scale } from '..
 import { readUnit, type ScaledUnit } from '../spellings/unit';
 import type { Scaling } from './entry';
 
-const SCALING_ROLES = ['scale', 'unit', 'divisor', 'offset', 'decimals'] as const;
+const SCALING_ROLES = ['scale', 'unit', 'divisor', 'offset', 'decimals', 'formula'] as const;
 
 /** A column such as "Resolution" gives the unit with the scale: `0.1 °C`. */
 function readScaleCell(cell: string, decimalMark?: string): Parsed<ScaledUnit> {
@@ -18,34 +18,52 @@ function readScaleCell(cell: string, decimalMark?: string): Parsed<ScaledUnit> {
 }
 
 /** `0.1V` beside a factor of 10 or 0.1 says one thing twice. */
-function isRepeated(scale: Scale, inUnit: Scale): boolean {
-  if (scale.kind !== 'factor' || inUnit.kind !== 'factor') return false;
-  const [isSame, isInverse] = [scale.factor === inUnit.factor, scale.factor * inUnit.factor === 1];
-  if (!scale.operator || !inUnit.operator) return isSame || isInverse;
-  return scale.operator === inUnit.operator ? isSame : isInverse;
+function isRepeated(a: Scale, b: Scale): boolean {
+  if (a.kind !== 'factor' || b.kind !== 'factor') return false;
+  const [isSame, isInverse] = [a.factor === b.factor, a.factor * b.factor === 1];
+  if (!a.operator || !b.operator) return isSame || isInverse;
+  return a.operator === b.operator ? isSame : isInverse;
+}
+
+/** Several columns may give a scale, as long as they give the same one. */
+function oneScale(stated: [cell: string, scale: Parsed<Scale | null>][]): Parsed<Scale | null> {
+  let found: { cell: string; scale: Scale } | undefined;
+  for (const [cell, scale] of stated) {
+    if (!scale.ok) return scale;
+    if (!scale.value) continue;
+    if (found && !isRepeated(found.scale, scale.value))
+      return reject(`Two scales: ${quoted(found.cell)} and ${quoted(cell)}`);
+    found ??= { cell, scale: scale.value };
+  }
+  return accept(found?.scale ?? null);
 }
 
 function readScaling(cells: string[], decimalMark?: string): Parsed<Scaling> {
-  const [scaleCell, unitCell, divisorCell, offsetCell, decimalsCell] = cells;
+  const [scaleCell, unitCell, divisorCell, offsetCell, decimalsCell, formulaCell] = cells;
   const scaled = readScaleCell(scaleCell, decimalMark);
   if (!scaled.ok) return scaled;
   const unit = readUnit(unitCell, decimalMark);
   if (!unit.ok) return unit;
-  const divisor = isNothing(divisorCell) ? accept(null) : readFactor(divisorCell, '/', decimalMark);
-  if (!divisor.ok) return divisor;
   const offset = isNothing(offsetCell) ? accept(0) : readNumber(offsetCell, decimalMark);
   if (!offset.ok) return reject(`The offset ${offset.error}`);
-  const scale = scaled.value.scale ?? divisor.value;
-  const inUnit = unit.value.scale;
-  if ((scaled.value.scale && divisor.value) || (scale && inUnit && !isRepeated(scale, inUnit))) {
-    const stated = [scaled.value.scale && scaleCell, divisor.value && divisorCell, inUnit && unitCell];
-    return reject(
-      `More than one scale: ${stated.flatMap((cell) => (cell ? quoted(cell) : [])).join(' and ')}`,
-    );
-  }
+  const hasDivisor = !isNothing(divisorCell);
+  const factor = scaled.value.scale;
+  const scale = oneScale([
+    [unitCell, accept(unit.value.scale)],
+    // Beside a divisor, a factor is the multiplier.
+    [
+      scaleCell,
+      accept(
+        hasDivisor && factor?.kind === 'factor' ? { ...factor, operator: factor.operator ?? '*' } : factor,
+      ),
+    ],
+    [divisorCell, hasDivisor ? readFactor(divisorCell, '/', decimalMark) : accept(null)],
+    [formulaCell, readScale(formulaCell, decimalMark)],
+  ]);
+  if (!scale.ok) return scale;
   return accept({
     unit: unit.value.unit || scaled.value.unit,
-    scale: inUnit ?? scale,
+    scale: scale.value,
     offset: offset.value,
     decimals: /^\d$/.test(decimalsCell) ? Number(decimalsCell) : undefined,
   });
@@ -76,7 +94,12 @@ export function scalingReader(
 ): (index: number) => Parsed<Scaling> {
   const columns = SCALING_ROLES.map((role) => cellsOf(sheet, role));
   const [scales, units, divisors, offsets] = columns.map((cells) => [...new Set(cells)]);
-  const decimalMark = decimalMarkOf([...scales, ...units, ...divisors, ...offsets]);
+  const decimalMark = decimalMarkOf([
+    ...scales,
+    ...units.filter((cell) => /^0[.,]\d+\D*$/.test(cell)),
+    ...divisors,
+    ...offsets,
+  ]);
   const hasExponents = mayBeExponents(scales, headingOf(sheet, 'scale'));
   const hasScales = ![...scales, ...divisors].every(isNothing) || units.some((cell) => /^0[.,]\d/.test(cell));
   let named: Map<string, number | null> | undefined;

@@ -20,7 +20,9 @@ const PART_OF_REGISTER = reject('Part of a register');
 
 /** `string[8]` is 8 registers to one maker and 8 characters to another. The next address tells which. */
 function textWidth({ size, isSizeInRegisters }: ValueType, { length, room }: Entry): number | undefined {
-  if (length || !size) return length;
+  // A length that runs into the next row counts characters.
+  if (length) return length > room && length <= 2 * room ? Math.ceil(length / 2) : length;
+  if (!size) return undefined;
   const inRegisters = room === size || (isSizeInRegisters && room > size);
   return inRegisters ? size : Math.ceil(size / 2);
 }
@@ -57,6 +59,8 @@ export function shapeOf(entry: Entry, table: ReadCode, chosenType: ValueType): P
   if (type.kind === 'foreign') return reject(`The type ${quoted(entry.typeText)} cannot be shown`);
   if (entry.address.isPart || type.kind === 'part') return PART_OF_REGISTER;
   if (type.kind === 'text') return textShape(type, entry);
+  if (type.bits <= 16 && type.isSwapped)
+    return reject(`The type ${quoted(entry.typeText)} swaps the bytes of one register, which no mode does`);
   return entry.isShared && type.bits < 16 ? PART_OF_REGISTER : numberShape(type, entry);
 }
 

@@ -22,8 +22,8 @@ const PREFIXES: Spellings<ReadCode> = [
   [/^(4[x:]|hr|%mw)$/, 3],
   [/^(3[x:]|ir)$/, 4],
 ];
-const PREFIXED = /^(\d[x:]|[%a-z]+)[ :_-]?(\d.*)$/;
-const HEX = /^(?:(?:0x|x|\$|16#|&h) ?([\da-f]{1,8})|([\da-f]{1,5}) ?h(?:ex)?)$/;
+const PREFIXED = /^(\dx|\d:(?= ?\d{4})|[%a-z]+)[ :_-]?(\d.*)$/;
+const HEX = /^(?:(?:0x|x(?=\w{4})|\$|16#|&h) ?([\da-f]{1,8})|([\da-f]{1,5}) ?h(?:ex)?)$/;
 const BARE_HEX = /^[\da-f]{1,4}$/i;
 /** Up to 99,999: `100,101` may as well be two addresses. */
 const GROUPED = /^[1-9]\d?[ .,'’]\d{3}$/;
@@ -65,7 +65,7 @@ export function readAddress(cell: string, isHex: boolean = false): WrittenAddres
   const table = meaningOf(prefix, PREFIXES);
   if (!table) return readNumbers(text, isHex);
   const address = readNumbers(rest.replace(prefix, ''), isHex);
-  const mayBeWhole = /^\D/.test(prefix) || (rest[0] === prefix[0] && /^\d{5}/.test(rest));
+  const mayBeWhole = /^\D/.test(prefix) || (table !== 1 && rest[0] === prefix[0] && /^\d{5}/.test(rest));
   return (
     address && (mayBeWhole ? { ...address, table } : { ...address, table, digits: 0, isReference: true })
   );
@@ -81,9 +81,14 @@ function hasBareHex(cells: string[]): boolean {
 /** How a cell reads depends on the rest of its column. */
 export function addressReader(heading: string, cells: string[]): (cell: string) => WrittenAddress | null {
   const isHex = (/hex|十六进制/i.test(heading) && !/de[cz]\b/i.test(heading)) || hasBareHex(cells);
-  const numbers = cells.filter((cell) => /^\d/.test(cell));
+  const read = (cell: string): WrittenAddress | null => readAddress(cell, isHex);
+  const has = (spelling: RegExp): boolean => cells.some((cell) => spelling.test(cell));
+  // Beside 4x0001, 0x0010 is the tenth coil.
+  if (has(/^[134]x ?\d/i))
+    return (cell) => read(cell.replace(/^0x ?(\d+)/i, (_, digits: string) => `0:${digits.padStart(4, '0')}`));
+  // Beside 400001, 16385 is a coil that has lost its leading zero.
+  if (has(/^[134]0\d{4}$/) && !has(/^[34]\d{4}$/))
+    return (cell) => read(/^\d+$/.test(cell) ? cell.padStart(6, '0') : cell);
   // Some programs write every number as 100.0, which is then no bit.
-  if (numbers.every((cell) => /^\d+[.,]00?$/.test(cell)))
-    return (cell) => readAddress(cell.replace(/[.,]0+$/, ''), isHex);
-  return (cell) => readAddress(cell, isHex);
+  return has(/^\d+(?!\d|[.,]00?$)/) ? read : (cell) => read(cell.replace(/[.,]0+$/, ''));
 }

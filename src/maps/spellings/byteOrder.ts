@@ -11,7 +11,7 @@ export const ORDER_64: Record<Order32, Order64> = {
 /** "Little endian" and digits such as 1234 are missing because makers disagree on what they mean. */
 const ORDERS: Spellings<Order32> = [
   [/^(abcd(efgh)?|be|big(endian)?|(msw|highword)first)$/, 'abcd'],
-  [/^((ghef)?cdab|wordswap(ped)?|swapwords?|(lsw|lowword)first)$/, 'cdab'],
+  [/^((ghef)?cdab|sw|wordswap(ped)?|swapwords?|(lsw|lowword)first)$/, 'cdab'],
   [/^(badc(fehg)?|byteswap(ped)?|swapbytes?)$/, 'badc'],
   [/^(hgfe)?dcba$/, 'dcba'],
 ];

@@ -14,7 +14,7 @@ const PADDED = /(^|[^\dx])0+[1-9]\d/i;
 export function findNameList(cell: string): NameList | null {
   if (!/\d[a-f]*"? ?[-–=:：]/i.test(cell)) return null;
   const text = toPlain(cell.replace(/\n/g, ';'))
-    .replace(/[{}"]/g, '')
+    .replace(/[{}"]|;(?=")/g, '')
     .replace(/\bb(?=\d\d? ?[=:])/gi, 'bit')
     .trim();
   const starts = [...text.matchAll(ENTRY_START)];

@@ -22,7 +22,7 @@ const VARIABLE = /\b(raw ?value|raw|value|val|reg|register|wert)\b/g;
 
 /** The mark that a column's fractions use, which tells what its `1.000` is. */
 export function decimalMarkOf(cells: string[]): string | undefined {
-  return cells.find((cell) => /^0[.,]\d/.test(cell))?.[1];
+  return /(?:^|\D)0([.,])\d/.exec(cells.join(' '))?.[1];
 }
 
 export function readNumber(cell: string, decimalMark?: string): Parsed<number> {

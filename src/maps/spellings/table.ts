@@ -51,7 +51,9 @@ function readFunctions(cell: string): ReadCode | undefined {
 export function tablesNamedIn(text: string): ReadCode[] {
   const word = squeezed(text);
   const named = NAMES.filter(([spelling]) => spelling.test(word)).map(([, table]) => table);
-  const functions = plain(text).matchAll(/\b(?:fc|fun[ck]tions?(?: ?code)?)[ =:]*(?:0x)?0?([1-4])h?\b/g);
+  const functions = plain(text).matchAll(
+    /\b(?:fc|fun[ck]tions? ?code|fun[ck]tion(?= 0))[ =:]*(?:0x)?0?([1-4])h?\b/g,
+  );
   return [...new Set([...named, ...Array.from(functions, ([, code]) => Number(code) as ReadCode)])];
 }
 

@@ -14,6 +14,7 @@ export interface ValueType {
   /** The number in a text's name, which counts registers or characters. */
   size?: number;
   isSizeInRegisters?: boolean;
+  /** Each register's low byte comes first. */
   isSwapped?: boolean;
 }
 
@@ -43,8 +44,11 @@ const NAMES: Spellings<ValueType> = [
   ],
   [/^(double(precision)?(float)?|lreal)$/, { kind: 'float', bits: 64 }],
   [/^(bit(field|map|mask|flags|s)|flags|mask|bin|binary)$/, { kind: 'flags', bits: 16, isUnsized: true }],
-  [/^hex$/, { kind: 'hex', bits: 16, isUnsized: true }],
-  [/bcd|date|time|mod|^m$|smbit|signedmagnitude|ipaddr|ipvaddr|eui|fpf|array/, { kind: 'foreign', bits: 0 }],
+  [/^(raw)?hex$/, { kind: 'hex', bits: 16, isUnsized: true }],
+  [
+    /(^|[^a])bcd|date|time|^(mod|modulo|m)k?$|smbit|signedmagnitude|ipv?addr|eui|array|reserved/,
+    { kind: 'foreign', bits: 0 },
+  ],
 ];
 
 /** Whole names whose digit is no count of bits. */
@@ -68,7 +72,7 @@ const STRUCT_LETTERS: Partial<Record<string, string>> = {
 const TEXT =
   /^(?:(\d+)s|(\d*)(?:ascii|string|str|text|utf8|char(?:acter)?s?)+(\d*)(?:bytes?|chars?)?(le|be)?)$/;
 const ORDER_SUFFIX =
-  /(?:[a-d]{4}(?:[e-h]{4})?|[e-h]{4}[a-d]{4}|[bl]e|(?:big|little)endian|(?:word|byte)?swap(?:ped)?|inverse|reversed?)$/;
+  /(?:[a-d]{4}(?:[e-h]{4})?|[e-h]{4}[a-d]{4}|[bl]e|sw|(?:big|little)endian|(?:word|byte)?swap(?:ped)?|inverse|reversed?)$/;
 const SIZES = [8, 16, 32, 64];
 
 function readText(word: string, cell: string): ValueType | null {
@@ -112,9 +116,9 @@ export function readType(cell: string): ValueType | null {
   const struct = letter && STRUCT_LETTERS[letter.toLowerCase()];
   if (struct) {
     const type = readNumberType(/[BHILQ]/.test(letter) ? `u${struct}` : struct);
-    return type && { ...type, order: direction === '<' ? 'dcba' : 'abcd' };
+    return type && { ...type, order: direction === '<' ? 'dcba' : 'abcd', isSwapped: direction === '<' };
   }
-  const word = squeezed(cell)
+  const word = squeezed(cell.replace(/_t$/i, ''))
     .replace(/^ieee(754)?$/, 'float')
     .replace(/ieee(754)?/, '');
   const text = readText(word, cell);
@@ -124,7 +128,7 @@ export function readType(cell: string): ValueType | null {
   const suffix = ORDER_SUFFIX.exec(word);
   if (type || !suffix) return type;
   const ordered = readNumberType(word.slice(0, suffix.index));
-  return ordered && { ...ordered, order: readOrder(suffix[0]) };
+  return ordered && { ...ordered, order: readOrder(suffix[0]), isSwapped: /^(l|byte)/.test(suffix[0]) };
 }
 
 export function registersOf({ bits }: ValueType): number {

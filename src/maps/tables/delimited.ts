@@ -5,8 +5,10 @@ import { MAX_COLUMNS, MAX_FILE_ROWS, TOO_MANY_COLUMNS, TOO_MANY_ROWS } from './r
 import { isFilled, type SheetRow } from './sheet';
 
 /** On a tie the first wins: a comma is the likeliest to be part of a cell. */
-const SEPARATORS = ['\t', ';', ',', '|'];
+const SEPARATORS = ['\t', ';', '|', ','];
 const SEPARATOR_LINE = /^"?sep=(.).*/i;
+/** A shared connection's settings are in lines that start with #, beside its rows. */
+const MAX_COMMENTS = 2000;
 const SAMPLE_LENGTH = 32_000;
 const NUMBER = /^\s*(\d+|0x[\da-f]+)\s*$/i;
 
@@ -44,22 +46,29 @@ function withoutBlankEnd(text: string, separator: string): string {
 
 function parseRows(text: string, delimiter: string): Parsed<SheetRow[]> {
   const rows: SheetRow[] = [];
-  let problem = '';
+  let comments = 0;
   let line = 1;
   let lineEnd = text.indexOf('\n');
+  let problem: string | null = null;
+
+  function addRow({ data: cells, errors }: Papa.ParseStepResult<string[]>): string | null {
+    // A stray quote swallows the rows after it.
+    if (errors.length > 0) return `Line ${line}: a cell starts with a quote (") but does not end with one.`;
+    if (!cells.some(isFilled)) return null;
+    if (cells.length > MAX_COLUMNS && cells.splice(MAX_COLUMNS).some(isFilled)) return TOO_MANY_COLUMNS;
+    if (cells[0].startsWith('#') && comments < MAX_COMMENTS) comments++;
+    return rows.push({ line, cells }) - comments > MAX_FILE_ROWS ? TOO_MANY_ROWS : null;
+  }
+
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step: ({ data: cells, errors, meta }, parser) => {
-      // A stray quote swallows the rows after it.
-      if (errors.length > 0)
-        problem = `Line ${line}: a cell starts with a quote (") but does not end with one.`;
-      else if (cells.length > MAX_COLUMNS && cells.findLastIndex(isFilled) >= MAX_COLUMNS)
-        problem = TOO_MANY_COLUMNS;
-      else if (cells.some(isFilled)) rows.push({ line, cells: cells.slice(0, MAX_COLUMNS) });
-      if (rows.length > MAX_FILE_ROWS) problem = TOO_MANY_ROWS;
+    // The fast mode splits the whole text before the first row can be refused.
+    fastMode: false,
+    step: (row, parser) => {
+      problem = addRow(row);
       if (problem) return parser.abort();
-      for (; lineEnd >= 0 && lineEnd < meta.cursor; line++) lineEnd = text.indexOf('\n', lineEnd + 1);
+      for (; lineEnd >= 0 && lineEnd < row.meta.cursor; line++) lineEnd = text.indexOf('\n', lineEnd + 1);
     },
   });
   return problem ? reject(problem) : accept(rows);

@@ -1,8 +1,8 @@
 import { MAX_MAP_BYTES, MAX_MAP_ROWS, MAX_MAP_UNPACKED_BYTES } from '../../constants/limits';
 import { countText } from '../../values/numbers/counts';
 
-/** Reading stops here. It leaves room for titles, headers and the settings of a shared connection. */
-export const MAX_FILE_ROWS = MAX_MAP_ROWS + 1500;
+/** With the header. Blank rows do not count. */
+export const MAX_FILE_ROWS = MAX_MAP_ROWS + 1;
 export const MAX_COLUMNS = 256;
 
 const SAVE_LESS = 'Save the part that you need as a file of its own.';

@@ -1,0 +1,42 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { workbookOf } from '../../node/workbook';
+import { runProgram } from '../../testing/commands';
+
+async function map(contents, options = '') {
+  const folder = mkdtempSync(join(tmpdir(), 'map-'));
+  const file = join(folder, 'map');
+  writeFileSync(file, contents);
+  const result = await runProgram('tools/commands/map/main.ts', file, ...options.split(' ').filter(Boolean));
+  rmSync(folder, { recursive: true });
+  return result;
+}
+
+const METER =
+  'Register;Name;Type;Gain;Unit\n30001;Voltage;U16;10;V\n30002;Power;S32;1;W\n30003;Again;U16;1;\n';
+
+test('prints the map in the own format, which converts to itself, and the skipped rows apart', async () => {
+  const { code, stdout, stderr } = await map(METER, '--addresses modicon --scale divide --order CDAB');
+  expect(code).toBe(0);
+  expect(stdout.split('\n').slice(1)).toEqual([
+    'IR,0,Voltage,uint16,x/10,V,,,,,,1,0-2',
+    'IR,1,Power,int32-cdab,,W,,,,,,1,0-2',
+    '',
+  ]);
+  expect(stderr).toMatch(/^Skipped line 4: Overlaps line 3/);
+  expect(await map(stdout)).toEqual({ code: 0, stdout, stderr: '' });
+});
+
+test('prints the open questions and exits 2', async () => {
+  const { code, stdout, stderr } = await map(METER, '--addresses modicon');
+  expect([code, stdout]).toEqual([2, '']);
+  expect([...new Set(stderr.match(/--\w+/g))]).toEqual(['--order', '--scale']);
+});
+
+test('takes a sheet and the columns’ roles', async () => {
+  const workbook = workbookOf({ Old: [[0, 'Gone']], New: [[7, 0, 'a', 'Run']] });
+  const { stdout } = await map(workbook, '--sheet new --table CO --column address=2 --column name=4');
+  expect(stdout).toMatch(/\nCO,0,Run,/);
+});
