@@ -9,6 +9,7 @@ import type { PollStatus } from '../../../reducers/polls';
 import type { Connection } from '../../../types/model';
 import { describeTarget } from '../../../values/connections/describeTarget';
 import { timeText } from '../../../values/numbers/durations';
+import { TryRtuBanner } from '../../RtuOffer/TryRtuBanner';
 import { Action } from '../../ui/Action';
 import { ActivityDots } from '../../ui/ActivityDots';
 import { AdapterBanner } from '../../ui/AdapterBanner';
@@ -66,6 +67,7 @@ export function PollHead({ connection }: { connection: Connection }): ReactNode 
       </SwitchPill>
       <CounterLine connectionId={connectionId} />
       {target.type === 'tcp' && <OfflineBanner />}
+      <TryRtuBanner connection={connection} />
       {stoppedBy && target.type === 'rtu' && (
         <AdapterBanner failure={stoppedBy} adapterId={target.adapterId} onRetry={start} onEdit={edit} />
       )}

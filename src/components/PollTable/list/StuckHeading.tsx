@@ -20,15 +20,17 @@ interface Props {
   renderHeading(block: Block): ReactNode;
 }
 
-/** The last heading that has passed the table's top edge, and the room that the next one leaves it. */
-function findStuck(table: Table, headings: number[]): { index: number; room: number } | null {
+/** The last heading that has passed the table's top edge, and how far it is pushed up. */
+function findStuck(table: Table, headings: number[], height: number): { index: number; lift: number } | null {
   const edge = table.getAbsoluteLastScrollOffset() - table.getFirstItemOffset();
   const topOf = (index: number): number => (table.getLayout(index)?.y ?? Infinity) - edge;
   const firstVisible = table.getFirstVisibleIndex();
   const place = headings.findLastIndex((index) => index <= firstVisible);
   const index = headings[place];
   if (place < 0 || topOf(index) >= 0) return null;
-  return { index, room: topOf(headings[place + 1]) };
+  // With very large text it would cover the rows that it names.
+  const isTooTall = height > table.getWindowSize().height / 2;
+  return { index, lift: isTooTall ? height : Math.max(0, height - topOf(headings[place + 1])) };
 }
 
 /**
@@ -42,9 +44,9 @@ export function StuckHeading({ ref, table, items, renderHeading }: Props): React
   // The list's figure for it is out of date once the heading has scrolled far away.
   const height = useRef(0);
   const place = (): void => {
-    const stuck = table.current?.getLayout(0) && findStuck(table.current, headings);
+    const stuck = table.current?.getLayout(0) && findStuck(table.current, headings, height.current);
     setIndex(stuck?.index ?? -1);
-    setLift(stuck ? Math.max(0, height.current - stuck.room) : 0);
+    setLift(stuck?.lift ?? 0);
   };
   useImperativeHandle(ref, () => place);
 
