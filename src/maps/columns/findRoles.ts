@@ -25,6 +25,7 @@ type Judge = (column: Sample, hint: number) => number;
 const SOME = 0.3;
 const NEARLY_ALL = 0.8;
 
+const FEW = 0.1;
 const SAMPLE_CELLS = 200;
 const POWER_OF_TEN = /^(1\/|[x*])?(10*([.,]0)?|0[.,]0*1)$/i;
 const FLAG = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|read.*)$/i;
@@ -96,7 +97,8 @@ const judgeUnit: Judge = (column, hint) => {
 const judgeName: Judge = (column, hint) => {
   const fit = share(column.cells, (cell) => /[^\d\s.,+~-]/.test(cell) && !/^0x/i.test(cell));
   if (fit < SOME || column.hints.other || holdsFlags(column) || (!hint && variety(column) < SOME)) return 0;
-  return (hint + 2 * fit + 3 * variety(column)) * column.fill;
+  // A column that repeats a few texts names groups, whatever its heading.
+  return ((variety(column) < FEW ? 0 : hint) + 2 * fit + variety(column)) * column.fill;
 };
 
 const judgeValues: Judge = ({ cells, fill, hints }) => (hints.notes ? 0 : share(cells, findNameList) * fill);

@@ -18,7 +18,10 @@ test.each([
   ['- address name', ['No.,Register,Name', '1,20,Flow', '2,21,Level']],
   ['address - name', ['Register,Offset,Name', '40001,0,Flow', '40002,1,Level']],
   ['address offset name', ['Register,Offset,Name', '1,0,Flow', '2,-40,Heat']],
-  ['- name address', ['Service name,Description,Address', 'tank,Flow,5', 'tank,Level,6', 'tank,Heat,7']],
+  [
+    '- name address',
+    ['Service name,Description,Address', ...Array.from({ length: 11 }, (_, n) => `tank,Flow ${n},${n}`)],
+  ],
   ['address - scale formula', ['Address,isScale,Factor,Formula', '5,false,1,x*2']],
   ['address name type scale unit', ['0x05;Flow;u16;10;V', '0x06;Level;s16;1;A']],
   ['address name scale', ['Osoite,Nimi,Kerroin', '5,Virtaus,0.1', '6,Taso,1']],

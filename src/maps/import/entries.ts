@@ -16,6 +16,9 @@ import { scalingReader } from './scalings';
 
 type Columns = Record<Role, string[]>;
 
+/** Many devices refuse a read that includes such a register. */
+const RESERVED = /^\W*(reserved?|reserviert|unused|not used|spare|保留|预留)\W*$/i;
+
 /** A separator inside a cell moves the cells after it. In a description at the end of the row, it moves none. */
 function isShifted({ headerLength, roles }: MapSheet, cells: string[]): boolean {
   if (headerLength === 0 || cells.length <= headerLength) return false;
@@ -74,6 +77,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
       return reject(
         isNothing(cells.address[index]) ? 'No address' : `${quoted(cells.address[index])} is not an address`,
       );
+    if (RESERVED.test(cells.name[index])) return reject('Reserved');
     const unitId = cells.unitId[index];
     if (unitId !== firstUnitId && !isNothing(unitId))
       return reject(

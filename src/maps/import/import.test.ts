@@ -131,6 +131,12 @@ test.each([
     [2, 3, 4, 7].map((line) => `${line}: Part of a register`),
   ],
   [['Register,Type', '5,u8', '5,u8'], {}, ['2: Part of a register', '3: Part of a register']],
+  [['Register,Name', '5,(Reserved)', '6,Reserve power'], {}, ['2: Reserved']],
+  [
+    ['Register,Name,Type,SF', '0,W,u16,W_SF', '1,W_SF,u32,'],
+    {},
+    ['2: The row that its scale names is skipped, or is not one register of the same table'],
+  ],
   [['Register,Bit,Name', '5,3,Fault', '6,,Flow'], {}, ['2: Part of a register']],
   [
     ['Register,Transform', '0,mod10k(True)', '1,0', '2,"1,000"'],

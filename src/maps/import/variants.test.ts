@@ -89,7 +89,8 @@ test('every row is taken or skipped, and what is taken comes back from the own f
       const text = mapText({ blocks });
       // A row that Register Detail would refuse gets a note above the header.
       expect(text).not.toMatch(/^#.*saved/m);
-      expect((await imported(text)).own).toMatchObject({ skipped: [], contents: { blocks } });
+      const { own } = await imported(text);
+      expect([own.skipped, mapText(own.contents)]).toEqual([[], text]);
     }),
     { seed: 13, numRuns: 400 },
   );

@@ -1,8 +1,3 @@
-import { createReadStream } from 'node:fs';
-import { resolve } from 'node:path';
-import { buffer } from 'node:stream/consumers';
-
-import { MAX_MAP_BYTES } from '../../../src/constants/limits';
 import { blocksFor } from '../../../src/maps/blocksFor';
 import { type MapSheet, withRole } from '../../../src/maps/columns/mapSheet';
 import { draftMap } from '../../../src/maps/import/draft';
@@ -14,6 +9,7 @@ import type { SkippedRow } from '../../../src/maps/tables/sheet';
 import { accept, type Parsed, reject } from '../../../src/values/input/parsed';
 import { countText } from '../../../src/values/numbers/counts';
 import { runCommand } from '../../node/commandLine';
+import { printSkipped, readMapFile } from '../../node/mapFile';
 import { type MapArguments, parseMapArguments, USAGE } from './arguments';
 
 interface Conversion {
@@ -56,10 +52,7 @@ function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Convers
 }
 
 async function convert(options: MapArguments): Promise<Parsed<Conversion>> {
-  // npm runs a script in the project's root, wherever it was called.
-  const path = resolve(process.env.INIT_CWD ?? '', options.file);
-  // One byte past the limit is enough to refuse the file.
-  const opened = await openMap(await buffer(createReadStream(path, { end: MAX_MAP_BYTES })));
+  const opened = await openMap(await readMapFile(options.file));
   if (!opened.ok) return opened;
   if (opened.value.kind === 'other') return convertSheet(opened.value.sheets, options);
   const { contents, settings, skipped } = opened.value.map;
@@ -76,9 +69,7 @@ async function main(): Promise<void> {
   const converted = await convert(parseMapArguments(process.argv.slice(2)));
   if (!converted.ok) return fail(converted.error);
   const { text, skipped } = converted.value;
-  process.stderr.write(
-    skipped.map((row) => `Skipped line ${row.line}: ${row.reason} [${row.text}]\n`).join(''),
-  );
+  printSkipped(skipped);
   if (text === null) return fail('No row could be taken.');
   process.stdout.write(text);
 }
