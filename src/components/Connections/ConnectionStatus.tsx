@@ -8,6 +8,7 @@ import { useReplugged } from '../../hooks/useAdapters';
 import { describeFailure } from '../../modbus/messages/failure';
 import type { Poll } from '../../reducers/polls';
 import type { Connection, LastStatus } from '../../types/model';
+import { switchedOn } from '../../values/connections/units';
 import { ActivityDots } from '../ui/ActivityDots';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout, text } from '../ui/textStyles';
@@ -21,17 +22,17 @@ const LOOKS: Record<Health, { label: string; icon: IconName; color: string }> = 
   waiting: { label: 'Waiting', icon: 'clock-outline', color: colors.secondaryText },
 };
 
-/** A running poll is OK only while it has values, and all of them are live. */
-function healthOf({ status, lastStatus, feeds }: Poll): Health {
+/** A running poll is OK only while it has values, and all that it polls are live. */
+function healthOf({ status, lastStatus, feeds }: Poll, connection: Connection): Health {
   if (status === 'stopped' || lastStatus !== 'ok') return lastStatus;
-  const read = Object.values(feeds).filter((feed) => feed !== undefined);
+  const read = switchedOn(connection, connection.blocks).flatMap(({ id }) => feeds[id] ?? []);
   return read.length > 0 && read.every((feed) => feed.live) ? 'ok' : 'waiting';
 }
 
 export function ConnectionStatus({ connection }: { connection: Connection }): ReactNode {
   const { id, target } = connection;
   const status = usePoll(id, (poll) => poll.status);
-  const health = usePoll(id, healthOf);
+  const health = usePoll(id, (poll) => healthOf(poll, connection));
   const stoppedBy = usePoll(id, (poll) => poll.stoppedBy);
   const isReplugged = useReplugged(stoppedBy, target.type === 'rtu' ? target.adapterId : undefined);
   const { label, icon, color } =

@@ -1,7 +1,7 @@
 import type { Clock } from '../../modbus/link/clock';
 import { isFinalException } from '../../modbus/messages/failure';
 import type { Freshness } from '../../reducers/feed';
-import type { Connection } from '../../types/model';
+import type { Block, Connection } from '../../types/model';
 import type { Sample } from '../../values/registers/sample';
 
 /** A dead unit adds a gap and a timeout to each cycle. Without some slack, other values would flicker. */
@@ -21,6 +21,7 @@ export class PollTimeline {
   constructor(
     private readonly clock: Clock,
     private readonly connection: () => Connection,
+    private readonly polledBlocks: () => Block[],
   ) {}
 
   beginRun(): void {
@@ -48,10 +49,9 @@ export class PollTimeline {
     this.readingFrom = this.now();
   }
 
-  noteReading(blockId: string, failure: Sample['failure']): void {
-    const now = this.now();
-    if (!failure || isFinalException(failure)) this.answerMs.set(blockId, now - this.readingFrom);
-    this.readingFrom = now;
+  noteReading(blockId: string, { failure, steadyAt }: Sample): void {
+    if (!failure || isFinalException(failure)) this.answerMs.set(blockId, steadyAt - this.readingFrom);
+    this.readingFrom = steadyAt;
   }
 
   freshness(): Freshness {
@@ -65,7 +65,7 @@ export class PollTimeline {
   /** From each block's last answer, as a line with a dead unit never has a whole healthy cycle. */
   private healthyCycleMs(): number {
     let total = 0;
-    for (const { id } of this.connection().blocks) total += this.answerMs.get(id) ?? 0;
+    for (const { id } of this.polledBlocks()) total += this.answerMs.get(id) ?? 0;
     return total;
   }
 

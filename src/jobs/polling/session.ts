@@ -11,7 +11,7 @@ import { type JobContext, prepareLink } from '../context';
 import { ConnectionLog } from '../logging/connectionLog';
 import { LastStatusKeeper } from './lastStatus';
 import { PollTimeline } from './pollTimeline';
-import { ReadingRouter } from './readingRouter';
+import { ReadingRouter } from './readings/readingRouter';
 import { ReadingSink } from './readingSink';
 
 const STOPPED = 'Polling was stopped';
@@ -38,7 +38,11 @@ export class Session {
     public connection: Connection,
   ) {
     this.traffic = new Traffic(context.services.clock, () => this.sink.flushSoon());
-    this.timeline = new PollTimeline(context.services.clock, () => this.connection);
+    this.timeline = new PollTimeline(
+      context.services.clock,
+      () => this.connection,
+      () => this.readings.blocks.all,
+    );
     this.log = new ConnectionLog(context, connection, (changes) => this.sink.flush(changes));
     this.sink = new ReadingSink(context, connection.id, this.traffic, this.log, this.timeline);
     this.client = this.newClient();
@@ -194,12 +198,10 @@ export class Session {
   private onReading(asked: Block, outcome: ReadOutcome, outOfTurn: boolean): void {
     const failure = outcome.ok ? null : outcome.failure;
     if (failure?.kind === 'adapter') return this.stop(failure);
-    const block = this.readings.blocks.current(asked);
-    if (block && !outOfTurn) this.timeline.noteReading(block.id, failure);
-    if (block) this.lastStatus.noteReading(outcome.ok);
     const sample = this.timeline.sample(asked.unitId, outcome.ok ? outcome.cells : null, failure);
-    // The reply of an edited block is not shown, but others may wait for its scale registers.
-    this.readings.add(block ?? asked, sample, outOfTurn);
+    if (!this.readings.add(asked, sample, outOfTurn)) return;
+    if (!outOfTurn) this.timeline.noteReading(asked.id, sample);
+    this.lastStatus.noteReading(outcome.ok);
   }
 
   private onCycle(cycle: CycleTiming): void {

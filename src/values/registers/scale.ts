@@ -34,23 +34,39 @@ export class Readers {
 }
 
 /** What one unit's blocks gave in one cycle. A sample keeps it, so a scale register set later finds its past. */
-export interface Peers {
-  readers: Readers;
-  /** By block id. Null for a failed read. */
-  cells: Map<string, Cells | null>;
+export class Peers {
+  /** Blocks and their cells in turn. Most are never looked up, so they are indexed only on demand. */
+  private readonly unindexed: (Block | Cells | null)[] = [];
+  private byId: Map<string, Cells | null> | null = null;
+
+  constructor(readonly readers: Readers) {}
+
+  add(block: Block, cells: Cells | null): void {
+    this.unindexed.push(block, cells);
+  }
+
+  /** Null for a failed read, and undefined if the block has not been read. */
+  cellsOf({ id }: Block): Cells | null | undefined {
+    const { unindexed } = this;
+    this.byId ??= new Map();
+    while (unindexed.length > 0) {
+      const cells = unindexed.pop() as Cells | null;
+      this.byId.set((unindexed.pop() as Block).id, cells);
+    }
+    return this.byId.get(id);
+  }
 }
 
 /** Gathers one cycle's reads. Units are kept apart, so that one's history does not hold on to another's. */
 export class CycleReads {
-  private readonly byUnit = new Map<number, Peers>();
+  private readonly byUnit: Partial<Record<number, Peers>> = {};
 
   constructor(private readonly readers: Readers) {}
 
   /** The result goes on to fill with the unit's later reads. */
-  add({ id, unitId }: Block, cells: Cells | null): Peers {
-    let peers = this.byUnit.get(unitId);
-    if (!peers) this.byUnit.set(unitId, (peers = { readers: this.readers, cells: new Map() }));
-    peers.cells.set(id, cells);
+  add(block: Block, cells: Cells | null): Peers {
+    const peers = (this.byUnit[block.unitId] ??= new Peers(this.readers));
+    peers.add(block, cells);
     return peers;
   }
 }
@@ -58,7 +74,7 @@ export class CycleReads {
 function wordAt(block: Block, address: number, cells: Cells, peers?: Peers): number | null {
   if (readsRegister(block, block, address)) return cells[address - block.startAddress];
   for (const reader of peers?.readers.of(block, address) ?? []) {
-    const read = peers?.cells.get(reader.id);
+    const read = peers?.cellsOf(reader);
     if (read) return read[address - reader.startAddress];
   }
   return null;

@@ -1,5 +1,5 @@
-import { range, tcpSettings } from '../../../tools/testing/fixtures';
-import { pausedApp } from '../../../tools/testing/pausedApp';
+import { range, tcpSettings } from '../../../../tools/testing/fixtures';
+import { pausedApp } from '../../../../tools/testing/pausedApp';
 
 const switchOff =
   (...unitIds) =>

@@ -1,8 +1,8 @@
-import type { Block } from '../../types/model';
-import type { Sample } from '../../values/registers/sample';
-import { CycleReads, type Readers } from '../../values/registers/scale';
+import type { Block } from '../../../types/model';
+import type { Sample } from '../../../values/registers/sample';
+import type { Peers } from '../../../values/registers/scale';
 
-export interface RoundListener {
+interface Listener {
   /** The sample has all the scale registers that it will get. */
   onReady(block: Block, sample: Sample): void;
   /** The same, but in the order of reading. */
@@ -17,26 +17,18 @@ interface Held {
   isOvertaken: boolean;
 }
 
-/** One cycle, or the reads after one write. A sample waits here for the blocks that hold its scale registers. */
-export class ReadingRound {
-  private readonly reads: CycleReads;
+/** Samples wait here for the blocks that hold their scale registers. */
+export class ScaleQueue {
   /** From the first sample that waits. */
   private readonly held: Held[] = [];
   private readonly waitingFor = new Map<string, Held[]>();
 
-  constructor(
-    private readonly readers: Readers,
-    private readonly listener: RoundListener,
-  ) {
-    this.reads = new CycleReads(readers);
-  }
+  constructor(private readonly listener: Listener) {}
 
-  /** Gives the sample its peers. */
-  add(block: Block, sample: Sample): void {
-    const peers = (sample.peers = this.reads.add(block, sample.cells));
+  add(block: Block, sample: Sample, peers: Peers): void {
     const entry: Held = { block, sample, missing: 0, isOvertaken: false };
-    for (const { id } of sample.cells ? this.readers.scalesOf(block) : []) {
-      if (!peers.cells.has(id)) this.wait(entry, id);
+    for (const scales of sample.cells ? peers.readers.scalesOf(block) : []) {
+      if (peers.cellsOf(scales) === undefined) this.wait(entry, scales.id);
     }
     if (entry.missing === 0) this.listener.onReady(block, sample);
     if (this.held.length > 0) this.release(block, sample);

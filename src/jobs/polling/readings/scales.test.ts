@@ -1,13 +1,13 @@
-import { blockOf, range, tcpSettings } from '../../../tools/testing/fixtures';
-import { pausedApp } from '../../../tools/testing/pausedApp';
+import { blockOf, range, tcpSettings } from '../../../../tools/testing/fixtures';
+import { pausedApp } from '../../../../tools/testing/pausedApp';
 import {
   addBlocks,
   changeBlock,
   changeRegister,
   removeBlock,
-} from '../../values/connections/connectionEdits';
-import { BLANK_REGISTER, rowsOf } from '../../values/registers/rows';
-import { seriesOf, showSample } from '../../values/registers/series';
+} from '../../../values/connections/connectionEdits';
+import { BLANK_REGISTER, rowsOf } from '../../../values/registers/rows';
+import { seriesOf, showSample } from '../../../values/registers/series';
 
 const POWER = blockOf(range(100, 1), { 100: { unit: 'W', scaleRegister: 200 } });
 const SCALE = blockOf(range(200, 2));

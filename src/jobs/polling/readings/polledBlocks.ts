@@ -1,17 +1,20 @@
-import type { Block, Connection } from '../../types/model';
-import { unitSettings } from '../../values/connections/units';
-import { sameRange } from '../../values/registers/addressing';
-import { Readers } from '../../values/registers/scale';
+import type { Block, Connection } from '../../../types/model';
+import { switchedOn } from '../../../values/connections/units';
+import { sameRange } from '../../../values/registers/addressing';
+import { Readers } from '../../../values/registers/scale';
 
 /** The blocks that one version of a connection polls: those of the units that are switched on. */
 export class PolledBlocks {
   readonly all: Block[];
   readonly readers: Readers;
+  /** Some block takes a scale register from another. */
+  readonly shareScales: boolean;
   private readonly byId: Map<string, Block>;
 
   constructor(connection: Connection) {
-    this.all = connection.blocks.filter(({ unitId }) => !unitSettings(connection, unitId).isOff);
+    this.all = switchedOn(connection, connection.blocks);
     this.readers = new Readers(this.all);
+    this.shareScales = this.all.some((block) => this.readers.scalesOf(block).length > 0);
     this.byId = new Map(this.all.map((block) => [block.id, block]));
   }
 
