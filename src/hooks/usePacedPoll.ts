@@ -23,7 +23,3 @@ export function useShownValue(connectionId: string, row: Row): string {
     return sample ? showSample(row, sample) : NO_VALUE;
   });
 }
-
-export function useLastValue(connectionId: string, row: Row): string {
-  return useShownValue(connectionId, { ...row, unit: '' });
-}

@@ -42,9 +42,14 @@ export const IDLE_POLL: Poll = {
   urgentChanges: 0,
 };
 
+export interface BlockSample {
+  blockId: string;
+  sample: Sample;
+}
+
 interface PollUpdate extends Partial<Omit<Poll, 'feeds'>> {
   id: string;
-  samples?: [blockId: string, sample: Sample][];
+  samples?: BlockSample[];
   freshness?: Freshness;
 }
 
@@ -53,7 +58,7 @@ export const pollUpdated = createAction<PollUpdate>('polls/updated');
 function update(poll: Poll, { id: _, samples = [], freshness, ...changes }: PollUpdate): Poll {
   const next = { ...poll, ...changes, feeds: { ...poll.feeds } };
   const { feeds, status, counters } = next;
-  for (const [blockId, sample] of samples) feeds[blockId] = extendFeed(feeds[blockId], sample);
+  for (const { blockId, sample } of samples) feeds[blockId] = extendFeed(feeds[blockId], sample);
   const wasReset = counters.tx < poll.counters.tx || counters.err < poll.counters.err;
   let isUrgent = wasReset || status !== poll.status;
   for (const blockId of Object.keys(feeds)) {

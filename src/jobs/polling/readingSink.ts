@@ -1,7 +1,7 @@
 import type { Traffic } from '../../modbus/client/traffic';
 import { Alarm } from '../../modbus/link/clock';
 import { nextAgeingAt } from '../../reducers/feed';
-import { type Poll, pollUpdated } from '../../reducers/polls';
+import { type BlockSample, type Poll, pollUpdated } from '../../reducers/polls';
 import { selectPoll } from '../../reducers/store';
 import type { Block } from '../../types/model';
 import type { Sample } from '../../values/registers/sample';
@@ -14,7 +14,7 @@ const MAX_HOLD_MS = 100;
 
 /** Takes one connection's readings to the store a batch at a time, in step with its log, and ages them there. */
 export class ReadingSink {
-  private samples: [string, Sample][] = [];
+  private samples: BlockSample[] = [];
   private readonly alarm: Alarm;
   private readonly ageing: Alarm;
 
@@ -30,7 +30,7 @@ export class ReadingSink {
   }
 
   add(block: Block, sample: Sample): void {
-    this.samples.push([block.id, sample]);
+    this.samples.push({ blockId: block.id, sample });
     this.flushSoon();
   }
 

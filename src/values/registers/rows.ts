@@ -5,6 +5,7 @@ import { codecOf, textLengthOf, type Typing, widthOf } from '../codecs/kinds';
 import { type Names, readNames } from '../codecs/nameList';
 import { parseSentinel, type Sentinel } from '../codecs/notAvailable';
 import { type Formula, parseSavedFormula } from '../formula/formulaParser';
+import { remembering } from '../remembering';
 import { spanText, TABLES } from './addressing';
 import { DEFAULT_MODE, type DisplayMode } from './displayModes';
 
@@ -31,6 +32,8 @@ export interface Row {
 export const BLANK_REGISTER: RegisterSettings = { alias: '', unit: '', displayMode: null, formula: '' };
 
 const NO_NAMES: Names = new Map();
+/** A map's thousands of rows share a few formulas. */
+const formulaOf = remembering(100, parseSavedFormula);
 
 /** Of a coil or a discrete input, only the alias counts. */
 function settingsAt({ registers, functionCode }: Block, address: number): RegisterSettings {
@@ -69,7 +72,7 @@ function rowFrom(block: Block, offset: number): Row {
   const width = widthOf(typing);
   const isWhole = hasRoom(block, offset, width);
   const quantity = codec.isQuantity && !mode.radix ? settings : BLANK_REGISTER;
-  const formula = quantity.formula ? parseSavedFormula(quantity.formula) : null;
+  const formula = quantity.formula ? formulaOf(quantity.formula) : null;
   const sentinel = settings.notAvailable ? parseSentinel(settings.notAvailable, typing) : null;
   return {
     block,

@@ -1,5 +1,6 @@
 import { NOT_AVAILABLE, type Value } from '../codecs/codec';
 import { type Decimal, type Extremes, extremesOf } from '../numbers/decimal';
+import { remembering } from '../remembering';
 import type { Row } from './rows';
 import type { Sample } from './sample';
 import { NO_VALUE, showValue, valueOf } from './shownValue';
@@ -24,7 +25,7 @@ interface Memo {
 
 /** A few screens' worth, so that scrolling through a long table does not fill the memory. */
 const MAX_MEMOS = 100;
-const memos = new Map<string, Memo>();
+const memoFor = remembering(MAX_MEMOS, (): Memo => ({ points: new WeakMap(), series: new WeakMap() }));
 
 function derive(row: Row, { cells, peers }: Sample): Point {
   const value = valueOf(row, cells, peers);
@@ -39,14 +40,7 @@ function derivationKey({ block, address, offset, mode, formula, scaleRegister, n
 }
 
 function memoOf(row: Row): Memo {
-  const key = derivationKey(row);
-  let memo = memos.get(key);
-  if (!memo) {
-    const [oldest] = memos.keys();
-    if (memos.size === MAX_MEMOS) memos.delete(oldest);
-    memos.set(key, (memo = { points: new WeakMap(), series: new WeakMap() }));
-  }
-  return memo;
+  return memoFor(derivationKey(row));
 }
 
 function recall({ points }: Memo, row: Row, sample: Sample): Point {

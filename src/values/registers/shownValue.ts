@@ -60,7 +60,3 @@ export function rawText(cells: ArrayLike<number>, offset: number, count: number)
   for (let i = 1; i < count; i++) text += ` ${hexWord(cells[offset + i])}`;
   return text;
 }
-
-export function withUnit(row: Row, text: string): string {
-  return row.unit && /\d/.test(text) ? `${text} ${row.unit}` : text;
-}
