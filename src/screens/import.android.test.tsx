@@ -1,0 +1,109 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { user } from '../../tools/testing/appUser';
+import { pressBack } from '../../tools/testing/backButton';
+import { phone } from '../../tools/testing/phone';
+import { MAX_MAP_BYTES } from '../constants/limits';
+
+const MAP = [
+  'Address;Name;Table;Type;Factor;Unit',
+  '101;Voltage;Holding;U16;10;V',
+  '102;Current;Holding;U16;100;A',
+  '102;Current again;Holding;U16;100;A',
+  '110;Hours;Holding;U16;1;h',
+].join('\n');
+
+const choose = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+async function pick(content, name = 'pump.csv') {
+  phone.picker.choice = { name, content };
+  await user.tap('Choose file');
+}
+
+async function startInPollTable() {
+  const { tcp, port } = await user.startDevice();
+  tcp.device.holding.set([2301, 520], 100);
+  await user.launch();
+  await user.addTcp(port);
+  await user.tap('Import a map');
+  return tcp;
+}
+
+test('each answer shows what it would read, and a double tap adds the blocks once', async () => {
+  const tcp = await startInPollTable();
+  const codes = new Set();
+  tcp.onRequest = ({ pdu }) => codes.add(pdu[0]);
+  await pick(MAP);
+  await user.sees('23010 V');
+  expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
+  expect(user.field('Preview')).toBeDisabled();
+  fireEvent.press(screen.getAllByRole('radio', { name: /23010 V/ })[0]);
+  await choose('radio', /230\.1 V/);
+  await user.tap('Preview');
+
+  await user.sees('2 blocks, room for 500 · 1 row skipped');
+  await choose('checkbox', /Hours/);
+  await user.tap('Skipped: 1');
+  await user.sees(/^Line 4: /);
+  const add = user.field('Add blocks');
+  fireEvent.press(add);
+  fireEvent.press(add);
+  await user.seesNo('Add blocks');
+  await user.seesIn('U1.HR100', 'Voltage');
+  expect(screen.getAllByTestId(/^U1\./).map(({ props }) => props.testID)).toEqual(['U1.HR100', 'U1.HR101']);
+  expect([user.counter('tx'), [...codes]]).toEqual([0, [3]]);
+});
+
+test('a file that is too large, no map or unreadable gets its cause, and the next one opens', async () => {
+  await user.launch();
+  await user.tap('Import');
+  await pick(new Uint8Array(MAX_MAP_BYTES + 1));
+  await user.sees(/5 MB/);
+  await pick('%PDF-1.7', 'manual.pdf');
+  await user.sees('Could not import manual.pdf');
+  await user.sees(/PDF/);
+  phone.picker.choice = new Error('The provider is offline');
+  await user.tap('Choose file');
+  await user.sees('The provider is offline');
+  await pick(MAP);
+  expect(await user.sees('2 questions to answer')).toBeTruthy();
+});
+
+test('Back from the editor and from the preview loses nothing, and 500 blocks are the most', async () => {
+  await user.launch();
+  await user.tap('Import');
+  await user.fill({ 'Or paste cells': MAP.replaceAll(';', '\t') });
+  await user.tap('Use these cells');
+  await choose('radio', /HR100/);
+  await user.sees('1 question to answer');
+  await choose('radio', /x\/10/);
+  await user.tap('Preview');
+  await user.fill({ 'Unit IDs': '1-251' });
+  await user.sees(/502 blocks, but the connection has room for 500/);
+  expect(user.field('Continue')).toBeDisabled();
+  await user.fill({ 'Unit IDs': '2-251' });
+  await user.tap('Continue');
+  await user.sees('Save');
+
+  pressBack();
+  await user.seesNo('Save');
+  pressBack();
+  await user.sees('Preview');
+  pressBack();
+  await user.sees('Discard changes?');
+  await user.tap('Cancel');
+  await user.tap('Preview');
+  expect(await user.sees(/^500 blocks/)).toBeTruthy();
+});
+
+test('a shared file cannot put the broadcast ID on a serial line', async () => {
+  await user.launch();
+  await user.addRtu();
+  await user.tap('Import a map');
+  await pick('table,address,name,mode,unit_id\nHR,0,Speed,uint16,0');
+  await user.sees(/^Slave IDs: 0/);
+  expect(user.field('Add blocks')).toBeDisabled();
+  await user.fill({ 'Slave IDs': 7 });
+  await user.tap('Add blocks');
+  await user.seesIn('U7.HR0', 'Speed');
+});
