@@ -19,7 +19,10 @@ async function importSixMeters(user, port) {
   await user.tap('Read');
   for (const name of [/addresses/, /byte order/]) {
     const question = user.page.getByRole('radiogroup', { name });
-    await question.getByRole('radio', { name: /Voltage L1 2[23]\d(\.\d+)? V/ }).first().click();
+    await question
+      .getByRole('radio', { name: /Voltage L1 2[23]\d(\.\d+)? V/ })
+      .first()
+      .click();
   }
   await user.tap('Preview');
   await user.sees(/refuses this block of 48/);

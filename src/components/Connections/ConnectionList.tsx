@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSupportsUsb } from '../../hooks/useAdapters';
 import { useAppState } from '../../hooks/useAppState';
@@ -127,9 +127,11 @@ export function ConnectionList(): ReactNode {
         )}
       />
       <BottomBar>
-        <AddActions stacked />
-        <ImportAction stacked />
-        <AboutAction stacked />
+        <View style={styles.actions}>
+          <AddActions stacked />
+          <ImportAction stacked />
+          <AboutAction stacked />
+        </View>
       </BottomBar>
       {menuFor && (
         <MenuSheet title={menuFor.name} items={menuItems(menuFor)} onClose={() => setMenuFor(null)} />
@@ -138,3 +140,6 @@ export function ConnectionList(): ReactNode {
     </View>
   );
 }
+
+// Large text needs a second line.
+const styles = StyleSheet.create({ actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' } });

@@ -28,7 +28,7 @@ export function UnitsField({ target, ...field }: Props): ReactNode {
     <TextField
       {...field}
       label={unitsLabel(target)}
-      keys="list"
+      keys="symbols"
       hint="One, or several: 1-6"
       error={units.ok ? undefined : units.error}
       refusals={0}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { TOUCH_SIZE } from '../../constants/metrics';
+import { space, TOUCH_SIZE } from '../../constants/metrics';
 import { layout, text } from './textStyles';
 
 interface Props<Label> {
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   tab: {
     flex: 1,
     minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.small,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 3,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../../constants/metrics';
 import type { MapPreview, PreviewRow } from '../../../maps/import/preview';
+import type { SkippedRow } from '../../../maps/tables/sheet';
 import { FORM_SCROLLING } from '../../forms/Fields';
 import { FormScroll } from '../../forms/FormScroll';
 import { SearchField } from '../../forms/SearchField';
@@ -57,7 +58,7 @@ export function PreviewList({ preview, unticked, onChange, children }: Props): R
   );
 
   return (
-    <List<PreviewRow | MapPreview['skipped'][number]>
+    <List<PreviewRow | SkippedRow>
       {...FORM_SCROLLING}
       testID="map rows"
       renderScrollComponent={FormScroll}
@@ -91,6 +92,12 @@ export function PreviewList({ preview, unticked, onChange, children }: Props): R
 }
 
 const styles = StyleSheet.create({
-  search: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, paddingHorizontal: space.side },
+  search: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.small,
+    paddingHorizontal: space.side,
+    paddingTop: space.small,
+  },
   field: { flexGrow: 1, flexBasis: 180 },
 });

@@ -91,7 +91,7 @@ export function PreviewStep({
             />
           </FieldPair>
         </Fields>
-        <TrialRead device={device} blocks={blocks} />
+        {unitIds.includes(liveUnit) && <TrialRead device={device} blocks={blocks} />}
       </PreviewList>
       <FinishBar
         connection={connection}
