@@ -183,3 +183,19 @@ test('Share writes as many rows as Import takes, and refuses one more', async ()
   expect((await imported(connectionMapText(connectionWith(blocks)))).contents.blocks).toHaveLength(160);
   expect(() => connectionMapText(connectionWith([...blocks, blockOf()]))).toThrow('at most 20,000 rows');
 });
+
+test.each(['Pump, left', 'Pump; left'])(
+  '%j survives a spreadsheet that opened each line as one cell',
+  async (alias) => {
+    const text = connectionMapText(connectionWith([blockOf({}, { 0: { alias }, 1: { unit: 'V' } })]));
+    const lines = text
+      .trim()
+      .split('\n')
+      .map((line) => line.split(';'));
+    const length = Math.max(...lines.map((cells) => cells.length));
+    const padded = lines.map((cells) => Array.from({ length }, (_, at) => cells[at] ?? ''));
+    const map = await imported(Papa.unparse(padded, { delimiter: ';' }));
+    expect(map).toEqual(await imported(text));
+    expect(map.contents.blocks[0].registers[0].alias).toBe(alias);
+  },
+);
