@@ -50,7 +50,10 @@ test('each answer shows what it would read, and a double tap adds the blocks onc
   fireEvent.press(add);
   await user.seesNo('Add blocks');
   await user.seesIn('U1.HR100', 'Voltage');
-  expect(screen.getAllByTestId(/^U1\./).map(({ props }) => props.testID)).toEqual(['U1.HR100', 'U1.HR101']);
+  const { catalog, store } = await globalThis.startedOnce.get('jobs');
+  // Edits take turns, so this one waits for a second import.
+  const { blocks } = await catalog.edit(store.getState().connections[0].id, (same) => same);
+  expect(blocks).toMatchObject([{ startAddress: 100, quantity: 2 }]);
   expect([user.counter('tx'), [...codes]]).toEqual([0, [3]]);
 });
 
