@@ -51,6 +51,9 @@ check(
       list.scrollTop += 5;
     });
     await user.seesIn('stuck heading', 'Unit 2 · FC03');
+    // The browser's last scroll event comes late, and must not be what moves the heading.
+    const settled = (await user.counter('rx')) + 30;
+    while ((await user.counter('rx')) < settled);
     tcp.chooseFault = ({ unitId }) => (unitId === 1 ? 'exception' : null);
     await user.seesIn('stuck heading', 'Unit 1 · FC03');
     await user.byId('registers').evaluate((list) => (list.scrollTop -= 300));

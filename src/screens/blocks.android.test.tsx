@@ -108,3 +108,11 @@ describe('blocks', () => {
     expect(await screen.findByTestId('U1.CO0')).toBeTruthy();
   });
 });
+
+test('only a refused range offers a split', async () => {
+  const { tcp } = await user.pollDevice(9999, 2);
+  await user.sees('Split around holes');
+  tcp.chooseFault = () => 'exception';
+  await user.seesIn('U1.HR9999', /^Exception 06/);
+  await user.seesNo('Split around holes');
+});
