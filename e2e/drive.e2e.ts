@@ -82,3 +82,22 @@ checkDrive(
     await user.seesIn(rowOf('output'), '-42.5');
   },
 );
+
+checkDrive('a mode for the whole block is offered only where its values start', [], async (user) => {
+  await user.byId(rowOf('reference')).click();
+  await user.tap('Display mode');
+  await user.toggle('For the whole block');
+  assert.ok(await user.page.getByRole('radio', { name: '32-bit float CDAB' }).isDisabled());
+  await user.text('16-bit hex').click();
+  await user.save();
+  await user.seesIn(rowOf('control'), '0x000F');
+});
+
+checkDrive('all ones is a value until the user marks it as not available', [], async (user, drive) => {
+  drive.holding[DRIVE.direction] = 0xffff;
+  await user.seesIn(rowOf('direction'), '65535');
+  await user.byId(rowOf('direction')).click();
+  await user.tap('Mark as not available');
+  await user.save();
+  await user.seesIn(rowOf('direction'), 'n/a');
+});

@@ -15,7 +15,7 @@ const LAMP_SIZE = 28;
 /** The least room for a lamp, at the usual text size. */
 const NARROWEST = { named: 140, unnamed: 68 };
 
-interface LampProps {
+interface LampState {
   bit: number;
   name: string;
   /** Null before the first read. */
@@ -23,7 +23,7 @@ interface LampProps {
   isLive: boolean;
 }
 
-const LampFace = memo(function LampFace({ bit, name, isSet, isLive }: LampProps): ReactNode {
+function LampFace({ bit, name, isSet, isLive }: LampState): ReactNode {
   const size = LAMP_SIZE * useWindowDimensions().fontScale;
   const glow = isLive ? colors.good : colors.secondaryText;
   const ink = { color: isLive ? colors.text : colors.secondaryText };
@@ -44,12 +44,35 @@ const LampFace = memo(function LampFace({ bit, name, isSet, isLive }: LampProps)
       {name !== '' && <Text style={[text.detail, layout.shrink, ink]}>{shortName(name)}</Text>}
     </>
   );
-});
+}
 
-function spoken({ bit, name, isSet, isLive }: LampProps): string {
+function spoken({ bit, name, isSet, isLive }: LampState): string {
   const state = isSet === null ? 'not read' : `${Number(isSet)}${isLive ? '' : ', not live'}`;
   return `${`Bit ${bit} ${name}`.trimEnd()}: ${state}`;
 }
+
+interface LampProps extends LampState {
+  columns: number;
+  onWrite?(goal: BitGoal): void;
+}
+
+const Lamp = memo(function Lamp({ columns, onWrite, ...state }: LampProps): ReactNode {
+  const { bit, isSet, isLive } = state;
+  return (
+    <Pressable
+      role={onWrite ? 'button' : 'img'}
+      aria-label={spoken(state)}
+      onPress={onWrite && (() => onWrite({ bit, isSet: isLive ? !isSet : null }))}
+      style={({ pressed }) => [
+        styles.cell,
+        { width: `${100 / columns}%` },
+        pressed && onWrite && layout.pressed,
+      ]}
+    >
+      <LampFace {...state} />
+    </Pressable>
+  );
+});
 
 interface Props {
   connectionId: string;
@@ -74,24 +97,14 @@ export function BitLamps({ connectionId, row, onWrite }: Props): ReactNode {
         {`Bits${isLive ? '' : ' (not live)'}${canWrite ? ' · tap one to change it' : ''}`}
       </Text>
       <View style={styles.grid}>
-        {bits.map(({ bit, name, isSet }) => {
-          const lamp = { bit, name, isSet: cells && isSet, isLive };
-          return (
-            <Pressable
-              key={bit}
-              role={canWrite ? 'button' : 'img'}
-              aria-label={spoken(lamp)}
-              onPress={canWrite ? () => onWrite({ bit, isSet: isLive ? !isSet : null }) : undefined}
-              style={({ pressed }) => [
-                styles.cell,
-                { width: `${100 / columns}%` },
-                pressed && canWrite && layout.pressed,
-              ]}
-            >
-              <LampFace {...lamp} />
-            </Pressable>
-          );
-        })}
+        {bits.map(({ bit, name, isSet }) => (
+          <Lamp
+            key={bit}
+            {...{ bit, name, isLive, columns }}
+            isSet={cells && isSet}
+            onWrite={canWrite ? onWrite : undefined}
+          />
+        ))}
       </View>
     </View>
   );
@@ -105,6 +118,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    paddingVertical: space.tight,
     paddingRight: space.tight,
     borderRadius: CORNER_RADIUS,
   },

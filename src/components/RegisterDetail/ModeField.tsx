@@ -15,9 +15,9 @@ import { ModePicker } from './ModePicker';
 
 type PickerProps = Omit<ComponentProps<typeof ModePicker>, 'cells' | 'isLive'> & { connectionId: string };
 
-/** Takes the values outside the Portal, where they come at the screen's pace. */
+/** Takes the values outside the Portal, where they come at the screen's pace. So many cost as much as a drawing. */
 function LivePicker({ connectionId, ...props }: PickerProps): ReactNode {
-  const cells = useLastCells(connectionId, props.row.block.id);
+  const cells = useLastCells(connectionId, props.row.block.id, 'drawings');
   const { isCurrent } = useFeedState(connectionId, props.row.block.id);
   return (
     <Portal>
