@@ -1,10 +1,14 @@
 /* A libmodbus server for one client at a time: `server tcp PORT` or `server rtu TERMINAL`. */
+#include <errno.h>
 #include <modbus.h>
 #include <stdio.h>
 #include <stdlib.h>
 #include <string.h>
 
 enum { ADDRESSES = 10000 };
+
+/* On a serial line, libmodbus reads a function code that it lacks as a damaged frame. */
+static int was_garbled(void) { return errno == ETIMEDOUT || errno >= MODBUS_ENOBASE; }
 
 int main(int argc, char **argv) {
   if (argc != 3) return 2;
@@ -24,7 +28,7 @@ int main(int argc, char **argv) {
   uint8_t request[MODBUS_TCP_MAX_ADU_LENGTH];
   do {
     if (tcp) modbus_tcp_accept(link, &listener);
-    for (int size; (size = modbus_receive(link, request)) >= 0;) {
+    for (int size; (size = modbus_receive(link, request)) >= 0 || (!tcp && was_garbled());) {
       if (size > 0) modbus_reply(link, request, size, map);
     }
     modbus_close(link);

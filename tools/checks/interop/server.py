@@ -2,6 +2,7 @@
 import sys
 
 from pymodbus.datastore import ModbusSequentialDataBlock, ModbusServerContext, ModbusSlaveContext
+from pymodbus.device import ModbusDeviceIdentification
 from pymodbus.server import StartTcpServer
 
 
@@ -16,4 +17,9 @@ device = ModbusSlaveContext(
     ir=table(lambda address: address * 7 % 65536),
     zero_mode=True,
 )
-StartTcpServer(context=ModbusServerContext(slaves=device, single=True), address=("127.0.0.1", int(sys.argv[1])))
+StartTcpServer(
+    context=ModbusServerContext(slaves=device, single=True),
+    # Too long for one reply.
+    identity=ModbusDeviceIdentification({0: "V" * 100, 1: "P" * 100, 2: "R" * 45, 5: "Model 5"}),
+    address=("127.0.0.1", int(sys.argv[1])),
+)

@@ -3,9 +3,15 @@ import { spawn } from 'node:child_process';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { test, type TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { createClient } from '../../../src/modbus/client/createClient';
+import { identify, type Identity } from '../../../src/modbus/client/identify';
+import { Traffic } from '../../../src/modbus/client/traffic';
+import { systemClock as clock } from '../../../src/modbus/link/clock';
+import type { FramingName } from '../../../src/modbus/link/route';
+import { dialNodeSocket } from '../../node/links';
 import { startSimulator } from '../../simulator/server';
 import { freePort, mbpoll, run, startLibmodbus } from './programs';
 
@@ -62,36 +68,96 @@ async function exerciseTcp(port: number): Promise<void> {
   assert.deepEqual(await mbpoll(port, '-t 0 -r 0 -c 100'), COILS.slice(0, 100));
 }
 
-test('libmodbus over TCP, read back by mbpoll', async (t) => {
+/** Also proves that the next read is right, and needs no check. */
+async function identityAt(port: number, framing: FramingName): Promise<Identity & { requests: number }> {
+  const traffic = new Traffic(clock);
+  const timing = { timeoutMs: 4000, settleMs: 0, gapMs: 0 };
+  const client = createClient({
+    dial: dialNodeSocket('127.0.0.1', port),
+    framing,
+    clock,
+    traffic,
+    timing: () => timing,
+  });
+  const release = client.hold();
+  const identity = await identify(client, 1);
+  const requests = traffic.counters().tx;
+  const read = await client.read({ unitId: 1, functionCode: 4, startAddress: 9, quantity: 1 });
+  release();
+  assert.deepEqual([read, traffic.counters().tx], [{ ok: true, cells: Uint16Array.of(63) }, requests + 1]);
+  return { ...identity, requests };
+}
+
+function assertIsLibmodbus({ title, facts, problem }: Identity): void {
+  assert.match(title, /^LMB\d+\.\d+\.\d+$/);
+  assert.match(facts[1].text, /^B4 FF 4C 4D 42/);
+  assert.equal(problem, null);
+}
+
+test('libmodbus over TCP, read back by mbpoll, and identified', async (t) => {
   const port = await freePort();
   const server = await startLibmodbus('tcp', String(port));
   t.after(() => server.kill());
   await exerciseTcp(port);
+  assertIsLibmodbus(await identityAt(port, 'mbap'));
 });
 
-test('pymodbus over TCP, read back by mbpoll', async (t) => {
+test('RTU reads at libmodbus’s TCP server write nothing', async (t) => {
+  const port = await freePort();
+  const server = await startLibmodbus('tcp', String(port));
+  t.after(() => server.kill());
+  // This read's CRC ends in 06, so with the next frame it would make an FC06 at address 0x0103.
+  const poll = `127.0.0.1:${port} --framing rtu --block 1:3:57:2 --cycles 3 --interval 0 --timeout 100`;
+  await run('npm', ['run', '-s', 'poll', '--', ...poll.split(' ')]);
+  assert.deepEqual(await mbpoll(port, '-t 4 -r 259'), [0]);
+});
+
+test('pymodbus over TCP, read back by mbpoll, and identified', async (t) => {
   const port = await freePort();
   const server = spawn('/usr/bin/python3', [join(__dirname, 'server.py'), String(port)], { stdio: 'ignore' });
   t.after(() => server.kill());
   await exerciseTcp(port);
+  const { facts, problem, requests } = await identityAt(port, 'mbap');
+  const objects = ['V'.repeat(100), 'P'.repeat(100), 'R'.repeat(45), 'Model 5'];
+  // Two pages of basic objects, two of regular ones, and FC17.
+  assert.deepEqual([facts.slice(0, 4).map(({ text }) => text), problem, requests], [objects, null, 5]);
 });
 
-test('libmodbus as an RTU slave on a pair of terminals', async (t) => {
-  const folder = mkdtempSync(join(tmpdir(), 'modbus-rtu-'));
-  const ends = ['master', 'slave'].map((name) => join(folder, name));
-  const line = spawn(
-    'socat',
-    ends.map((end) => `pty,raw,echo=0,link=${end}`),
-    { stdio: 'ignore' },
-  );
-  t.after(() => {
-    line.kill();
-    rmSync(folder, { recursive: true, force: true });
-  });
-  for (let tries = 0; tries < 200 && !ends.every((end) => existsSync(end)); tries++) await sleep(50);
-  const server = await startLibmodbus('rtu', ends[1]);
+/** Starts libmodbus on a terminal that socat joins to `farEnd`. */
+async function startSlave(t: TestContext, folder: string, farEnd: string): Promise<void> {
+  const terminal = join(folder, 'slave');
+  const line = spawn('socat', [`pty,raw,echo=0,link=${terminal}`, farEnd], { stdio: 'ignore' });
+  t.after(() => line.kill());
+  for (let tries = 0; tries < 200 && !existsSync(terminal); tries++) await sleep(50);
+  const server = await startLibmodbus('rtu', terminal);
   t.after(() => server.kill());
-  await exercise(ends[0], '--baud', '115200');
+}
+
+function folderFor(t: TestContext): string {
+  const folder = mkdtempSync(join(tmpdir(), 'modbus-rtu-'));
+  t.after(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+test('libmodbus as an RTU slave on a pair of terminals', async (t) => {
+  const folder = folderFor(t);
+  const terminal = join(folder, 'master');
+  await startSlave(t, folder, `pty,raw,echo=0,link=${terminal}`);
+  await exercise(terminal, '--baud', '115200');
+});
+
+async function startSlaveBehindSocket(t: TestContext): Promise<number> {
+  const port = await freePort();
+  await startSlave(t, folderFor(t), `tcp-listen:${port},bind=127.0.0.1`);
+  return port;
+}
+
+test('libmodbus as an RTU slave behind a TCP listener', async (t) => {
+  await exercise(`127.0.0.1:${await startSlaveBehindSocket(t)}`, '--framing', 'rtu');
+});
+
+test('that slave ignores FC43 and answers FC17', async (t) => {
+  assertIsLibmodbus(await identityAt(await startSlaveBehindSocket(t), 'rtu'));
 });
 
 test('mbpoll reads and writes the simulator', async (t) => {
