@@ -1,13 +1,14 @@
-import { nearChance, NEIGHBOUR_SHARE, WORD_VALUES } from './integers';
+import { magnitudeChance, nearChance, NEIGHBOUR_SHARE, WORD_VALUES } from './integers';
 
 export type FloatOrder = 'abcd' | 'cdab' | 'badc' | 'dcba';
 
-/** Readings lie around 2⁵, and few are more than two widths from there. */
-const EXPONENT = { centre: 5, width: 7 };
+/** Readings lie around 2⁷, and few are more than two widths from there. */
+const EXPONENT = { centre: 7, width: 8 };
 const NEGATIVE_SHARE = 0.15;
 const HIGH_WORDS_AN_EXPONENT = 128;
-/** How a float's low word comes about: 50.0, 230.1 or 229.16197. */
-const LOW_SHARES = { zero: 0.2, decimal: 0.1, any: 0.5 };
+/** How a float's low word comes about: 230.1 or 229.16197. */
+const LOW_SHARES = { decimal: 0.1, any: 0.5 };
+const WHOLE = { share: 0.15, max: 1e6 };
 const MOST_DECIMAL_DIGITS = 6;
 /** A span of floats may hold a few other things. */
 const STRANGER_SHARE = 0.03;
@@ -16,10 +17,14 @@ const SMALL_INTEGER = 256;
 
 const view = new DataView(new ArrayBuffer(4));
 
+function signChance(value: number): number {
+  return value < 0 ? NEGATIVE_SHARE : 1 - NEGATIVE_SHARE;
+}
+
 function highWordChance(value: number): number {
   const distance = (Math.log2(Math.abs(value)) - EXPONENT.centre) / EXPONENT.width;
   const ofExponent = Math.exp(-(distance ** 2) / 2) / (EXPONENT.width * Math.sqrt(2 * Math.PI));
-  return ((value < 0 ? NEGATIVE_SHARE : 1 - NEGATIVE_SHARE) * ofExponent) / HIGH_WORDS_AN_EXPONENT;
+  return (signChance(value) * ofExponent) / HIGH_WORDS_AN_EXPONENT;
 }
 
 /** One in the number of equally short decimals that share the value's high word. */
@@ -37,8 +42,11 @@ function floatChance(high: number, low: number, lastHigh: number): number {
   const value = view.getFloat32(0);
   if (!(Math.abs(value) > 1e-9 && Math.abs(value) < 1e12)) return 0;
   const ofHigh = NEIGHBOUR_SHARE * nearChance(high, lastHigh) + (1 - NEIGHBOUR_SHARE) * highWordChance(value);
-  const ofLow = low === 0 ? LOW_SHARES.zero : LOW_SHARES.decimal * decimalChance(value);
-  return ofHigh * (ofLow + LOW_SHARES.any / WORD_VALUES);
+  const ofLow = LOW_SHARES.decimal * decimalChance(value);
+  const ofWhole = Number.isInteger(value)
+    ? signChance(value) * magnitudeChance(Math.abs(value), WHOLE.max)
+    : 0;
+  return ofHigh * (ofLow + LOW_SHARES.any / WORD_VALUES) + WHOLE.share * ofWhole;
 }
 
 function swapBytes(word: number): number {

@@ -9,7 +9,7 @@ export const NEIGHBOUR_SHARE = 0.4;
 const NEIGHBOUR_REACH = 1024;
 
 /** Each order of magnitude from 1 to `max` is as likely as any other. */
-function magnitudeChance(value: number, max: number): number {
+export function magnitudeChance(value: number, max: number): number {
   return value > max ? 0 : Math.log1p(1 / value) / Math.log1p(max);
 }
 
@@ -52,4 +52,22 @@ export function integerChances(words: Uint16Array): number[] {
     [last, beforeLast] = [word, last];
     return NEIGHBOUR_SHARE * near + (1 - NEIGHBOUR_SHARE) * loneChance(word);
   });
+}
+
+/** Words that lie closer than this count as neighbours already. */
+function spreadOf(values: number[]): number {
+  return Math.max(Math.max(...values) - Math.min(...values), 2 * NEIGHBOUR_REACH);
+}
+
+/** In bits, how much likelier the words are as a bank of like channels, spread evenly over one range. */
+export function bankEvidence(words: Uint16Array, asIntegers: number[]): number {
+  const live = words.filter(Boolean);
+  if (live.length === 0) return 0;
+  const spread = Math.min(spreadOf([...live]), spreadOf([...Int16Array.from(live)]));
+  // The first word says where the range lies.
+  const placing = Math.log2(spread / WORD_VALUES);
+  return asIntegers.reduce(
+    (bits, chance, at) => (words[at] ? bits - Math.log2(spread * chance) : bits),
+    placing,
+  );
 }

@@ -1,6 +1,6 @@
 import type { ModeId } from '../../types/model';
 import { floatEvidence, type FloatOrder } from './floats';
-import { integerChances } from './integers';
+import { bankEvidence, integerChances } from './integers';
 import { textEvidence } from './text';
 
 export type Suggestion =
@@ -12,12 +12,17 @@ export type Suggestion =
 const WORDS_WEIGHED = 250;
 /** The bits of evidence that a suggestion needs: more for what is rarer. */
 const FLOAT_DOUBT: [FloatOrder, number][] = [
-  ['abcd', 5],
-  ['cdab', 5.5],
-  ['badc', 8],
-  ['dcba', 7.5],
+  ['abcd', 4],
+  ['cdab', 4.5],
+  ['badc', 5.5],
+  ['dcba', 5.5],
 ];
-const DOUBT = { text: 5, swappedText: 6.5, oddAddress: 2, wordLeftOver: 3 };
+const DOUBT = { text: 5, swappedText: 6.5, oddAddress: 1.5, wordLeftOver: 3 };
+
+/** The longer a span, the less often all of it is one bank. */
+function bankDoubt({ length }: Uint16Array): number {
+  return length < 8 ? 4.5 : 8;
+}
 
 /** The likeliest way to read a span of registers. It is plain 16-bit unless the words speak for another. */
 export function suggestMode(span: Uint16Array, startAddress: number): Suggestion {
@@ -25,7 +30,7 @@ export function suggestMode(span: Uint16Array, startAddress: number): Suggestion
   const words = span.subarray(from, from + WORDS_WEIGHED);
   const asIntegers = integerChances(words);
   const rivals: [Suggestion, bits: number][] = [
-    [{ kind: 'plain' }, 0],
+    [{ kind: 'plain' }, Math.max(0, bankEvidence(words, asIntegers) - bankDoubt(words))],
     [{ kind: 'text' }, textEvidence(words, asIntegers, false) - DOUBT.text],
     [{ kind: 'text-swapped' }, textEvidence(words, asIntegers, true) - DOUBT.swappedText],
   ];

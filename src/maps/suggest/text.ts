@@ -9,12 +9,14 @@ const KINDS = [
   { members: /[!-~]/, count: 28, next: [0.15, 0.25, 0.2, 0.2, 0.1, 0.05, 0.05] },
 ];
 const NUL = 0;
+const FEWEST_WORDS = 2;
 const KIND_OF = Array.from({ length: 256 }, (_, byte) =>
   KINDS.findIndex(({ members }) => members.test(String.fromCharCode(byte))),
 );
 
 /** In bits, how much likelier the words are as text than as integers. */
 export function textEvidence(words: Uint16Array, asIntegers: number[], isSwapped: boolean): number {
+  if (words.filter(Boolean).length < FEWEST_WORDS) return -Infinity;
   let bits = 0;
   let last = NUL;
   for (let at = 0; at < words.length; at++) {
