@@ -5,8 +5,6 @@ import { systemClock } from '../../src/modbus/link/clock';
 import { Converter } from './converter';
 import { TcpDevice } from './tcpDevice';
 
-export const SIMULATOR_PORT = 5020;
-
 export interface Simulator<Listener = TcpDevice> {
   tcp: Listener;
   host: string;
