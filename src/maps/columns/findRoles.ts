@@ -6,7 +6,7 @@ import { readScale } from '../spellings/scale';
 import { readTable } from '../spellings/table';
 import { isCommonUnit } from '../spellings/unit';
 import { readType } from '../spellings/valueType';
-import { type Hints, hintsOf, SURE } from './headings';
+import { type Hints, hintsOf, POSSIBLE, SURE } from './headings';
 import type { Role, Roles } from './roles';
 
 interface Sample {
@@ -68,13 +68,16 @@ function byHeading(suits: RegExp): Judge {
   return ({ cells }, hint) => (hint && share(cells, (cell) => suits.test(cell)) >= SOME ? hint : 0);
 }
 
+/** Under a heading that says so, unreadable addresses are reported. Another column of numbers is no stand-in. */
 const judgeAddress: Judge = (column, hint) => {
   const { heading, cells, fill } = column;
   if (!hint && !isUnnamed(column)) return 0;
   const fit = share(cells, addressReader(heading, cells));
-  if (fit < (hint ? SOME : NEARLY_ALL) || (!hint && variety(column) < SOME)) return 0;
+  const isCalledSo =
+    hint > POSSIBLE && share(cells, (cell) => /\d/.test(cell) && !readType(cell)) >= NEARLY_ALL;
+  if (!isCalledSo && (fit < (hint ? SOME : NEARLY_ALL) || (!hint && variety(column) < SOME))) return 0;
   const countsRows = cells.every((cell, index) => cell === String(index + 1));
-  return hint + 3 * fit * fill + 2 * variety(column) - (countsRows ? 0.5 : 0);
+  return (hint > POSSIBLE ? 10 : 0) + hint + 3 * fit * fill + 2 * variety(column) - (countsRows ? 0.5 : 0);
 };
 
 /** A scale that is passed over gives wrong values, so a column of 1, 10 and 0.1 counts under any unknown heading. */
@@ -83,7 +86,7 @@ const judgeScale: Judge = (column, hint) => {
   if (cells.length === 0 || holdsFlags(column)) return 0;
   if (hint) {
     const fit = share(cells, (cell) => readScale(cell).ok);
-    return hint > 1 || fit >= SOME ? hint + fit : 0;
+    return hint > POSSIBLE || fit >= SOME ? hint + fit : 0;
   }
   const hasFactors = share(cells, (cell) => POWER_OF_TEN.test(cell)) >= NEARLY_ALL;
   return isUnnamed(column) && hasFactors && cells.some((cell) => cell !== '1') ? 1 : 0;
@@ -113,7 +116,9 @@ const JUDGES: Record<Role, Judge> = {
     return type && (hint || type.kind !== 'foreign');
   }),
   // A lone digit or letter is a table only under a heading that says so.
-  table: byContents((cell, hint) => (hint > 1 || !/^(\w|0x\w+|[-+\d.,/ ]+)$/i.test(cell)) && readTable(cell)),
+  table: byContents(
+    (cell, hint) => (hint > POSSIBLE || !/^(\w|0x\w+|[-+\d.,/ ]+)$/i.test(cell)) && readTable(cell),
+  ),
   order: (column, hint) => (hint ? column.fill : byContents(readOrder)(column, hint)),
   unitId: byHeading(/^\d+$/),
   end: byHeading(/\d/),

@@ -1,6 +1,7 @@
 import { readAddress } from '../spellings/address';
 import { remembered, squeezed } from '../spellings/cellText';
 import { readType } from '../spellings/valueType';
+import { MAX_COLUMNS } from '../tables/refusals';
 import type { SheetRow } from '../tables/sheet';
 import { hintsOf, mainHintOf } from './headings';
 
@@ -113,7 +114,9 @@ function placeColumns(others: string[], headings: string[]): number[] {
       places[column] = keys.findIndex((key, place) => key === wanted && !places.includes(place));
     });
   }
-  return places.map((place, column) => (place < 0 ? headings.push(others[column]) - 1 : place));
+  return places.map((place, column) =>
+    place < 0 && headings.length < MAX_COLUMNS ? headings.push(others[column]) - 1 : place,
+  );
 }
 
 function rearranged(rows: SheetRow[], others: string[], headings: string[]): SheetRow[] {

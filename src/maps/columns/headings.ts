@@ -6,7 +6,7 @@ export type Hints = Partial<Record<Role | 'other', number>>;
 
 export const SURE = 3;
 const LIKELY = 2;
-const POSSIBLE = 1;
+export const POSSIBLE = 1;
 
 const LONGEST_HEADING = 60;
 const ADDRESS = 'addr|adres|direccion|indirizzo|endereco|адрес|地址';
@@ -62,10 +62,10 @@ const HEADINGS: [spelling: string, hints: Hints][] = [
   ['offset$', { offset: SURE, address: POSSIBLE }],
   ['value|wert|range|bereich|enum|options|coding|states|范围', { values: LIKELY }],
   [
-    '^(modbus|mb|start|holding|input)*(reg|registers?|registr[eo]|coil)(no|nr|num|number|nummer|id|start)?(hex|de[cz]|decimal)?$|регистр|寄存器',
+    '^(modbus|mb|start|holding|input)*(reg|registers?|registr[eo]|coil)(no|nr|num|number|nummer|id|start)?(hex|de[cz]|decimal)?$|^modbus$|регистр|寄存器',
     { address: LIKELY },
   ],
-  ['^(id|no|nr|number|index|start|hex|de[cz]|decimal|hexadecimal|modbus|reference)$', { address: POSSIBLE }],
+  ['^(id|no|nr|number|index|start|hex|de[cz]|decimal|hexadecimal|reference)$', { address: POSSIBLE }],
 ];
 const PATTERNS = HEADINGS.map(([spelling]) => new RegExp(spelling));
 

@@ -16,6 +16,7 @@ test.each([
   ['address name type unit scale', ['Adresse;Bezeichnung;Datentyp;Einheit;Auflösung', '5;Fluss;INT;l/h;0,1']],
   ['address name type unit', ['寄存器地址,名称,数据类型,单位', '5,电压,U16,V']],
   ['- address name', ['No.,Register,Name', '1,20,Flow', '2,21,Level']],
+  ['- address name', ['No.,Address,Name', '1,4.00E+04,Flow', '2,4.01E+04,Level']],
   ['address - name', ['Register,Offset,Name', '40001,0,Flow', '40002,1,Level']],
   ['address offset name', ['Register,Offset,Name', '1,0,Flow', '2,-40,Heat']],
   [

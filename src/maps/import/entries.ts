@@ -77,7 +77,8 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
       return reject(
         isNothing(cells.address[index]) ? 'No address' : `${quoted(cells.address[index])} is not an address`,
       );
-    if (RESERVED.test(cells.name[index])) return reject('Reserved');
+    if ((cells.name[index] ? [cells.name[index]] : row.cells).some((cell) => RESERVED.test(cell)))
+      return reject('Reserved');
     const unitId = cells.unitId[index];
     if (unitId !== firstUnitId && !isNothing(unitId))
       return reject(

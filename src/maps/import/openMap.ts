@@ -28,7 +28,11 @@ export async function openMap(source: Uint8Array | string): Promise<Parsed<Opene
     return map.ok ? accept({ kind: 'own', map: map.value }) : map;
   }
   const sheets = filled.map(toMapSheet);
-  if (!sheets.some(({ rows }) => rows.some(({ cells }) => hasNumber(cells))))
+  if (
+    !sheets.some(
+      ({ rows, roles }) => roles.address !== undefined || rows.some(({ cells }) => hasNumber(cells)),
+    )
+  )
     return reject(
       'No row has an address. A map has a row for each value, with commas, semicolons or tabs between its cells.',
     );

@@ -20,13 +20,15 @@ const FACTORS: [spelling: RegExp, operator?: '*' | '/'][] = [
 const UNSCALED = /^(raw|enum|taglist|utf8|no)$/;
 const VARIABLE = /\b(raw ?value|raw|value|val|reg|register|wert)\b/g;
 
+const ungrouped = (cell: string): string => plain(cell).replace(/(\d)[ '’](?=\d{3}\b)/g, '$1');
+
 /** The mark that a column's fractions use, which tells what its `1.000` is. */
 export function decimalMarkOf(cells: string[]): string | undefined {
   return /(?:^|\D)0([.,])\d/.exec(cells.join(' '))?.[1];
 }
 
 export function readNumber(cell: string, decimalMark?: string): Parsed<number> {
-  const text = plain(cell);
+  const text = ungrouped(cell);
   const doubt = ambiguityOf(text);
   if (doubt && (doubt.endsInZero || doubt.separator === ',') && doubt.separator !== decimalMark) {
     const thousands = Number(text.replace(doubt.separator, ''));
@@ -48,7 +50,7 @@ export function readFactor(text: string, operator?: '*' | '/', decimalMark?: str
 }
 
 export function readScale(cell: string, decimalMark?: string): Parsed<Scale | null> {
-  const text = plain(cell);
+  const text = ungrouped(cell);
   if (isNothing(text) || UNSCALED.test(text)) return accept(null);
   for (const [spelling, operator] of FACTORS) {
     const found = spelling.exec(text);
