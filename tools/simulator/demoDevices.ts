@@ -14,7 +14,7 @@ export interface DemoDevice {
   start(port: number, host: string): Promise<Simulator<TcpDevice | Converter>>;
 }
 
-const METER_IDENTITY = ['Simulator', 'Energy meter', '1.0'];
+const METER_IDENTITY = ['Simulated', 'Energy meter', '1.0'];
 
 function serving(make: () => Device): DemoDevice['start'] {
   return async (port, host) => {

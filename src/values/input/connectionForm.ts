@@ -9,10 +9,6 @@ import { parseLabel } from './typedText';
 
 const UNIT_BOUNDS: Record<FramingName, Bounds> = { mbap: TCP_UNIT, rtu: RTU_UNIT };
 
-export function unitBounds(type: Target['type']): Bounds {
-  return type === 'tcp' ? TCP_UNIT : RTU_UNIT;
-}
-
 /** In an RTU frame, over any link, 0 means every slave. */
 export function unitBoundsOf(target: Target): Bounds {
   return UNIT_BOUNDS[framingOf(target)];
