@@ -14,7 +14,7 @@ function cellText(cell: unknown): string {
 export async function readWorkbook(bytes: Uint8Array): Promise<Parsed<Sheet[]>> {
   try {
     // The reader hands large packed parts to a Worker, which a phone lacks.
-    const sheets = await readExcelFile(zipSync(unpackWorkbook(bytes), { level: 0 }));
+    const sheets = await readExcelFile(zipSync(unpackWorkbook(bytes), { level: 0 }), { trim: false });
     return accept(
       sheets.map(({ sheet, data }) => ({
         name: sheet,
