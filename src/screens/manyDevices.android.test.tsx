@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { user } from '../../tools/testing/appUser';
+import { pressBack } from '../../tools/testing/backButton';
 
 const seesRows = (keys) =>
   waitFor(() =>
@@ -49,6 +50,9 @@ test('a dead unit shows under its name, also folded, until it is switched off', 
   await user.tapRow('counters');
   await user.seesIn('Unit 2 (Kitchen)', 'Polling switched off');
   expect(screen.queryByText(/^Unit 2.*Timeout/)).toBeNull();
+  pressBack();
+  pressBack();
+  await user.sees('OK');
 });
 
 test('a search finds folded rows, and no filter hides a new block', async () => {

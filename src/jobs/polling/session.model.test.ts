@@ -1,3 +1,4 @@
+import { randomSource } from '../../../tools/simulator/randomSource';
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { witnessedLinks } from '../../../tools/testing/witnessedLinks';
@@ -16,17 +17,6 @@ const TIMEOUT_MS = 100;
 const PORTS = [1, 2];
 const WRITE_AT = 500;
 const REFUSED_AT = 20_000;
-
-function randomSource(seed) {
-  let state = Math.imul(seed, 0x9e3779b9) || 1;
-  const below = (limit) => {
-    state ^= state << 13;
-    state ^= state >>> 17;
-    state ^= state << 5;
-    return (state >>> 0) % limit;
-  };
-  return { below, oneOf: (list) => list[below(list.length)] };
-}
 
 /** Counts the values that reach the store, and collects those that their device did not give. */
 function watchValues(app, meters, linkOf) {

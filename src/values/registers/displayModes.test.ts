@@ -176,7 +176,7 @@ describe('a write plan', () => {
       { 5: { alias: 'Limit', unit: 'A', formula: 'x/10' } },
     );
     const { value } = plan(block, ['4.26']);
-    const device = { name: 'Drive', target: { type: 'tcp', host: '::1', port: 502 } };
+    const device = { name: 'Drive', target: { type: 'tcp', host: '::1', port: 502 }, units: {} };
     expect(planFacts(device, value, { ok: true, cells: [10] }).map(({ text }) => text)).toEqual([
       'Drive',
       '[::1]:502',

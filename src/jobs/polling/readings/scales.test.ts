@@ -62,7 +62,7 @@ test.each([
 });
 
 test('a slow, healthy poll never shows n/a or a stale value, and logs in the order of reading', async () => {
-  const inverter = await polling([POWER, OTHER, SCALE], { gapMs: 900, pollMs: 100 });
+  const inverter = await polling([POWER, OTHER, SCALE], { gapMs: 900, pollMs: 100, timeoutMs: 100 });
   const seen = new Set();
   inverter.app.jobs.store.subscribe(() => {
     if (inverter.feed()) seen.add(`${inverter.shown().at(-1)} ${inverter.feed().live}`);
