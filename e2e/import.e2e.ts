@@ -1,19 +1,12 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
-import { METER_UNITS, METER_VALUES, startMeters } from '../tools/simulator/floatMeter';
+import { METER_MANUAL, METER_UNITS, METER_VALUES, startMeters } from '../tools/simulator/floatMeter';
 import { check } from './check';
-
-/** As a manual has it: a title, 30001 notation, and no word on the byte order. */
-const METER_MAP = [
-  'Three-phase meter, register list',
-  'Register,Description,Data type,Unit',
-  ...METER_VALUES.map(({ address, name, unit }) => `${30001 + address},${name},Float,${unit}`),
-].join('\r\n');
 
 async function importSixMeters(user, port) {
   await user.tap('Import');
-  await user.pickFile('Choose file', 'Meters.csv', METER_MAP);
+  await user.pickFile('Choose file', 'Meters.csv', METER_MANUAL);
   await user.tap('Show live values');
   await user.fill({ Host: '127.0.0.1', Port: port });
   await user.tap('Read');

@@ -59,6 +59,13 @@ export const METER_VALUES: MeterValue[] = [
   { address: 302, name: 'Energy exported', unit: 'kWh', at: (_, unitId) => 17.3 * unitId },
 ];
 
+/** As a manual has it: a title, 30001 notation, and no word on the byte order. */
+export const METER_MANUAL = [
+  'Three-phase meter, register list',
+  'Register,Description,Data type,Unit',
+  ...METER_VALUES.map(({ address, name, unit }) => `${30001 + address},${name},Float,${unit}`),
+].join('\r\n');
+
 /** A three-phase meter that rejects its holes, and takes only whole floats, 40 registers at most. */
 export class FloatMeter extends FussyDevice {
   private served = 0;
