@@ -1,10 +1,9 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { Provider as StoreProvider, useStore } from 'react-redux';
 
 import { colors } from '../../constants/colors';
-import { useFeedState } from '../../hooks/useAppState';
-import { useLastCells } from '../../hooks/useLastCells';
 import type { Row } from '../../values/registers/rows';
 import { FieldFrame } from '../forms/FieldFrame';
 import { SELECT_BOX } from '../forms/SelectField';
@@ -12,19 +11,6 @@ import { Icon } from '../ui/Icon';
 import { layout, text } from '../ui/textStyles';
 import { choiceLabel, type ModeChoice } from './modeOptions';
 import { ModePicker } from './ModePicker';
-
-type PickerProps = Omit<ComponentProps<typeof ModePicker>, 'cells' | 'isLive'> & { connectionId: string };
-
-/** Takes the values outside the Portal, where they come at the screen's pace. So many cost as much as a drawing. */
-function LivePicker({ connectionId, ...props }: PickerProps): ReactNode {
-  const cells = useLastCells(connectionId, props.row.block.id, 'drawings');
-  const { isCurrent } = useFeedState(connectionId, props.row.block.id);
-  return (
-    <Portal>
-      <ModePicker {...props} cells={cells} isLive={isCurrent} />
-    </Portal>
-  );
-}
 
 interface Props {
   connectionId: string;
@@ -37,6 +23,8 @@ interface Props {
 
 export function ModeField({ hint, onChange, ...props }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  // A Portal is drawn outside the screen, and would get every reply without the screen's pace.
+  const pacedStore = useStore();
   const label = choiceLabel(props.current);
   const changesBlock = props.current.blockMode !== props.row.block.displayMode;
   const open = (): void => {
@@ -64,7 +52,13 @@ export function ModeField({ hint, onChange, ...props }: Props): ReactNode {
         <Text style={[text.body, layout.fill]}>{label}</Text>
         <Icon name="chevron-down" color={colors.secondaryText} />
       </Pressable>
-      {isOpen && <LivePicker {...props} onPick={pick} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <Portal>
+          <StoreProvider store={pacedStore}>
+            <ModePicker {...props} onPick={pick} onClose={() => setOpen(false)} />
+          </StoreProvider>
+        </Portal>
+      )}
     </FieldFrame>
   );
 }

@@ -4,7 +4,8 @@ import { Modal } from 'react-native-paper';
 
 import { colors } from '../../constants/colors';
 import { CORNER_RADIUS, DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import type { Cells } from '../../modbus/pdu/pdu';
+import { useFeedState, usePoll } from '../../hooks/useAppState';
+import { useLastCells } from '../../hooks/useLastCells';
 import type { Row } from '../../values/registers/rows';
 import { Action } from '../ui/Action';
 import { Icon } from '../ui/Icon';
@@ -15,21 +16,39 @@ import { type ModeChoice, type ModeOption, modeOptions, optionValue } from './mo
 /** Shows that the list goes on above the current mode. */
 const ROOM_ABOVE = 1.5 * TOUCH_SIZE;
 
+interface Subject {
+  connectionId: string;
+  /** As it is saved. */
+  row: Row;
+}
+
+/** At the slower pace, since 25 numbers cost as much as a drawing. */
+function LiveValue({
+  connectionId,
+  row,
+  option,
+  isLive,
+}: Subject & { option: ModeOption; isLive: boolean }): ReactNode {
+  const value = optionValue(option, useLastCells(connectionId, row.block.id, 'drawings'), row.offset);
+  return (
+    <Text style={[option.problem ? text.detail : text.mono, styles.value, !isLive && styles.grey]}>
+      {value}
+    </Text>
+  );
+}
+
 interface LineProps {
   option: ModeOption;
-  value: string;
-  isLive: boolean;
+  children: ReactNode;
   isChosen: boolean;
   onPress(): void;
   onLayout?(event: LayoutChangeEvent): void;
 }
 
-function ModeLine({ option, value, isLive, isChosen, ...events }: LineProps): ReactNode {
+function ModeLine({ option, isChosen, children, ...events }: LineProps): ReactNode {
   return (
     <Pressable
       role="radio"
-      aria-label={option.label}
-      aria-valuetext={value}
       aria-checked={isChosen}
       disabled={option.isDisabled}
       style={({ pressed }) => [styles.line, isChosen && styles.chosen, pressed && layout.pressed]}
@@ -37,28 +56,26 @@ function ModeLine({ option, value, isLive, isChosen, ...events }: LineProps): Re
     >
       <View style={styles.mark}>{isChosen && <Icon name="check" size={20} color={colors.action} />}</View>
       <View style={styles.words}>
-        <Text style={[text.body, layout.shrink, option.isDisabled && styles.grey]}>{option.label}</Text>
-        <Text style={[option.problem ? text.detail : text.mono, styles.value, !isLive && styles.grey]}>
-          {value}
+        <Text aria-label={option.label} style={[text.body, option.isDisabled && styles.grey]}>
+          {option.label}
         </Text>
+        {children}
       </View>
     </Pressable>
   );
 }
 
-interface Props {
-  /** As it is saved. */
-  row: Row;
+interface Props extends Subject {
   current: ModeChoice;
-  cells: Cells | null;
-  isLive: boolean;
   onPick(choice: ModeChoice): void;
   onClose(): void;
 }
 
 /** Every display mode, each with the value that it gives. */
-export function ModePicker({ row, current, cells, isLive, onPick, onClose }: Props): ReactNode {
-  const { block, address, offset } = row;
+export function ModePicker({ connectionId, row, current, onPick, onClose }: Props): ReactNode {
+  const { block, address } = row;
+  const { isCurrent: isLive } = useFeedState(connectionId, block.id);
+  const isRead = usePoll(connectionId, ({ feeds }) => Boolean(feeds[block.id]?.lastGood));
   const [isForBlock, setForBlock] = useState(current.blockMode !== block.displayMode);
   const options = useMemo(() => modeOptions(block, address, isForBlock), [block, address, isForBlock]);
   const list = useRef<ScrollView>(null);
@@ -69,9 +86,9 @@ export function ModePicker({ row, current, cells, isLive, onPick, onClose }: Pro
       list.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - ROOM_ABOVE), animated: false });
     hasScrolled.current = true;
   };
-  const caption = cells
+  const caption = isRead
     ? `Raw values at ${address}${isLive ? '' : ' (not live)'}`
-    : 'Start polling to see the values';
+    : 'Values show once polling has read this block';
 
   return (
     <Modal
@@ -99,12 +116,12 @@ export function ModePicker({ row, current, cells, isLive, onPick, onClose }: Pro
               <ModeLine
                 key={label}
                 option={option}
-                value={optionValue(option, cells, offset)}
-                isLive={isLive}
                 isChosen={isChosen}
                 onPress={() => onPick(choice)}
                 onLayout={isChosen ? scrollOnce : undefined}
-              />
+              >
+                <LiveValue {...{ connectionId, row, option, isLive }} />
+              </ModeLine>
             );
           })}
         </ScrollView>
