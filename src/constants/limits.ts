@@ -19,6 +19,7 @@ export const MAX_TEXT_LENGTH = 256;
 export const MAX_SAMPLES = 300;
 export const MAX_FRAMES = 500;
 export const MAX_LOG_ROWS = 500_000;
+export const MAX_SHEET_COLUMNS = 16_384;
 export const MAX_SCAN_SOCKETS = 32;
 export const MAX_SCAN_PAIRS = 262_144;
 export const WIDEST_SCAN_PREFIX = 16;

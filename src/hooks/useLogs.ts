@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import type { ExportControl } from '../jobs/logging/logArchive';
 import type { LogSession } from '../types/model';
+import type { Separator } from '../values/logs/sheet/cells';
 import { usePoll } from './useAppState';
 import { useAttempt } from './useAttempt';
 import { useJobs } from './useJobs';
@@ -13,12 +15,13 @@ export interface Logs {
   /** From 0 to 1 during an export. */
   progress: number | null;
   share(log: LogSession): Promise<void>;
+  shareSpreadsheet(log: LogSession, separator: Separator): Promise<void>;
   cancelExport(): void;
   remove(log: LogSession): Promise<void>;
 }
 
 export function useLogs(connectionId: string): Logs {
-  const { archive } = useJobs();
+  const { archive, services } = useJobs();
   const attempt = useAttempt();
   const recordingId = usePoll(connectionId, (poll) => poll.log?.id);
   const [sessions, setSessions] = useState<LogSession[] | null>(null);
@@ -40,20 +43,27 @@ export function useLogs(connectionId: string): Logs {
   }, []);
   useEffect(() => cancelExport, [cancelExport]);
 
+  const runExport = async (start: (control: ExportControl) => Promise<void>): Promise<void> => {
+    // Android rejects a second share sheet while one is open.
+    if (exportState.current !== 'idle') return;
+    exportState.current = 'running';
+    setProgress(0);
+    const isCancelled = (): boolean => exportState.current === 'cancelled';
+    const onProgress = (fraction: number): void => {
+      if (services.lifecycle.visibility() !== 'background') setProgress(fraction);
+    };
+    await attempt('export the log', () => start({ onProgress, isCancelled }));
+    exportState.current = 'idle';
+    setProgress(null);
+  };
+
   return {
     sessions,
     progress,
     cancelExport,
-    async share(log) {
-      // Android rejects a second share sheet while one is open.
-      if (exportState.current !== 'idle') return;
-      exportState.current = 'running';
-      setProgress(0);
-      const isCancelled = (): boolean => exportState.current === 'cancelled';
-      await attempt('export the log', () => archive.share(log, { onProgress: setProgress, isCancelled }));
-      exportState.current = 'idle';
-      setProgress(null);
-    },
+    share: (log) => runExport((control) => archive.share(log, control)),
+    shareSpreadsheet: (log, separator) =>
+      runExport((control) => archive.shareSpreadsheet(log, separator, control)),
     async remove(log) {
       setSessions((listed) => listed && listed.filter(({ id }) => id !== log.id));
       await attempt('delete the log', () => archive.remove(log));

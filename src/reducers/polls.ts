@@ -21,7 +21,8 @@ export interface Poll {
   counters: Counters;
   cycle: CycleTiming | null;
   feeds: Feeds;
-  log: { id: string; rowCount: number } | null;
+  /** `cycleMs` is the recent mean from one cycle's start to the next. */
+  log: { id: string; rowCount: number; cycleMs: number | null } | null;
   /** Why the last log ended by itself. It stays until the next one starts. */
   logEnd: { cause: string; at: number } | null;
   /** Counts the changes that a screen must show at once: a new failure, an overdue value, a stop, a reset. */

@@ -122,6 +122,20 @@ export interface LogSession {
   byteCount: number;
 }
 
+/** Where a block's rows go in a spreadsheet: an entry a row, null for a row that holds no value. */
+export interface LogLayout {
+  unitName: string;
+  values: ([column: number, unit: string, isText: boolean] | null)[];
+}
+
+export type LogPause = [timestamp: string, lengthMs: number];
+
+/**
+ * What the first row of each reading keeps for the spreadsheet, stored as JSON. A layout is spelled out
+ * at its first use. Logs of format 1 have no marks.
+ */
+export type LogMark = [cycle: number, layoutId: number, news?: { layout?: LogLayout; pauses?: LogPause[] }];
+
 export type LogRow = [
   timestamp: string,
   register: string,
@@ -129,6 +143,7 @@ export type LogRow = [
   raw: string,
   value: string,
   error: string,
+  mark?: LogMark | null,
 ];
 
 export interface UsbAdapter {

@@ -29,3 +29,8 @@ export function storeLog(database: Database, connectionId: string, rowCount: num
   database.pragma('wal_checkpoint(TRUNCATE)');
   return id;
 }
+
+/** Leaves every log as format 1 stored it. */
+export function forgetMarks(): void {
+  sqlite().exec('UPDATE log_rows SET mark = NULL');
+}

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -16,6 +16,7 @@ import { List } from '../ui/List';
 import { ListRow, RowButton } from '../ui/ListRow';
 import { Progress } from '../ui/Progress';
 import { layout, text } from '../ui/textStyles';
+import { EXPORT_FOR_SPREADSHEET, SpreadsheetOptions } from './SpreadsheetOptions';
 import { SweepStatus } from './SweepStatus';
 
 const NO_LOGS = (
@@ -29,8 +30,9 @@ const NO_LOGS = (
 const startText = (log: LogSession): string => format(log.startedAt, 'yyyy-MM-dd HH:mm:ss');
 
 export function LogList({ connectionId }: { connectionId: string }): ReactNode {
-  const { sessions, progress, share, cancelExport, remove } = useLogs(connectionId);
+  const { sessions, progress, share, shareSpreadsheet, cancelExport, remove } = useLogs(connectionId);
   const [question, ask] = useQuestion();
+  const [offered, setOffered] = useState<LogSession | null>(null);
   if (!sessions) return null;
 
   const confirmRemoval = async (log: LogSession): Promise<void> => {
@@ -63,10 +65,25 @@ export function LogList({ connectionId }: { connectionId: string }): ReactNode {
                 onPress={() => confirmRemoval(log)}
               />
             }
+            below={
+              <Action
+                icon="table-arrow-right"
+                label={EXPORT_FOR_SPREADSHEET}
+                accessibilityLabel={`${EXPORT_FOR_SPREADSHEET}: log of ${startText(log)}`}
+                onPress={() => setOffered(log)}
+              />
+            }
             onPress={() => share(log)}
           />
         )}
       />
+      {offered && (
+        <SpreadsheetOptions
+          startText={startText(offered)}
+          onShare={(separator) => shareSpreadsheet(offered, separator)}
+          onClose={() => setOffered(null)}
+        />
+      )}
       {progress !== null && (
         <Portal>
           <Sheet

@@ -1,22 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors } from '../../constants/colors';
-import { space } from '../../constants/metrics';
 import { useLogging } from '../../hooks/useLogging';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection } from '../../types/model';
-import { countText } from '../../values/numbers/counts';
+import { LogLine } from '../Logging/LogLine';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
-import { text } from '../ui/textStyles';
 import { useWaysToAdd } from './useWaysToAdd';
-
-function LoggedRows({ connectionId }: { connectionId: string }): ReactNode {
-  const rowCount = usePacedPoll(connectionId, 'numbers', (poll) => poll.log?.rowCount ?? 0);
-  return <Text style={[text.detail, styles.logged]}>{`Logging: ${countText(rowCount, 'row')}`}</Text>;
-}
 
 export function PollActions({ connection }: { connection: Connection }): ReactNode {
   const add = useWaysToAdd(connection).block;
@@ -26,7 +17,7 @@ export function PollActions({ connection }: { connection: Connection }): ReactNo
 
   return (
     <View>
-      {isLogging && <LoggedRows connectionId={connectionId} />}
+      {isLogging && <LogLine connection={connection} />}
       <BottomBar>
         <Action stacked icon={add.icon} label={add.label} onPress={add.run} />
         <Action
@@ -46,7 +37,3 @@ export function PollActions({ connection }: { connection: Connection }): ReactNo
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  logged: { textAlign: 'center', paddingVertical: space.tight, backgroundColor: colors.band },
-});

@@ -17,12 +17,23 @@ interface Props {
   status?: ReactNode;
   /** A second control at the row's end. */
   button?: ReactNode;
+  /** A text action under the words. */
+  below?: ReactNode;
   onPress(): void;
   onLongPress?(): void;
 }
 
 /** Icon, bold name, detail line, status and chevron. */
-export function ListRow({ icon, title, detail, status, button, onPress, onLongPress }: Props): ReactNode {
+export function ListRow({
+  icon,
+  title,
+  detail,
+  status,
+  button,
+  below,
+  onPress,
+  onLongPress,
+}: Props): ReactNode {
   const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
@@ -43,6 +54,7 @@ export function ListRow({ icon, title, detail, status, button, onPress, onLongPr
         <Icon name="chevron-right" />
       </Pressable>
       {button}
+      {below && <View style={styles.below}>{below}</View>}
     </View>
   );
 }
@@ -71,7 +83,12 @@ export function RowButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderBottomWidth: DIVIDER_WIDTH, borderColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: DIVIDER_WIDTH,
+    borderColor: colors.divider,
+  },
   main: {
     flex: 1,
     flexDirection: 'row',
@@ -80,6 +97,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.side,
     paddingVertical: 14,
   },
+  below: { width: '100%', alignItems: 'flex-start', paddingHorizontal: space.side - space.small },
   alone: { paddingRight: space.medium },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
   words: { flexGrow: 1, flexShrink: 1 },

@@ -1,8 +1,10 @@
 import { type AdapterFailure, describeFailure } from '../../modbus/messages/failure';
 import type { Poll } from '../../reducers/polls';
+import { type Preference, selectPreference } from '../../reducers/preferences';
 import type { ToastKind } from '../../services/toast';
 import type { Block, Connection } from '../../types/model';
 import { sameTarget } from '../../values/connections/describeTarget';
+import { CycleMeter, EACH_CYCLE, LogGrid } from '../../values/logs/pace';
 import { rescaledRegister } from '../../values/logs/rescaling';
 import { countText } from '../../values/numbers/counts';
 import { durationText } from '../../values/numbers/durations';
@@ -12,10 +14,19 @@ import { LogRecorder } from './logRecorder';
 
 const stoppedText = (cause: string): string => `Logging stopped: ${cause}`;
 
+export function logEveryPreference(connectionId: string): Preference<number> {
+  return { name: `log-every-ms:${connectionId}`, initial: EACH_CYCLE };
+}
+
 /** Starts and ends one connection's logs, as the user, the poll and edits call for. */
 export class ConnectionLog {
   private recorder: LogRecorder | null = null;
   private pausedAt = 0;
+  private readAt = 0;
+  private readonly grid = new LogGrid();
+  private readonly meter = new CycleMeter();
+  private isCycleLogged = false;
+  private hasCycleReadings = false;
 
   constructor(
     private readonly context: JobContext,
@@ -24,13 +35,24 @@ export class ConnectionLog {
   ) {}
 
   get progress(): Poll['log'] {
-    return this.recorder && { id: this.recorder.id, rowCount: this.recorder.rowCount };
+    return (
+      this.recorder && {
+        id: this.recorder.id,
+        rowCount: this.recorder.rowCount,
+        cycleMs: this.meter.periodMs,
+      }
+    );
   }
 
   start(): void {
     if (this.recorder) return;
     // A log that starts during a pause has missed only the rest of it.
     this.pausedAt = this.context.services.clock.wall();
+    this.grid.restart();
+    this.meter.restart();
+    // On a grid, half a cycle must not stand for a whole minute.
+    if (this.hasCycleReadings) this.isCycleLogged = this.everyMs === EACH_CYCLE;
+    else this.isCycleLogged = this.isDue();
     this.openLog();
   }
 
@@ -46,8 +68,18 @@ export class ConnectionLog {
     this.close(kind, message, { cause: message, at: this.context.services.clock.wall() });
   }
 
+  beginCycle(): void {
+    this.hasCycleReadings = false;
+    if (!this.recorder) return;
+    this.isCycleLogged = this.isDue();
+    this.meter.noteStart(this.context.services.clock.now());
+    this.recorder.marker.beginCycle();
+  }
+
   record(block: Block, sample: Sample): void {
-    this.recorder?.record(block, sample);
+    this.hasCycleReadings = true;
+    this.readAt = sample.at;
+    if (this.isCycleLogged) this.recorder?.record(block, sample, this.connection);
   }
 
   flush(): void {
@@ -57,6 +89,7 @@ export class ConnectionLog {
   connectionChanged(connection: Connection): void {
     const previous = this.connection;
     this.connection = connection;
+    this.meter.restart();
     // A log names units and addresses only, so it cannot tell two devices apart.
     if (!sameTarget(connection.target, previous.target))
       this.end('error', 'the connection now points at another device');
@@ -73,14 +106,27 @@ export class ConnectionLog {
     else this.end('info', 'polling was stopped');
   }
 
-  pollPaused(): void {
-    this.pausedAt = this.context.services.clock.wall();
+  /** `at` may be a guess, for a pause that is noticed only after it. */
+  pollPaused(at: number = this.context.services.clock.wall()): void {
+    this.pausedAt = Math.max(at, this.readAt);
   }
 
   pollResumed(): void {
     const { clock, notify } = this.context.services;
-    if (this.recorder)
-      notify('info', `Logging resumed after a gap of ${durationText(clock.wall() - this.pausedAt)}`);
+    if (!this.recorder) return;
+    const gapMs = clock.wall() - this.pausedAt;
+    this.recorder.marker.notePause(this.pausedAt, gapMs);
+    this.grid.restart();
+    this.meter.restart();
+    notify('info', `Logging resumed after a gap of ${durationText(gapMs)}`);
+  }
+
+  private get everyMs(): number {
+    return selectPreference(this.context.store.getState(), logEveryPreference(this.connection.id));
+  }
+
+  private isDue(): boolean {
+    return this.grid.takes(this.context.services.clock.now(), this.everyMs, this.connection.pollMs);
   }
 
   private openLog(): void {

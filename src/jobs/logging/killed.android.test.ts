@@ -41,6 +41,11 @@ test('a process killed while logging leaves a log that is closed at the next sta
   expect(sharedRecords().map(({ register }) => register)).toEqual(
     Array.from({ length: log.rowCount }, (_, row) => `U1.HR${1000 + (row % 1000)}`),
   );
+
+  const values = sharedRecords().map(({ value }) => value);
+  await jobs.archive.shareSpreadsheet(log, ',', NEVER_CANCELLED);
+  expect(sharedRecords().flatMap((line) => Object.values(line).slice(1).filter(Boolean))).toEqual(values);
+  expect(sharedRecords()).toHaveLength(Math.ceil(log.rowCount / 1000));
 });
 
 test('a delete that a kill cut short stays out of the list, and ends after the next start', async () => {

@@ -1,10 +1,11 @@
 import { MAX_LOG_ROWS } from '../../constants/limits';
 import type { Services } from '../../services';
 import { errorText } from '../../services/errorText';
-import type { Block, LogRow } from '../../types/model';
+import type { Block, Connection, LogRow } from '../../types/model';
 import { newId } from '../../values/connections/newId';
 import { CSV_HEAD, utf8Length } from '../../values/logs/csv';
 import { appendLogRows } from '../../values/logs/logRows';
+import { Marker } from '../../values/logs/marker';
 import type { Sample } from '../../values/registers/sample';
 
 const LOG_FULL = 'the log is full at 500,000 rows';
@@ -18,6 +19,7 @@ export class LogRecorder {
   readonly id = newId();
   /** Every version of a block that has rows in this log. */
   readonly blocks = new Set<Block>();
+  readonly marker = new Marker();
   rowCount = 0;
 
   private rows: LogRow[] = [];
@@ -35,10 +37,11 @@ export class LogRecorder {
     this.store(services.logs.create({ ...session, byteCount: utf8Length(CSV_HEAD) }));
   }
 
-  record(block: Block, sample: Sample): void {
+  record(block: Block, sample: Sample, connection: Connection): void {
     this.blocks.add(block);
     const before = this.rows.length;
     this.byteCount += appendLogRows(this.rows, block, sample, MAX_LOG_ROWS - this.rowCount);
+    this.rows[before].push(this.marker.mark(block, connection));
     this.rowCount += this.rows.length - before;
     if (this.rowCount === MAX_LOG_ROWS) this.onEnd(LOG_FULL);
     else if (this.services.logs.isOverrun(this.id)) this.onEnd(OVERRUN);

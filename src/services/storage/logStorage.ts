@@ -20,7 +20,7 @@ export interface LogStorage {
   endAbandoned(): Promise<void>;
   /** Newest first. */
   list(connectionId: string): Promise<LogSession[]>;
-  page(id: string, afterId: number, size: number): Promise<LogPage>;
+  page(id: string, afterId: number, size: number, withMarks?: boolean): Promise<LogPage>;
   /** Only marks it as deleted. */
   remove(id: string): Promise<void>;
   /** Erases one batch of what is marked as deleted. Gives the rows left, or null when all is gone. */
@@ -59,10 +59,11 @@ export function logStorage(database: Database): LogStorage {
           connectionId,
         ),
       ),
-    page: (id, afterId, size) =>
+    page: (id, afterId, size, withMarks) =>
       run(async (db) => {
+        const fields = `timestamp, register, alias, raw, value, error${withMarks ? ', json(mark)' : ''}`;
         const page = await db.getFirstAsync<{ json: string; lastId: number | null }>(
-          `SELECT json_group_array(json_array(timestamp, register, alias, raw, value, error) ORDER BY id) AS json,
+          `SELECT json_group_array(json_array(${fields}) ORDER BY id) AS json,
              max(id) AS lastId
            FROM (SELECT * FROM log_rows WHERE session_id = ? AND id > ? ORDER BY id LIMIT ?)`,
           [id, afterId, size],

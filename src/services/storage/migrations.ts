@@ -78,5 +78,6 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE registers ADD COLUMN show_as TEXT;
   ALTER TABLE registers ADD COLUMN names TEXT;
   ALTER TABLE registers ADD COLUMN scale_register INTEGER;
-  ALTER TABLE registers ADD COLUMN not_available TEXT;`,
+  ALTER TABLE registers ADD COLUMN not_available TEXT;
+  ALTER TABLE log_rows ADD COLUMN mark TEXT;`,
 ];

@@ -2,16 +2,26 @@ import Papa from 'papaparse';
 
 import type { LogRow } from '../../types/model';
 
-const NEWLINE = '\r\n';
+/** How a log's pages of rows become a file. */
+export interface FileForm {
+  head: string;
+  /** The room to ask for. */
+  byteCount: number;
+  texts(rows: LogRow[]): Iterable<string>;
+  tail?(): string;
+}
+
+export const NEWLINE = '\r\n';
 const STARTS_LIKE_FORMULA = /^[=+\-@\t\r]/;
 /** A spreadsheet would drop a serial number's first zeros and last digits, or make a date of a version. */
 const LOOKS_LIKE_NUMBER = /^(?=.*\d)[\d .,:/%$()e+-]+$/i;
 
-/** The byte-order mark makes spreadsheets read the file as UTF-8. */
-export const CSV_HEAD = `\ufefftimestamp,register,alias,raw,value,error${NEWLINE}`;
+/** Makes spreadsheets read the file as UTF-8. */
+export const BYTE_ORDER_MARK = '\ufeff';
+export const CSV_HEAD = `${BYTE_ORDER_MARK}timestamp,register,alias,raw,value,error${NEWLINE}`;
 
-/** For the `value` column, in which only the recorder can tell text from a number. */
-export function guardDeviceText(text: string): string {
+/** Keeps text from being read as a formula or a number. A device's text is stored this way. */
+export function guardText(text: string): string {
   return STARTS_LIKE_FORMULA.test(text) || LOOKS_LIKE_NUMBER.test(text) ? `'${text}` : text;
 }
 

@@ -7,7 +7,7 @@ import { registerKey } from '../registers/addressing';
 import { type Row, rowsOf } from '../registers/rows';
 import type { Sample } from '../registers/sample';
 import { rawText, valueOf } from '../registers/shownValue';
-import { csvLines, guardDeviceText, utf8Length } from './csv';
+import { csvLines, guardText, utf8Length } from './csv';
 
 /** What stays the same for one address from cycle to cycle. */
 interface Column {
@@ -18,6 +18,8 @@ interface Column {
   /** The CSV bytes of the key, the alias and the separators. */
   fixedBytes: number;
 }
+
+export const NOT_AVAILABLE_ERROR = 'Not available';
 
 const EMPTY_LINE_BYTES = utf8Length(csvLines([['', '', '', '', '', '']]));
 
@@ -32,8 +34,8 @@ function freeTextBytes(alias: string, other: string): number {
 /** Fills a line's `value` and `error`, and returns their size as CSV. */
 function putValue(line: LogRow, value: Value): number {
   if (value.is === 'number') return (line[4] = value.text).length;
-  if (value.is === 'text') return freeTextBytes('', (line[4] = guardDeviceText(value.text)));
-  if (value === NOT_AVAILABLE) line[5] = 'Not available';
+  if (value.is === 'text') return freeTextBytes('', (line[4] = guardText(value.text)));
+  if (value === NOT_AVAILABLE) line[5] = NOT_AVAILABLE_ERROR;
   else line[4] = value.text;
   if (value === DIVISION_BY_ZERO) line[5] = 'Division by zero';
   return line[4].length + line[5].length;
@@ -60,6 +62,10 @@ function columnsOf(block: Block): Column[] {
   return columns;
 }
 
+export function logTimestamp(at: number): string {
+  return format(at, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+}
+
 /** Appends a row for each of the block's first `limit` addresses, and returns their size as CSV. */
 export function appendLogRows(
   rows: LogRow[],
@@ -67,7 +73,7 @@ export function appendLogRows(
   { at, cells, failure, peers }: Sample,
   limit: number,
 ): number {
-  const timestamp = format(at, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+  const timestamp = logTimestamp(at);
   const error = failure ? describeFailure(failure) : '';
   const errorBytes = freeTextBytes('', error);
   const columns = columnsOf(block);

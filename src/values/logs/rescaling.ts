@@ -7,7 +7,7 @@ function formulaText({ block, address, formula }: Row): string | undefined {
   return formula ? block.registers[address]?.formula.replace(/\s/g, '') : undefined;
 }
 
-function sameScale(a: Row, b: Row): boolean {
+export function sameScale(a: Row, b: Row): boolean {
   return (
     a.address === b.address &&
     a.mode === b.mode &&

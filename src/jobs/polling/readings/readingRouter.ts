@@ -35,6 +35,7 @@ export class ReadingRouter {
     const { all, readers, shareScales } = this.blocks;
     const queue = shareScales ? new ScaleQueue({ onReady: this.show, onReadyInOrder: this.record }) : null;
     this.cycle = { reads: new CycleReads(readers), queue };
+    this.log.beginCycle();
     return all;
   }
 
