@@ -68,7 +68,7 @@ export class ModbusClient {
   write(write: WriteRequest, onSent?: () => void): Promise<WriteOutcome> {
     return new Promise((resolve) => {
       const finish = (response: Response): void => resolve(writeOutcomeOf(response));
-      this.goFirst({ ...newJob(write.unitId, encodeWrite(write), finish), onSent });
+      this.goFirst(newJob(write.unitId, encodeWrite(write), finish, onSent));
     });
   }
 
@@ -146,8 +146,17 @@ export class ModbusClient {
   };
 }
 
-function newJob(unitId: number, pdu: Uint8Array, finish: Job['finish']): Job {
-  return { unitId, pdu, yielded: false, repeated: false, cancelled: false, guardsWrite: false, finish };
+function newJob(unitId: number, pdu: Uint8Array, finish: Job['finish'], onSent?: () => void): Job {
+  return {
+    unitId,
+    pdu,
+    yielded: false,
+    repeated: false,
+    cancelled: false,
+    guardsWrite: false,
+    finish,
+    onSent,
+  };
 }
 
 function readJob(range: ReadRange, finish: (outcome: ReadOutcome) => void): Job {
