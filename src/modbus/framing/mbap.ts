@@ -36,13 +36,12 @@ function consistentSize(data: Uint8Array, at: number): number {
   return pduSize > 0 && agrees ? HEADER_SIZE + pduSize : 0;
 }
 
-function judgeFrame(request: Request, data: Uint8Array, at: number): Failure | null {
+function judgeFrame(request: Request, data: Uint8Array, at: number, size: number): Failure | null {
   const verdict = judgeHead(request, data, at + MBAP_UNIT_AT, true);
-  if (verdict) return verdict;
+  if (verdict || size > 0) return verdict;
   const got = wordAt(data, at + 4);
   const expected = announcedPduSize(data, at + HEADER_SIZE, got - 1) + 1;
-  if (expected === 1) return { kind: 'malformed' };
-  return got === expected ? null : { kind: 'length', field: 'MBAP length', expected, got };
+  return expected === 1 ? { kind: 'malformed' } : { kind: 'length', field: 'MBAP length', expected, got };
 }
 
 export class MbapFraming implements Framing {
@@ -138,7 +137,7 @@ export class MbapFraming implements Framing {
 
   /** Returns how many bytes it took: none if it must wait for more. */
   private takeAwaited(request: Request, data: Uint8Array, at: number, size: number): number {
-    const verdict = judgeFrame(request, data, at);
+    const verdict = judgeFrame(request, data, at, size);
     const available = data.length - at;
     this.idsAreOff = false;
     if (verdict?.kind === 'exception') {
@@ -166,7 +165,7 @@ export class MbapFraming implements Framing {
     const { awaited } = this;
     const frame = data.slice(at, at + size);
     const id = wordAt(frame, 0);
-    const fits = awaited !== null && isAnswer(judgeFrame(awaited, frame, 0));
+    const fits = awaited !== null && isAnswer(judgeFrame(awaited, frame, 0, size));
     if (this.wasSent(id) && !(fits && this.idsAreOff)) {
       if (this.sink.late(frame, MBAP_UNIT_AT, id) || !fits) return size;
     } else {
