@@ -62,11 +62,31 @@ test('the window is edge to edge and reports the keyboard instead of panning', (
   assert.equal(activity?.['android:windowSoftInputMode'], 'adjustResize');
 });
 
-test('a release asks for the network permissions and nothing else', () => {
+test('a release asks for the permissions of the network and the background service, and nothing else', () => {
   assert.deepEqual(
     releasePermissions().filter((name) => name !== 'ACCESS_LOCAL_NETWORK'),
-    ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'CHANGE_NETWORK_STATE', 'INTERNET'],
+    [
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      // Also what Android asks of an app with a connectedDevice service.
+      'CHANGE_NETWORK_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'WAKE_LOCK',
+    ],
   );
+});
+
+test('the only service is private to the app, and starts with the type that it declares', () => {
+  const name = 'expo.modules.background.BackgroundService';
+  assert.deepEqual(elements(allManifests, 'service'), [
+    { 'android:name': name, 'android:exported': 'false', 'android:foregroundServiceType': 'connectedDevice' },
+  ]);
+  const source = read(ROOT, 'modules/background/android/src/main/java', `${name.replaceAll('.', '/')}.kt`);
+  assert.match(source, /class BackgroundService : Service\(\)/);
+  assert.match(source, /startForeground\(.*FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE\)/);
 });
 
 test('ACCESS_LOCAL_NETWORK is declared from target SDK 37 and not before', () => {

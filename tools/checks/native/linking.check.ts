@@ -7,10 +7,13 @@ import { read } from './project';
 const android = expoModules('android');
 const apple = expoModules('apple');
 
-for (const [folder, className] of [
-  ['usb-serial', 'UsbSerialModule'],
-  ['ethernet', 'EthernetModule'],
-]) {
+const ANDROID_MODULES = {
+  'usb-serial': 'UsbSerialModule',
+  ethernet: 'EthernetModule',
+  background: 'BackgroundModule',
+};
+
+for (const [folder, className] of Object.entries(ANDROID_MODULES)) {
   test(`modules/${folder} is linked on Android, by a class that exists`, () => {
     const [project] = android.find(({ packageName }) => packageName === folder)?.projects ?? [];
     const [entry] = project?.modules ?? [];
@@ -21,7 +24,7 @@ for (const [folder, className] of [
 }
 
 test('each local module is left out of the other platform', () => {
-  assert.ok(!apple.some(({ packageName }) => packageName === 'usb-serial' || packageName === 'ethernet'));
+  assert.ok(!apple.some(({ packageName }) => packageName in ANDROID_MODULES));
   assert.ok(!android.some(({ packageName }) => packageName === 'backup-exclusion'));
 });
 
