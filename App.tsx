@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as StoreProvider } from 'react-redux';
 
 import { DoubleTapGuard } from './src/components/ui/DoubleTapGuard';
 import { CrashScreen, ErrorBoundary } from './src/components/ui/ErrorBoundary';
@@ -11,6 +10,7 @@ import { Toasts } from './src/components/ui/Toasts';
 import { JobsContext } from './src/hooks/useJobs';
 import { useStartUp } from './src/hooks/useStartUp';
 import { RootStack } from './src/navigation/RootStack';
+import { WhileInFront } from './src/navigation/WhileInFront';
 
 export default function App(): ReactNode {
   const startUp = useStartUp();
@@ -24,13 +24,13 @@ export default function App(): ReactNode {
         ) : (
           // Dialogs mount inside PaperProvider, so the store and the jobs must stand outside it.
           <JobsContext value={startUp.jobs}>
-            <StoreProvider store={startUp.jobs.store}>
+            <WhileInFront>
               <ErrorBoundary>
                 <PaperProvider theme={paperTheme} settings={paperSettings}>
                   <RootStack />
                 </PaperProvider>
               </ErrorBoundary>
-            </StoreProvider>
+            </WhileInFront>
           </JobsContext>
         )}
         <Toasts />

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 
 import type { Poll } from '../reducers/polls';
-import { type AppState, type AppStore, selectPoll } from '../reducers/store';
+import { type AppState, selectPoll } from '../reducers/store';
 import type { Row } from '../values/registers/rows';
 import { showSample } from '../values/registers/series';
 import { NO_VALUE } from '../values/registers/shownValue';
@@ -10,10 +10,8 @@ import type { PacedStore, RedrawKind } from './redrawPace';
 
 /** Like `usePoll`, for what changes with every reply. `pick` returns a primitive or a part of the store. */
 export function usePacedPoll<T>(connectionId: string, kind: RedrawKind, pick: (poll: Poll) => T): T {
-  const store: AppStore & Partial<PacedStore> = useStore<AppState>();
-  // Dialogs are drawn outside their screen, and so get the plain store.
-  const subscribe = store.paced?.[kind] ?? store.subscribe;
-  return useSyncExternalStore(subscribe, () => pick(selectPoll(store.getState(), connectionId)));
+  const store = useStore<AppState>() as PacedStore;
+  return useSyncExternalStore(store.paced[kind], () => pick(selectPoll(store.getState(), connectionId)));
 }
 
 /** A row's last good value, with its unit or name. */

@@ -17,6 +17,7 @@ export const UNKNOWN_NETWORK: LocalNetwork = { available: true, address: null, i
 export class Conditions {
   private network = UNKNOWN_NETWORK;
   private tryingAnyway = false;
+  private mayPollInBackground = false;
   private checks = 0;
   private watchers = 0;
   private workers = 0;
@@ -41,10 +42,24 @@ export class Conditions {
     ];
   }
 
-  /** Why no request may go out, or null if one may. */
+  get isInBackground(): boolean {
+    return this.services.lifecycle.visibility() === 'background';
+  }
+
+  /** Why no write, scan or search may send, or null if they may. */
   obstacle(type: Target['type']): string | null {
-    if (this.isInBackground) return IN_BACKGROUND;
+    return this.isInBackground ? IN_BACKGROUND : this.pollObstacle(type);
+  }
+
+  /** Why no poll may send, or null if one may. */
+  pollObstacle(type: Target['type']): string | null {
+    if (this.isInBackground && !this.mayPollInBackground) return IN_BACKGROUND;
     return type === 'tcp' && this.isOffline ? OFFLINE : null;
+  }
+
+  allowBackgroundPolls(isAllowed: boolean): void {
+    this.mayPollInBackground = isAllowed;
+    this.announce();
   }
 
   onChange(listener: () => void): () => void {
@@ -106,10 +121,6 @@ export class Conditions {
 
   dispose(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
-  }
-
-  private get isInBackground(): boolean {
-    return this.services.lifecycle.visibility() === 'background';
   }
 
   private get isOffline(): boolean {

@@ -4,6 +4,7 @@ import { preferencesChanged } from '../reducers/preferences';
 import { createAppStore } from '../reducers/store';
 import type { Services } from '../services';
 import { errorText } from '../services/errorText';
+import { ServiceKeeper } from './background/serviceKeeper';
 import { Channels } from './channels/channels';
 import { Conditions } from './conditions';
 import { Catalog } from './connections/catalog';
@@ -51,6 +52,7 @@ export async function startJobs(services: Services): Promise<Jobs> {
   // Takes up a delete that the last run left unfinished.
   void catalog.sweeper.run();
   const scanner = new Scanner(context);
+  const serviceKeeper = services.background && new ServiceKeeper(context, catalog, services.background);
   return {
     ...context,
     catalog,
@@ -61,6 +63,7 @@ export async function startJobs(services: Services): Promise<Jobs> {
       scanner.cancel('tcp');
       scanner.cancel('rtu');
       catalog.dispose();
+      serviceKeeper?.dispose();
       conditions.dispose();
     },
   };

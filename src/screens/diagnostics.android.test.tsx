@@ -26,6 +26,7 @@ test('Diagnostics counts errors by cause, unit and block, advises, shows frames,
   await user.sees(frozenTitle);
 
   phone.setAppState('background');
+  phone.background.end({ byUser: false });
   await user.tap('Reset');
   await user.sees(/^No frames yet/);
   await user.tap('Figures');

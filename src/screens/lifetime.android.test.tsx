@@ -44,6 +44,24 @@ test('a poll goes on after a change of font size, and keeps the new window awake
   await screenStaysOn(false);
 });
 
+test('a log goes on without an activity, and the next one tells how it ended', async () => {
+  const { tcp } = await user.pollDevice(0, 1);
+  await user.tap('Start logging');
+  await waitFor(() => expect(phone.background.holdsWakeLock).toBe(true));
+  phone.setAppState('background');
+  phone.keepAwake.window = null;
+  screen.unmount();
+  const requests = tcp.requestCount;
+  await new Promise((resolve) => (tcp.onRequest = () => tcp.requestCount > requests + 3 && resolve()));
+  phone.background.end({ byUser: true });
+
+  phone.keepAwake.window = { keepsScreenOn: false };
+  phone.setAppState('active');
+  render(<App />);
+  await user.sees('Logging stopped: polling was stopped');
+  await waitFor(() => expect([phone.background.holdsWakeLock, tcp.openCount]).toEqual([false, 0]));
+});
+
 test('the present value is read although the USB prompt answers while the app is in the background', async () => {
   await user.launch();
   await user.tap('Add RTU');
@@ -61,11 +79,9 @@ test('a poll and its log go on after the share sheet, with no error counted', as
   await user.seesIn('U1.HR0', '1234');
   await user.tap('Start logging');
   await user.sees(/^Logging: [1-9]/);
-  const reconnected = new Promise((resolve) => (phone.sockets.onConnect = resolve));
   await user.tap('Export log');
   fireEvent.press(await user.sees(/Recording/));
   await user.sharedFile();
-  await reconnected;
 
   pressBack();
   const loggedRows = async () => parseInt(textOf(await user.sees(/^Logging: /)).split(' ')[1]);

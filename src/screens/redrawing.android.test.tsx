@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 
 import { textOf, user } from '../../tools/testing/appUser';
 import { pressBack } from '../../tools/testing/backButton';
 import { phone } from '../../tools/testing/phone';
 import { REDRAW_MS } from '../hooks/redrawPace';
 
-/** One entry for each time that anything rendered inside a screen or a row. */
+/** One entry for each time that anything rendered inside the app, a screen or a row. */
 const mockRenders = [];
 
 function mockProfiled(Component, nameOf) {
@@ -26,6 +27,9 @@ jest.mock('../navigation/WhileInSight', () => ({
     jest.requireActual('../navigation/WhileInSight').WhileInSight,
     ({ navigation }) => navigation.getState().routes.at(-1).name,
   ),
+}));
+jest.mock('../navigation/WhileInFront', () => ({
+  WhileInFront: mockProfiled(jest.requireActual('../navigation/WhileInFront').WhileInFront, () => 'app'),
 }));
 jest.mock('../components/PollTable/rows/RegisterRow', () => ({
   RegisterRow: mockProfiled(
@@ -60,7 +64,7 @@ test('an unchanged number renders nothing, while its neighbour moves', async () 
   // Its sparkline has then reached its full width.
   await requests(tcp, 40);
   const renders = await rendersDuring(() => requests(tcp, 15));
-  expect(Object.keys(renders).sort()).toEqual(['PollTable', 'row 0']);
+  expect(Object.keys(renders).sort()).toEqual(['PollTable', 'app', 'row 0']);
 });
 
 test.each([
@@ -72,17 +76,32 @@ test.each([
   if (opener) await user.tapRow(opener);
   await requests(tcp, 10);
   const inSight = await rendersDuring(() => requests(tcp, 10));
-  expect(Object.keys(inSight).filter((id) => !id.startsWith('row'))).toEqual([name]);
+  expect(Object.keys(inSight).filter((id) => !id.startsWith('row'))).toEqual([name, 'app']);
 });
 
-test('a screen renders nothing in the background, and is not live on its return until the device answers', async () => {
+test('no screen and no dialog renders in the background, while the poll goes on', async () => {
+  const tcp = await pollFast();
+  await user.tapRow('U1.HR0');
+  await user.tap(/^Display mode/);
+  await waitFor(() => expect(phone.background.holdsWakeLock).toBe(true));
+  phone.setAppState('background');
+  // What was under way may still land. A screen that went on redrawing would never be quiet for this long.
+  const twoRedraws = () => requests(tcp, (2 * REDRAW_MS.drawings) / 100);
+  await waitFor(async () => expect(await rendersDuring(twoRedraws)).toEqual({}));
+  phone.setAppState('active');
+  expect(await rendersDuring(twoRedraws)).toHaveProperty('app');
+});
+
+test('after a killed service, the message waits for the return, and no value is live until the device answers', async () => {
   const tcp = await pollFast();
   await requests(tcp, 10);
+  const toasts = jest.spyOn(Toast, 'show');
   phone.setAppState('background');
-  const renders = await rendersDuring(() => sleep(2 * REDRAW_MS.drawings));
-  expect(renders).toEqual({});
+  phone.background.end({ byUser: false });
+  expect(toasts).not.toHaveBeenCalled();
   tcp.chooseFault = () => 'drop';
   phone.setAppState('active');
+  await user.sees(/^Android ended polling in the background/);
   await user.seesIn('U1.HR1', /not live|Timeout/);
 });
 

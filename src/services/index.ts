@@ -1,17 +1,23 @@
 import { type Clock, systemClock } from '../modbus/link/clock';
+import { backgroundModule } from './background/backgroundModule';
+import { backgroundService, type BackgroundService } from './background/backgroundService';
+import { holdInBackground, type Messages } from './background/heldMessages';
+import { askToNotify } from './background/notificationPermission';
 import { type ExportFiles, exportFiles } from './exportFiles';
 import { pickFile } from './filePicker';
 import { type Lifecycle, lifecycle } from './lifecycle';
 import { network, type NetworkService } from './network';
 import { openStorage, type StorageServices } from './storage';
 import { dialTcp } from './tcpSocket';
-import { notify, type Notify } from './toast';
+import { showToast } from './toast';
 import { usbService, type UsbService } from './usb';
 import { usbSerialModule } from './usbSerialModule';
 
 /** Everything outside the app, as the jobs see it. */
-export interface Services extends StorageServices {
+export interface Services extends StorageServices, Messages {
   clock: Clock;
+  /** Null where the app cannot run in the background. */
+  background: BackgroundService | null;
   dialTcp: typeof dialTcp;
   /** Null where there is no USB serial support. */
   usb: UsbService | null;
@@ -19,12 +25,13 @@ export interface Services extends StorageServices {
   lifecycle: Lifecycle;
   files: ExportFiles;
   pickFile: typeof pickFile;
-  notify: Notify;
 }
 
 export async function openServices(): Promise<Services> {
+  const background = backgroundModule && backgroundService(backgroundModule, systemClock, askToNotify);
   return {
-    clock: systemClock,
+    clock: background?.clock ?? systemClock,
+    background,
     dialTcp,
     usb: usbSerialModule && usbService(usbSerialModule),
     network,
@@ -32,6 +39,6 @@ export async function openServices(): Promise<Services> {
     ...(await openStorage()),
     files: exportFiles,
     pickFile,
-    notify,
+    ...holdInBackground(lifecycle, showToast),
   };
 }

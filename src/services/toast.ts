@@ -3,8 +3,10 @@ import Toast from 'react-native-toast-message';
 export type ToastKind = 'success' | 'info' | 'error';
 export type Notify = (kind: ToastKind, text: string) => void;
 
-export const notify: Notify = (kind, text) =>
-  Toast.show({ type: kind, text1: text, visibilityTime: kind === 'success' ? 3000 : 6000 });
+export const showToast: Notify = (kind, text) => {
+  const lineMs = kind === 'success' ? 3000 : 6000;
+  Toast.show({ type: kind, text1: text, visibilityTime: lineMs * text.split('\n').length });
+};
 
 export function hideToast(): void {
   Toast.hide();

@@ -4,6 +4,7 @@ import type { UsbSerialEvents, UsbSerialModule } from '../../src/services/usbSer
 import type { Parity, UsbAdapter } from '../../src/types/model';
 import { Outbox } from '../simulator/outbox';
 import { RtuBus } from '../simulator/rtuBus';
+import { ModuleEvents } from './moduleEvents';
 
 export const SIMULATED_ADAPTER: UsbAdapter = { id: '6790:29987:0', name: 'CH340 (simulated)' };
 
@@ -14,7 +15,7 @@ function codedError(code: string): Error {
 }
 
 /** The native half of modules/usb-serial: one adapter, on a simulated bus. */
-export class SimulatedUsb implements UsbSerialModule {
+export class SimulatedUsb extends ModuleEvents<UsbSerialEvents> implements UsbSerialModule {
   readonly bus = new RtuBus();
   attached = true;
   /** How the user answers the next prompts. After these, they allow it. */
@@ -25,10 +26,10 @@ export class SimulatedUsb implements UsbSerialModule {
   line: LineSettings | null = null;
 
   private granted = false;
-  private readonly listeners = new Set<{ name: string; listener: (event: never) => void }>();
   private readonly outbox: Outbox;
 
   constructor(clock: Clock) {
+    super();
     // A slave goes on talking whether or not the port is open.
     const deliver = (bytes: Uint8Array): void => {
       if (this.line) this.emit('onData', { id: SIMULATED_ADAPTER.id, bytes: bytes.slice() });
@@ -70,19 +71,6 @@ export class SimulatedUsb implements UsbSerialModule {
 
   async close(): Promise<void> {
     this.line = null;
-  }
-
-  addListener<Name extends keyof UsbSerialEvents>(
-    name: Name,
-    listener: (event: UsbSerialEvents[Name]) => void,
-  ): { remove(): void } {
-    const entry = { name, listener };
-    this.listeners.add(entry);
-    return { remove: () => this.listeners.delete(entry) };
-  }
-
-  private emit<Name extends keyof UsbSerialEvents>(name: Name, event: UsbSerialEvents[Name]): void {
-    for (const entry of [...this.listeners]) if (entry.name === name) entry.listener(event as never);
   }
 
   private find(id: string): void {

@@ -1,21 +1,24 @@
 import { startJobs } from '../../src/jobs';
 import { selectConnection, selectPoll } from '../../src/reducers/store';
+import { backgroundService } from '../../src/services/background/backgroundService';
 import { usbService } from '../../src/services/usb';
 import { addBlock, changeInterval } from '../../src/values/connections/connectionEdits';
 import { rowAt } from '../../src/values/registers/rows';
 import { planWrite } from '../../src/values/writes/writePlan';
 import { TcpDevice } from '../simulator/tcpDevice';
+import { BackgroundStandIn } from '../standIns/background';
+import { frameClock } from '../standIns/frameClock';
 import { SimulatedUsb } from '../standIns/usbSerial';
 import { MemoryNetwork } from './memoryNetwork';
 import { PausedClock } from './pausedClock';
 
 /** The app's jobs on a paused clock, with devices in memory. Storage is tested on SQLite elsewhere. */
-export async function pausedApp() {
+export async function pausedApp({ hasBackgroundModule = false } = {}) {
   const clock = new PausedClock();
   const listeners = { network: new Set(), lifecycle: new Set() };
   const subscribe = (set) => (listener) => set.add(listener) && (() => set.delete(listener));
   const nothing = async () => {};
-  const phone = { online: true, visibility: 'active', awake: false };
+  const phone = { online: true, visibility: 'active', awake: false, askToNotify: nothing };
   const networks = new Map();
   const usb = new SimulatedUsb(clock);
   const toasts = [];
@@ -27,19 +30,26 @@ export async function pausedApp() {
     if (!networks.has(key)) networks.set(key, new MemoryNetwork(clock, new TcpDevice(clock)));
     return networks.get(key);
   };
+  const lifecycle = {
+    visibility: () => phone.visibility,
+    onChange: subscribe(listeners.lifecycle),
+    keepAwake: (on) => (phone.awake = on),
+  };
+  const android = hasBackgroundModule
+    ? new BackgroundStandIn(clock, () => phone.visibility === 'background')
+    : null;
+  const background =
+    android && backgroundService(android, frameClock(clock, lifecycle), () => phone.askToNotify());
   const services = {
-    clock,
+    clock: background?.clock ?? clock,
+    background,
     dialTcp: ({ host, port }) => at(port, host).dial,
     usb: usbService(usb),
     network: {
       read: async () => ({ available: phone.online, address: null, interfaceFor: () => null }),
       onChange: subscribe(listeners.network),
     },
-    lifecycle: {
-      visibility: () => phone.visibility,
-      onChange: subscribe(listeners.lifecycle),
-      keepAwake: (on) => (phone.awake = on),
-    },
+    lifecycle,
     connections: { load: async () => [], save: nothing, remove: nothing },
     statuses: { load: async () => [], save: nothing },
     preferences: { load: async () => ({}), save: nothing },
@@ -60,6 +70,7 @@ export async function pausedApp() {
     jobs,
     clock,
     phone,
+    android,
     usb,
     toasts,
     logged,

@@ -1,11 +1,13 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import timers from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { systemClock } from '../../src/modbus/link/clock';
+import { BackgroundStandIn } from '../standIns/background';
 import { DocumentPickerStandIn } from '../standIns/documentPicker';
 import { expoSqlite } from '../standIns/expoSqlite';
 import { KeepAwakeStandIn } from '../standIns/keepAwake';
@@ -17,11 +19,19 @@ const emit = DeviceEventEmitter.emit.bind(DeviceEventEmitter);
 const appStateListeners = new Set();
 const MOMENT_MS = 20;
 const netInfo = new NetInfoStandIn(Platform.OS, emit);
+/** These go on when a test stops the global ones. */
+const nativeTimers = {
+  after(ms, action) {
+    const timer = timers.setTimeout(action, Math.max(0, ms));
+    return () => timers.clearTimeout(timer);
+  },
+};
 
 /** The native side of a phone. The libraries' own JavaScript runs on top of it. */
 export const phone = {
   sockets: null,
   usb: null,
+  background: null,
   keepAwake: null,
   picker: null,
   netInfo,
@@ -63,6 +73,10 @@ export const phone = {
     phone.sockets.hasInterface = (name) => Boolean(phone.netInfo.networks[name]);
     phone.usb = Platform.OS === 'android' ? new SimulatedUsb(systemClock) : null;
     if (phone.usb) phone.usb.showPrompt = phone.showSystemSheet;
+    phone.background =
+      Platform.OS === 'android'
+        ? new BackgroundStandIn(nativeTimers, () => AppState.currentState === 'background')
+        : null;
     phone.keepAwake = new KeepAwakeStandIn();
     phone.picker = new DocumentPickerStandIn(phone.showSystemSheet);
     phone.netInfo.change(ON_WIFI);
@@ -84,6 +98,15 @@ export const phone = {
 };
 
 NativeModules.TcpSockets = new TcpSocketsStandIn(Platform.OS, emit);
+if (Platform.OS === 'android') Platform.constants.Version = 36;
+NativeModules.PermissionsAndroid = {
+  async requestPermission(name) {
+    if (name !== 'android.permission.POST_NOTIFICATIONS') return 'never_ask_again';
+    if (!phone.background.mayNotify) await phone.showSystemSheet();
+    phone.background.mayNotify = true;
+    return 'granted';
+  },
+};
 Object.assign(NativeModules.RNCNetInfo, phone.netInfo);
 AppState.addEventListener = (_, listener) => {
   appStateListeners.add(listener);

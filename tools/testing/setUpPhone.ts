@@ -14,6 +14,11 @@ jest.mock('../../src/services/usbSerialModule', () => ({
     return jest.requireActual('./phone').phone.usb;
   },
 }));
+jest.mock('../../src/services/background/backgroundModule', () => ({
+  get backgroundModule() {
+    return jest.requireActual('./phone').phone.background;
+  },
+}));
 jest.mock('../../src/services/ethernetModule', () => ({
   ethernetModule: jest.requireActual('./phone').phone.ethernet,
 }));

@@ -13,8 +13,8 @@ export class PollTimeline {
   /** By unit id. To be switched off ends a unit's run. */
   private readonly unitBreaks: number[] = [];
   private sleptMs = 0;
-  /** How far the wall clock was ahead of the monotonic one when the last run ended. */
-  private wallLead: number | null = null;
+  /** How far the wall clock was ahead of the monotonic one at the last sample or start. */
+  private wallLead = Infinity;
   private readingFrom = 0;
   private readonly answerMs = new Map<string, number>();
 
@@ -27,12 +27,9 @@ export class PollTimeline {
   beginRun(): void {
     this.run++;
     // A phone's monotonic clock stands still while it sleeps, which would make old values look young.
-    if (this.wallLead !== null)
-      this.sleptMs += Math.max(0, this.clock.wall() - this.clock.now() - this.wallLead);
-  }
-
-  endRun(): void {
-    this.wallLead = this.clock.wall() - this.clock.now();
+    const wallLead = this.clock.wall() - this.clock.now();
+    this.sleptMs += Math.max(0, wallLead - this.wallLead);
+    this.wallLead = wallLead;
   }
 
   noteEdit(): void {
@@ -42,7 +39,10 @@ export class PollTimeline {
 
   sample(unitId: number, cells: Sample['cells'], failure: Sample['failure']): Sample {
     const run = this.run + (this.unitBreaks[unitId] ?? 0);
-    return { at: this.clock.wall(), steadyAt: this.now(), run, cells, failure, peers: undefined };
+    const at = this.clock.wall();
+    const now = this.clock.now();
+    this.wallLead = at - now;
+    return { at, steadyAt: now + this.sleptMs, run, cells, failure, peers: undefined };
   }
 
   beginCycle(): void {

@@ -7,6 +7,7 @@ import { errorText } from '../../services/errorText';
 import type { Block, Connection } from '../../types/model';
 import { sameTarget } from '../../values/connections/describeTarget';
 import { unitSettings } from '../../values/connections/units';
+import { Pulse } from '../background/pulse';
 import { type JobContext, prepareLink } from '../context';
 import { ConnectionLog } from '../logging/connectionLog';
 import { LastStatusKeeper } from './lastStatus';
@@ -16,6 +17,7 @@ import { ReadingSink } from './readingSink';
 
 const STOPPED = 'Polling was stopped';
 const EDITED = 'The connection was edited';
+const FROZEN = 'Android froze polling in the background: check the app’s battery settings';
 
 /** One connection at run time: its client, its counters and its poll. */
 export class Session {
@@ -31,6 +33,7 @@ export class Session {
   private readonly readings: ReadingRouter;
   private readonly timeline: PollTimeline;
   private readonly lastStatus: LastStatusKeeper;
+  private readonly pulse: Pulse;
   private readonly unsubscribe: () => void;
 
   constructor(
@@ -48,6 +51,7 @@ export class Session {
     this.client = this.newClient();
     this.readings = new ReadingRouter(connection, this.sink, this.log);
     this.lastStatus = new LastStatusKeeper(context, connection.id);
+    this.pulse = new Pulse(context.services.clock, (frozenAt) => this.onThaw(frozenAt));
     this.unsubscribe = context.conditions.onChange(() => this.followConditions());
   }
 
@@ -64,7 +68,7 @@ export class Session {
     const failure = await this.prepare();
     if (start !== this.starts) return;
     if (failure) return this.stop(failure);
-    if (this.context.conditions.obstacle(this.connection.target.type)) this.pause();
+    if (this.context.conditions.pollObstacle(this.connection.target.type)) this.pause();
     else this.runLoop();
   }
 
@@ -141,19 +145,38 @@ export class Session {
   }
 
   private followConditions(): void {
-    const obstacle = this.context.conditions.obstacle(this.connection.target.type);
-    if (obstacle) {
-      if (this.status === 'polling') this.pause();
-      this.client.abort(obstacle);
-    } else if (this.status === 'paused') {
+    if (this.pulse.check()) return;
+    const { conditions } = this.context;
+    const { type } = this.connection.target;
+    const mayPoll = !conditions.pollObstacle(type);
+    if (!mayPoll && this.status === 'polling') this.pause();
+
+    const obstacle = conditions.obstacle(type);
+    if (obstacle && this.loop) this.client.cancelWaitingWrites(obstacle);
+    else if (obstacle) this.client.abort(obstacle);
+
+    if (mayPoll && this.status === 'paused') {
       this.log.pollResumed();
       this.runLoop();
     }
+    this.watchPulse();
   }
 
-  private pause(): void {
+  private watchPulse(): void {
+    this.pulse.watch(this.status === 'polling' && this.context.conditions.isInBackground);
+  }
+
+  /** A freeze counts as a pause, which ends when the network has been looked at again. */
+  private onThaw(frozenAt: number): void {
+    this.context.services.notify('error', FROZEN);
+    this.pause(frozenAt);
+    this.client.abort(FROZEN);
+    void this.context.conditions.checkNetwork();
+  }
+
+  private pause(at: number = this.context.services.clock.wall()): void {
     this.stopLoop();
-    this.log.pollPaused();
+    this.log.pollPaused(at);
     this.setStatus('paused');
     this.lastStatus.save();
   }
@@ -181,7 +204,6 @@ export class Session {
     this.loop.stop();
     this.loop = null;
     this.readings.endCycle();
-    this.timeline.endRun();
   }
 
   private beginCycle(): Block[] {
@@ -196,6 +218,8 @@ export class Session {
   }
 
   private onReading(asked: Block, outcome: ReadOutcome, outOfTurn: boolean): void {
+    // A reply that waited through a freeze would be logged under the wrong time.
+    if (this.pulse.check()) return;
     const failure = outcome.ok ? null : outcome.failure;
     if (failure?.kind === 'adapter') return this.stop(failure);
     const sample = this.timeline.sample(asked.unitId, outcome.ok ? outcome.cells : null, failure);
@@ -212,6 +236,7 @@ export class Session {
 
   private setStatus(status: PollStatus, stoppedBy: AdapterFailure | null = null): void {
     this.status = status;
+    this.watchPulse();
     this.sink.flush({ status, stoppedBy, ...(status === 'polling' && { cycle: null }) });
   }
 }

@@ -29,6 +29,7 @@ export async function nodeServices(folder: string): Promise<Services> {
   const neverChanges = () => () => undefined;
   return {
     clock: systemClock,
+    background: null,
     dialTcp,
     usb: usbService(new SimulatedUsb(systemClock)),
     network: {
@@ -40,5 +41,6 @@ export async function nodeServices(folder: string): Promise<Services> {
     files: exportFilesIn(join(folder, 'exports')),
     pickFile: async () => null,
     notify: () => undefined,
+    showHeldMessages: () => undefined,
   };
 }
