@@ -1,5 +1,5 @@
 import { type Bounds, MAX_TEXT_LENGTH } from '../../constants/limits';
-import { fromDecimal, isWhole, negate, type Ratio, whole } from '../numbers/ratio';
+import { fromDecimal, isWhole, negate, type Ratio, round, whole } from '../numbers/ratio';
 import { accept, type Parsed, reject } from './parsed';
 import { toPlain } from './typedText';
 
@@ -59,9 +59,7 @@ export function parseWhole(text: string): Parsed<bigint> {
   if (doubt) return reject(doubt.error);
   const number = parseNumber(text);
   if (!number.ok) return number;
-  return isWhole(number.value)
-    ? accept(number.value.top / number.value.bottom)
-    : reject('Enter a whole number');
+  return isWhole(number.value) ? accept(round(number.value)) : reject('Enter a whole number');
 }
 
 export function parseInteger(text: string, { min, max }: Bounds): Parsed<number> {
