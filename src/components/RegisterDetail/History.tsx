@@ -5,14 +5,14 @@ import { colors } from '../../constants/colors';
 import { MAX_SAMPLES } from '../../constants/limits';
 import { space } from '../../constants/metrics';
 import { useFeedState, usePoll } from '../../hooks/useAppState';
-import { usePacedPoll, useShownValue } from '../../hooks/usePacedPoll';
+import { usePacedPoll } from '../../hooks/usePacedPoll';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Poll } from '../../reducers/polls';
 import { timeText } from '../../values/numbers/durations';
 import type { Row } from '../../values/registers/rows';
 import type { Sample } from '../../values/registers/sample';
 import { showExtreme } from '../../values/registers/series';
-import { NO_VALUE, rawText } from '../../values/registers/shownValue';
+import { NO_VALUE, rawText, showBriefly, valueOf } from '../../values/registers/shownValue';
 import { Banner } from '../ui/Banner';
 import { Facts } from '../ui/Facts';
 import { text } from '../ui/textStyles';
@@ -30,6 +30,11 @@ function samplesOf(poll: Poll, row: Row): readonly Sample[] {
   return poll.feeds[row.block.id]?.samples ?? NO_SAMPLES;
 }
 
+function lastValue({ feeds }: Poll, row: Row): string {
+  const sample = feeds[row.block.id]?.lastGood;
+  return sample ? showBriefly(row, valueOf(row, sample.cells, sample.peers)) : NO_VALUE;
+}
+
 function rawWords({ feeds }: Poll, { block, offset, width }: Row): string {
   const cells = feeds[block.id]?.lastGood?.cells;
   return cells ? rawText(cells, offset, width) : NO_VALUE;
@@ -44,9 +49,8 @@ function Chart({ connectionId, row }: Props): ReactNode {
     [width, count],
   );
   if (count === 0) return null;
-  const unnamed: Row = { ...row, names: new Map() };
-  const min = showExtreme(unnamed, samples, 'min');
-  const max = showExtreme(unnamed, samples, 'max');
+  const min = showExtreme(row, samples, 'min');
+  const max = showExtreme(row, samples, 'max');
   return (
     <View accessible role="img" aria-label={`Chart of the last ${count} samples, from ${min} to ${max}`}>
       <Text style={text.monoDetail}>{max}</Text>
@@ -65,7 +69,7 @@ function Chart({ connectionId, row }: Props): ReactNode {
 
 /** All at one pace, so that the last value never lies outside min and max. */
 function Figures({ connectionId, row, isCurrent }: Props & { isCurrent: boolean }): ReactNode {
-  const last = useShownValue(connectionId, row);
+  const last = usePacedPoll(connectionId, 'numbers', (poll) => lastValue(poll, row));
   const raw = usePacedPoll(connectionId, 'numbers', (poll) => rawWords(poll, row));
   const min = usePacedPoll(connectionId, 'numbers', (poll) => showExtreme(row, samplesOf(poll, row), 'min'));
   const max = usePacedPoll(connectionId, 'numbers', (poll) => showExtreme(row, samplesOf(poll, row), 'max'));

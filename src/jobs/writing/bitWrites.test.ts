@@ -129,7 +129,11 @@ test('a value that is written by name reads back under that name, in every mode'
       const { text, label } = namedValues(rowAt(block(), 1)).find((named) => named.label.endsWith(' Picked'));
       const plan = drive.plan(1, text);
       const { readBack } = await app.clock.until(send(plan));
-      expect([readText(plan.rows, readBack), BigInt(text), plan.rounded]).toEqual([label, numbers[0], false]);
+      expect([readText(plan.rows, readBack), BigInt(label.split(' ')[0]), plan.rounded]).toEqual([
+        label,
+        numbers[0],
+        false,
+      ]);
     }),
     SEEDED,
   );

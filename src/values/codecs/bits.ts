@@ -9,9 +9,10 @@ const isSet = (pattern: number, bit: number): boolean => ((pattern >>> bit) & 1)
 export const BITS: Codec = {
   ...NUMBER,
   isQuantity: false,
+  isScalable: false,
   hasNames: true,
   modeFor: (chosen) => (chosen.range && chosen.words <= 2 ? chosen : null),
-  show({ mode, names }, text) {
+  show({ mode, names }, { text }) {
     const pattern = Number(text);
     const lit = [...names].filter(([bit]) => isSet(pattern, Number(bit))).map(([, name]) => name);
     return `${patternText(mode, BigInt(pattern))} ${lit.join(', ')}`.trimEnd();

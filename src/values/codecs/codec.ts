@@ -1,4 +1,5 @@
 import type { Cells } from '../../modbus/pdu/pdu';
+import type { Ratio } from '../numbers/ratio';
 import type { DisplayMode } from '../registers/displayModes';
 import type { Row } from '../registers/rows';
 
@@ -8,6 +9,10 @@ export interface Value {
   is: 'number' | 'text' | 'word';
   /** With every digit, and without a unit or a name. */
   text: string;
+  /** A formula's result, of which `text` may be a rounding. */
+  exact?: Ratio;
+  /** Of a named value. */
+  name?: string;
 }
 
 export const NOT_AVAILABLE: Value = { is: 'word', text: 'n/a' };
@@ -22,8 +27,10 @@ export function isWholeRow(row: Row): row is WholeRow {
 
 /** All that sets one kind of value apart. */
 export interface Codec {
-  /** A formula, a scale register, decimals and a unit apply. */
+  /** It always shows as a number, and never in words. */
   isQuantity: boolean;
+  /** A formula, a scale register, decimals and a unit apply. */
+  isScalable: boolean;
   hasNames: boolean;
   isWritable: boolean;
   /** It has a chart, a min and a max. */
@@ -32,6 +39,6 @@ export interface Codec {
   modeFor(chosen: DisplayMode): DisplayMode | null;
   /** `exponent` is the scale register's value. */
   read(row: WholeRow, cells: Cells, offset: number, exponent: number): Value;
-  /** For people, from the text of a number or of a device. */
-  show(row: WholeRow, text: string): string;
+  /** For people, from a number or a text that `read` gave. */
+  show(row: WholeRow, value: Value): string;
 }

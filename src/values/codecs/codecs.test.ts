@@ -21,6 +21,9 @@ const ONES = [0xffff, 0xffff, 0xffff, 0xffff];
 test.each([
   [{ ...FLOAT, decimals: 1, unit: 'V' }, float(229.16197), '229.2 V'],
   [{ formula: 'x/1000', decimals: 2 }, [1005], '1.01'],
+  [{ formula: 'x/3', decimals: 9 }, [51790], '17263.333333333'],
+  [{ formula: 'x*1e7/3', decimals: 3 }, [10000], '33333333333.333'],
+  [{ ...FLOAT, formula: 'x-273.15', decimals: 1 }, float(1e-30), '-273.1'],
   [{ ...FLOAT, decimals: 1 }, float(-0.04), '0.0'],
   [{ ...FLOAT, decimals: 1 }, float(-0), '0.0'],
   [{ ...FLOAT, decimals: 0 }, float(-2.5), '-3'],
@@ -28,6 +31,8 @@ test.each([
   [{ ...FLOAT, decimals: 2, unit: 'V' }, float(-Infinity), '-Infinity'],
   [{ displayMode: 'hex16', decimals: 2, unit: 'V', scaleRegister: 1 }, [10, 1], '0x000A'],
   [{ ...STATE, unit: 'V', formula: 'x/10' }, [4], '4 MPPT'],
+  [{ ...STATE, unit: 'V', formula: 'x/10' }, [40], '4 V'],
+  [{ ...STATE, unit: 'V', scaleRegister: 1, decimals: 2 }, [215, -1], '21.50 V'],
   [STATE, [5], '5'],
   [{ ...STATE, displayMode: 'int16' }, [0xffff], '-1 Fault'],
   [{ ...STATE, displayMode: 'hex16' }, [4], '0x0004 MPPT'],
@@ -75,6 +80,9 @@ test('min and max follow each change of the settings, and leave out text and n/a
   expect(extremes({ notAvailable: '0xFFFF', decimals: 1, unit: 'A' })).toEqual(['4.0 A', '12594.0 A']);
   expect(extremes({ scaleRegister: 1 })).toEqual(['40', '655350']);
   expect(extremes(STATE)).toEqual(['4 MPPT', '65535 Fault']);
+  expect(extremes({ ...STATE, formula: 'x/10' })).toEqual(['4 MPPT', '65535 Fault']);
+  expect(extremes({ ...STATE, formula: 'x/10', names: '4=Off' })).toEqual(['4 Off', '6553.5']);
+  expect(extremes(STATUS)).toEqual(['0x0004', '0xFFFF']);
   expect(extremes({ showAs: 'text:1' })).toEqual(['—', '—']);
 });
 

@@ -1,23 +1,27 @@
-import { encodeValue, rawValueText } from '../registers/displayModes';
+import { decodeValue, encodeValue, rawValueText } from '../registers/displayModes';
 import type { Row } from '../registers/rows';
 import { type Codec, isWholeRow } from './codec';
 import { NUMBER } from './number';
 
+/** A raw value with a name is a code, and is not scaled: `0 Off`, but `21.5 °C`. */
 export const NAMES: Codec = {
   ...NUMBER,
   isQuantity: false,
   hasNames: true,
-  show({ mode, names }, text) {
-    const isWhole = mode.range !== null || Number.isInteger(Number(text));
-    const name = isWhole && names.get(BigInt(mode.range ? text : Number(text)));
-    return name ? `${text} ${name}` : text;
+  read(row, cells, offset, exponent) {
+    const raw = decodeValue(row.mode, cells, offset);
+    const name = Number.isInteger(Number(raw)) && row.names.get(BigInt(raw));
+    return name
+      ? { is: 'number', text: rawValueText(row.mode, raw), name }
+      : NUMBER.read(row, cells, offset, exponent);
   },
+  show: (row, value) => (value.name ? `${value.text} ${value.name}` : NUMBER.show(row, value)),
 };
 
 export interface NamedValue {
   /** As the table shows it: `4 MPPT`. */
   label: string;
-  /** As it would be typed: `4`. */
+  /** What stands for it in the Write sheet: `4`, or the label where a typed number goes through a formula. */
   text: string;
   words: number[];
 }
@@ -25,8 +29,9 @@ export interface NamedValue {
 /** What can be written by name. Empty for a row of any other kind. */
 export function namedValues(row: Row): NamedValue[] {
   if (row.codec !== NAMES || !isWholeRow(row)) return [];
-  return Array.from(row.names.keys(), (raw) => {
+  return Array.from(row.names, ([raw, name]) => {
     const text = rawValueText(row.mode, raw);
-    return { label: NAMES.show(row, text), text, words: encodeValue(row.mode, raw) };
+    const label = NAMES.show(row, { is: 'number', text, name });
+    return { label, text: row.formula ? label : text, words: encodeValue(row.mode, raw) };
   });
 }

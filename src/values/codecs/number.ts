@@ -1,8 +1,7 @@
 import type { Cells } from '../../modbus/pdu/pdu';
 import { evaluate, evaluateNonFinite } from '../formula/formula';
 import type { Formula } from '../formula/formulaParser';
-import { withDecimals } from '../numbers/decimal';
-import { fromDecimal, type Ratio, timesPowerOfTen, toText, whole } from '../numbers/ratio';
+import { fromDecimal, type Ratio, timesPowerOfTen, toFixed, toText, whole } from '../numbers/ratio';
 import {
   decodeValue,
   type DisplayMode,
@@ -36,18 +35,24 @@ function read({ mode, formula }: WholeRow, cells: Cells, offset: number, exponen
   if (!unscaled) return nonFiniteValue(formula, Number(raw));
   const x = timesPowerOfTen(unscaled, exponent);
   const result = formula ? evaluate(formula, x) : x;
-  return result ? { is: 'number', text: toText(result) } : DIVISION_BY_ZERO;
+  return result ? { is: 'number', text: toText(result), exact: result } : DIVISION_BY_ZERO;
+}
+
+/** From 1e21 on, a number keeps its exponent. */
+function withDecimals({ text, exact }: Value, decimals: number): string {
+  return text.includes('e+') ? text : toFixed(exact ?? fromDecimal(text), decimals);
 }
 
 export const NUMBER: Codec = {
   isQuantity: true,
+  isScalable: true,
   hasNames: false,
   isWritable: true,
   isCharted: true,
   modeFor: (chosen) => chosen,
   read,
-  show({ decimals, unit }, text) {
-    const number = decimals === null ? text : withDecimals(text, decimals);
+  show({ decimals, unit }, value) {
+    const number = decimals === null ? value.text : withDecimals(value, decimals);
     return unit ? `${number} ${unit}` : number;
   },
 };

@@ -18,12 +18,13 @@ function decodeText(cells: Cells, offset: number, width: number, isSwapped: bool
 function textCodec(isSwapped: boolean): Codec {
   return {
     isQuantity: false,
+    isScalable: false,
     hasNames: false,
     isWritable: false,
     isCharted: false,
     modeFor: () => MODES.uint16,
     read: ({ width }, cells, offset) => ({ is: 'text', text: decodeText(cells, offset, width, isSwapped) }),
-    show: (_, text) => text || '(empty)',
+    show: (_, { text }) => text || '(empty)',
   };
 }
 

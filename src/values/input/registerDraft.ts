@@ -44,7 +44,7 @@ export function registerDraft({ showAs, ...settings }: RegisterSettings): Regist
 export function usedFields({ kind }: RegisterDraft, block: Block): Record<keyof RegisterDraft, boolean> {
   const isRegister = !isBitCode(block.functionCode);
   const { codec } = KINDS[kind];
-  const isQuantity = isRegister && codec.isQuantity;
+  const isScalable = isRegister && codec.isScalable;
   return {
     alias: true,
     kind: isRegister,
@@ -52,10 +52,10 @@ export function usedFields({ kind }: RegisterDraft, block: Block): Record<keyof 
     displayMode: isRegister && !isTextKind(kind),
     textLength: isRegister && isTextKind(kind),
     names: isRegister && codec.hasNames,
-    unit: isQuantity,
-    formula: isQuantity,
-    decimals: isQuantity,
-    scaleRegister: isQuantity,
+    unit: isScalable,
+    formula: isScalable,
+    decimals: isScalable,
+    scaleRegister: isScalable,
   };
 }
 

@@ -6,9 +6,9 @@ export interface Decimal {
   nearest: number;
 }
 
-export interface Extremes {
-  min: Decimal;
-  max: Decimal;
+export interface Extremes<T extends Decimal = Decimal> {
+  min: T;
+  max: T;
 }
 
 /** Doubles place a value finely enough in a span of this share of its size, or more. */
@@ -16,15 +16,6 @@ const LEAST_SHARE = 1e-11;
 const LEAST_SPAN = 1e-300;
 /** More than any shown value has. */
 const KEPT_DIGITS = 30;
-
-/** From here on, JavaScript writes a number with an exponent. */
-const LEAST_EXPONENT_SHOWN = 21;
-
-/** Rounds in decimal, halves away from zero. What rounds to zero has no sign. */
-export function withDecimals(text: string, decimals: number): string {
-  const number = new Big(text);
-  return number.e >= LEAST_EXPONENT_SHOWN ? text : number.round(decimals).toFixed(decimals);
-}
 
 const parsed = new WeakMap<Decimal, Big>();
 
@@ -41,9 +32,9 @@ function isBelow(a: Decimal, b: Decimal): boolean {
 }
 
 /** Null if there is no number among them. */
-export function extremesOf(values: readonly (Decimal | null)[]): Extremes | null {
-  let min: Decimal | null = null;
-  let max: Decimal | null = null;
+export function extremesOf<T extends Decimal>(values: readonly (T | null)[]): Extremes<T> | null {
+  let min: T | null = null;
+  let max: T | null = null;
   for (const value of values) {
     if (!value) continue;
     if (!min || isBelow(value, min)) min = value;

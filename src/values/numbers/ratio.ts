@@ -118,3 +118,8 @@ export function toText(ratio: Ratio): string {
   const fitsDouble = kept <= DOUBLE_DIGITS && Math.abs(exponent) <= DOUBLE_EXPONENT;
   return String(fitsDouble ? Number(text) : new Big(text));
 }
+
+/** Halves go away from zero. What rounds to zero has no sign. */
+export function toFixed(ratio: Ratio, decimals: number): string {
+  return new Big(`${round(timesPowerOfTen(ratio, decimals))}e-${decimals}`).toFixed(decimals);
+}

@@ -31,7 +31,7 @@ export interface Row {
 
 export const BLANK_REGISTER: RegisterSettings = { alias: '', unit: '', displayMode: null, formula: '' };
 
-const NO_NAMES: Names = new Map();
+export const NO_NAMES: Names = new Map();
 /** A map's thousands of rows share a few formulas. */
 const formulaOf = remembering(100, parseSavedFormula);
 
@@ -71,7 +71,7 @@ function rowFrom(block: Block, offset: number): Row {
   const { codec, mode } = codecOf(typing);
   const width = widthOf(typing);
   const isWhole = hasRoom(block, offset, width);
-  const quantity = codec.isQuantity && !mode.radix ? settings : BLANK_REGISTER;
+  const quantity = codec.isScalable && !mode.radix ? settings : BLANK_REGISTER;
   const formula = quantity.formula ? formulaOf(quantity.formula) : null;
   const sentinel = settings.notAvailable ? parseSentinel(settings.notAvailable, typing) : null;
   return {

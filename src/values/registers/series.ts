@@ -3,19 +3,17 @@ import { type Decimal, type Extremes, extremesOf } from '../numbers/decimal';
 import { remembering } from '../remembering';
 import type { Row } from './rows';
 import type { Sample } from './sample';
-import { NO_VALUE, showValue, valueOf } from './shownValue';
+import { NO_VALUE, showBriefly, showValue, valueOf } from './shownValue';
 
 /** What one row's words come to in one sample. */
-interface Point {
+interface Point extends Decimal {
   value: Value;
-  /** Null where a chart has a gap. */
-  number: Decimal | null;
 }
 
 export interface Series {
-  /** One for each sample. */
-  values: (Decimal | null)[];
-  extremes: Extremes | null;
+  /** One for each sample, and null where a chart has a gap. */
+  values: (Point | null)[];
+  extremes: Extremes<Point> | null;
 }
 
 interface Memo {
@@ -27,16 +25,10 @@ interface Memo {
 const MAX_MEMOS = 100;
 const memoFor = remembering(MAX_MEMOS, (): Memo => ({ points: new WeakMap(), series: new WeakMap() }));
 
-function derive(row: Row, { cells, peers }: Sample): Point {
-  const value = valueOf(row, cells, peers);
-  const { is, text } = value;
-  return { value, number: is === 'number' ? { text, nearest: Number(text) } : null };
-}
-
-/** All that `derive` takes from a row. A new alias, unit, name or rounding makes a new row, but no new points. */
+/** All that a value takes from its row. A new alias, unit or rounding makes a new row, but no new points. */
 function derivationKey({ block, address, offset, mode, formula, scaleRegister, notAvailable }: Row): string {
   const settings = block.registers[address];
-  return `${offset} ${mode?.id} ${settings?.showAs} ${scaleRegister} ${notAvailable?.text} ${formula && settings?.formula}`;
+  return `${offset} ${mode?.id} ${settings?.showAs} ${scaleRegister} ${notAvailable?.text} ${formula && settings?.formula};${settings?.names}`;
 }
 
 function memoOf(row: Row): Memo {
@@ -46,9 +38,10 @@ function memoOf(row: Row): Memo {
 function recall({ points }: Memo, row: Row, sample: Sample): Point {
   const known = points.get(sample);
   if (known) return known;
-  const point = derive(row, sample);
+  const value = valueOf(row, sample.cells, sample.peers);
+  const point = { value, text: value.text, nearest: Number(value.text) };
   // A scale register that is not saved yet is not waited for, and may still come in this cycle.
-  if (row.scaleRegister === null || point.value !== NOT_AVAILABLE) points.set(sample, point);
+  if (row.scaleRegister === null || value !== NOT_AVAILABLE) points.set(sample, point);
   return point;
 }
 
@@ -62,7 +55,10 @@ export function seriesOf(row: Row, samples: readonly Sample[]): Series {
   const memo = memoOf(row);
   let series = memo.series.get(samples);
   if (!series) {
-    const values = samples.map((sample) => recall(memo, row, sample).number);
+    const values = samples.map((sample) => {
+      const point = recall(memo, row, sample);
+      return point.value.is === 'number' ? point : null;
+    });
     memo.series.set(samples, (series = { values, extremes: extremesOf(values) }));
   }
   return series;
@@ -70,5 +66,5 @@ export function seriesOf(row: Row, samples: readonly Sample[]): Series {
 
 export function showExtreme(row: Row, samples: readonly Sample[], end: keyof Extremes): string {
   const { extremes } = seriesOf(row, samples);
-  return extremes ? showValue(row, { is: 'number', text: extremes[end].text }) : NO_VALUE;
+  return extremes ? showBriefly(row, extremes[end].value) : NO_VALUE;
 }

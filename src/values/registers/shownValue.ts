@@ -4,7 +4,7 @@ import { exactValue } from '../codecs/number';
 import { evaluate } from '../formula/formula';
 import type { Ratio } from '../numbers/ratio';
 import { decodeValue, hexWord } from './displayModes';
-import type { Row } from './rows';
+import { NO_NAMES, type Row } from './rows';
 import { exponentOf, type Peers } from './scale';
 
 export const NO_VALUE = '—';
@@ -19,8 +19,13 @@ export function valueOf(row: Row, cells: Cells | null, peers?: Peers): Value {
 }
 
 /** As the table has it: `229.2 V`, `4 MPPT`, `n/a`. */
-export function showValue(row: Row, { is, text }: Value): string {
-  return is !== 'word' && isWholeRow(row) ? row.codec.show(row, text) : text;
+export function showValue(row: Row, value: Value): string {
+  return value.is !== 'word' && isWholeRow(row) ? row.codec.show(row, value) : value.text;
+}
+
+/** Without the names of bits, for where lamps show them. */
+export function showBriefly(row: Row, value: Value): string {
+  return showValue({ ...row, names: NO_NAMES }, value);
 }
 
 function unscaledValue(row: Row, cells: Cells, offset: number): Value {

@@ -1,4 +1,5 @@
 import { blockOf } from '../../../tools/testing/fixtures';
+import { namedValues } from '../codecs/names';
 import { rowsOf } from '../registers/rows';
 import { newValuesText, planWarnings } from './describeWrite';
 import { planWrite, writableRun } from './writePlan';
@@ -31,4 +32,15 @@ test('an unsigned 64-bit value is written up to all ones, and no further', () =>
 test('text is written neither alone nor after another register', () => {
   expect(plan({ showAs: 'text:2' }, '1').errors[0]).toBe('Text cannot be written');
   expect(writableRun(rowsOf(blockOf({}, { 1: { showAs: 'text:2' } }))[0])).toHaveLength(1);
+});
+
+test('with a formula, a picked name is written as its code and a typed number as the quantity', () => {
+  const setpoint = { showAs: 'names', names: '4=Auto;65535=Off', formula: 'x/10', unit: '°C' };
+  const [auto] = namedValues(rowsOf(blockOf({}, { 0: setpoint }))[0]);
+  const plans = [auto.text, '4'].map((text) => plan(setpoint, text).value);
+  expect(plans.map((value) => [...value.request.values, newValuesText(value)])).toEqual([
+    [4, '4 Auto'],
+    [40, '4 °C'],
+  ]);
+  expect(plan(setpoint, '65535').errors[0]).toMatch(/holds 0 to 6553.5$/);
 });

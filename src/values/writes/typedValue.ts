@@ -1,10 +1,11 @@
+import { namedValues } from '../codecs/names';
 import { inverseOf } from '../formula/formula';
 import { accept, type Parsed, reject } from '../input/parsed';
 import { ambiguityOf, parseNumber, parseWhole } from '../input/typedNumber';
 import { toPlain } from '../input/typedText';
 import { compare, type Ratio, round, toNumber } from '../numbers/ratio';
 import { type DisplayMode, encodeValue } from '../registers/displayModes';
-import type { Row } from '../registers/rows';
+import { NO_NAMES, type Row } from '../registers/rows';
 import { rawRow, shownRatio, shownText } from '../registers/shownValue';
 
 export interface EncodedValue {
@@ -45,11 +46,7 @@ function encodeFloat(mode: DisplayMode, raw: Ratio): Parsed<number[]> {
   return accept(encodeValue(mode, value));
 }
 
-/** Turns what the user typed for a row into the words to send. */
-export function parseValue(shownRow: Row, text: string): Parsed<EncodedValue> {
-  const { mode } = shownRow;
-  if (!mode) return reject('This register lacks its partners');
-  const row: Row = { ...(takesRawValue(shownRow) ? rawRow(shownRow) : shownRow), offset: 0 };
+function parseNumeral(row: Row, mode: DisplayMode, text: string): Parsed<EncodedValue> {
   const inverse = row.formula && inverseOf(row.formula);
 
   if (mode.range && !inverse) {
@@ -70,4 +67,13 @@ export function parseValue(shownRow: Row, text: string): Parsed<EncodedValue> {
   const doubt = ambiguityOf(text);
   if (doubt && (rounded || doubt.endsInZero) && encode(doubt.asThousands).ok) return reject(doubt.error);
   return words.ok ? accept({ words: words.value, rounded }) : words;
+}
+
+/** Turns what the user typed or picked for a row into the words to send. */
+export function parseValue(row: Row, text: string): Parsed<EncodedValue> {
+  if (!row.mode) return reject('This register lacks its partners');
+  const named = namedValues(row).find(({ label }) => label === text.trim());
+  if (named) return accept({ words: named.words, rounded: false });
+  const typedAs = takesRawValue(row) ? rawRow(row) : row;
+  return parseNumeral({ ...typedAs, offset: 0, names: NO_NAMES }, row.mode, text);
 }
