@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 
+import { Converter } from '../../../tools/simulator/converter';
 import { range, SEEDED, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
+import { RTU_TARGET } from '../../../tools/testing/rigs';
 import { describeWrite } from '../../modbus/client/writeOutcome';
 import { namedValues } from '../../values/codecs/names';
 import { changeRegister } from '../../values/connections/connectionEdits';
+import { overRtu } from '../../values/connections/describeTarget';
 import { MODE_LIST } from '../../values/registers/displayModes';
 import { BLANK_REGISTER, rowAt } from '../../values/registers/rows';
 import { planBitFlip } from '../../values/writes/bitWrite';
@@ -56,6 +59,55 @@ describe('a write of one bit', () => {
   });
 });
 
+describe.each(['an adapter', 'a converter'])('a write of one bit in RTU frames, through %s', (link) => {
+  let bus;
+  let codes;
+  beforeEach(async () => {
+    const converter = (app.at(2).tcp = new Converter(app.clock));
+    const isUsb = link === 'an adapter';
+    bus = (isUsb ? app.usb : converter).bus;
+    const target = isUsb ? RTU_TARGET : overRtu(tcpSettings(2).target);
+    drive = await app.connect(tcpSettings(2, { target }), [
+      range(0, 8, { unitId: 7 }),
+      range(20, 1, { unitId: 7 }),
+    ]);
+    await configure({ showAs: 'bits' });
+    bus.device.holding[1] = 0x000f;
+    codes = [];
+    bus.chooseFault = ({ pdu }) => void codes.push(`${pdu[0]}@${pdu[2]}`);
+  });
+
+  test.each([false, true])(
+    'follows the read of its word at once, during a poll (echo: %s)',
+    async (echoes) => {
+      Object.assign(bus, { echoes, chunkSize: 3 });
+      await app.clock.until(drive.session.start());
+      expect(await setBit11()).toBe('Write done');
+      expect([bus.device.holding[1], codes.join().match(/[^,]*,6@1/g)]).toEqual([0x080f, ['3@1,6@1']]);
+    },
+  );
+
+  test.each(['drop', 'bad-crc', 'other-master'])('is not sent if that read fails: %s', async (fault) => {
+    bus.script.push(fault);
+    expect(await setBit11()).toMatch(/^Write not sent/);
+    expect([bus.device.holding[1], bus.requestCount]).toEqual([0x000f, 1]);
+  });
+
+  test('does not take a late reply with the confirmed word for the present one', async () => {
+    bus.script.push('late');
+    await app.clock.until(app.jobs.writer.readPresent(drive.connection(), range(1, 1, { unitId: 7 })));
+    bus.device.holding[1] = 0x000e;
+    expect(await setBit11()).toBe('Write not sent (The value changed on the device)');
+    expect(bus.device.holding[1]).toBe(0x000e);
+  });
+
+  test('does not take its own echo for the answer of a device that has just died', async () => {
+    bus.echoes = true;
+    bus.script.push(null, 'drop');
+    expect(await setBit11()).toMatch(/^Write not confirmed/);
+  });
+});
+
 describe('while two connections poll a slow device without a break', () => {
   let requests;
   beforeEach(async () => {
@@ -72,6 +124,12 @@ describe('while two connections poll a slow device without a break', () => {
     expect(await setBit11()).toBe('Write done');
     expect(requests[requests.indexOf('6@1') - 1]).toBe('3@1');
     expect(tcp.device.holding[1]).toBe(0x080f);
+  });
+
+  test('Stop during that read sends no write', async () => {
+    tcp.onRequest = ({ pdu }) => pdu[2] === 1 && app.clock.after(50, () => drive.session.stop());
+    expect(await setBit11()).toMatch(/^Write not sent/);
+    expect(tcp.device.holding[1]).toBe(0x000f);
   });
 
   test('a bit write that is held back leaves the link to the others', async () => {
