@@ -101,3 +101,27 @@ checkDrive('all ones is a value until the user marks it as not available', [], a
   await user.save();
   await user.seesIn(rowOf('direction'), 'n/a');
 });
+
+checkDrive('saving asks before a kind drops a formula', [], async (user) => {
+  await user.editRegister(rowOf('reference'), { Formula: 'x/10', Unit: 'Hz' });
+  await user.byId(rowOf('reference')).click();
+  await user.tap('More');
+  await user.choose('Show as', 'Bits');
+  await user.tap('Save');
+  await user.sees(/Unit: Hz\sFormula: x\/10/);
+  await user.tap('Cancel');
+  await user.choose('Show as', 'Named values');
+  await user.save();
+  await user.seesIn(rowOf('reference'), '42.5 Hz');
+});
+
+checkDrive('Save and next keeps to the rows that the table lists', [], async (user) => {
+  await user.editRegister(rowOf('control'), { Alias: 'Control word' });
+  await user.editRegister(rowOf('status'), { Alias: 'Status word' });
+  await user.tap(/^Search/);
+  await user.page.keyboard.type('word');
+  await user.byId(rowOf('control')).click();
+  await user.tap('Save and next');
+  await user.seesIn('Raw words', '0x0105');
+  assert.equal(await user.text('Save and next').count(), 0);
+});

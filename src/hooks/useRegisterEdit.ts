@@ -10,7 +10,7 @@ import {
   type RegisterPlace,
   usedFields,
 } from '../values/input/registerDraft';
-import { BLANK_REGISTER, type Row, rowAt, rowsOf } from '../values/registers/rows';
+import { BLANK_REGISTER, type Row, rowAt } from '../values/registers/rows';
 import { useConnectionChanges } from './useConnectionChanges';
 import { type Form, useForm } from './useForm';
 
@@ -22,18 +22,11 @@ export interface RegisterEdit {
   used: ReturnType<typeof usedFields>;
   /** The row as it would be after saving, so that the screen follows the typing. */
   drafted: Row;
-  /** The row that would follow it in the table. */
-  next: Row | undefined;
   save(settings: RegisterSettings): Promise<unknown>;
 }
 
 function placeOf({ blocks }: Connection, { block, address }: Row, { blockMode }: Draft): RegisterPlace {
   return { blocks, block: { ...block, displayMode: blockMode }, address };
-}
-
-function rowAfter({ blocks }: Connection, { block, address, width }: Row): Row | undefined {
-  const nextBlock = blocks.at(blocks.findIndex(({ id }) => id === block.id) + 1);
-  return rowAt(block, address + width) ?? (nextBlock && rowsOf(nextBlock)[0]);
 }
 
 export function useRegisterEdit(connection: Connection, row: Row): RegisterEdit {
@@ -55,5 +48,5 @@ export function useRegisterEdit(connection: Connection, row: Row): RegisterEdit 
       changeRegister(block.id, address, settings)(changeMode(saved)),
     );
   };
-  return { form, used: usedFields(draft, drafted.block), drafted, next: rowAfter(connection, drafted), save };
+  return { form, used: usedFields(draft, drafted.block), drafted, save };
 }

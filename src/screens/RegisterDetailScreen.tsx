@@ -6,7 +6,7 @@ import type { ScreenProps } from '../types/routes';
 import { type Row, rowAt } from '../values/registers/rows';
 
 export function RegisterDetailScreen({ route, navigation }: ScreenProps<'RegisterDetail'>): ReactNode {
-  const { connectionId, blockId, address } = route.params;
+  const { connectionId, blockId, address, query = '', isNamedOnly = false } = route.params;
   const connection = useConnection(connectionId);
   const [isNaming, setNaming] = useState(false);
   const block = connection?.blocks.find(({ id }) => id === blockId);
@@ -22,6 +22,7 @@ export function RegisterDetailScreen({ route, navigation }: ScreenProps<'Registe
       key={`${blockId} ${address}`}
       connection={connection}
       row={row}
+      filter={{ query, isNamedOnly }}
       startsTyping={isNaming}
       onNext={show}
     />

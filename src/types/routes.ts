@@ -17,7 +17,8 @@ export type Routes = {
   };
   PollTable: OfConnection;
   BlockEditor: OfConnection & { blockId?: string };
-  RegisterDetail: OfConnection & { blockId: string; address: number };
+  /** The table's filter says which row is next. */
+  RegisterDetail: OfConnection & { blockId: string; address: number; query?: string; isNamedOnly?: boolean };
   Diagnostics: OfConnection;
   LogExport: OfConnection;
   /** With an id it adds blocks to that connection. */

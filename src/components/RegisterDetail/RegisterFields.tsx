@@ -8,7 +8,7 @@ import { FieldPair, Fields } from '../forms/Fields';
 import { TextField } from '../forms/TextField';
 import { FormulaPreview } from './FormulaPreview';
 import { MeaningFields } from './MeaningFields';
-import { ModeField } from './ModeField';
+import { ModeField } from './modes/ModeField';
 
 interface Props {
   connectionId: string;

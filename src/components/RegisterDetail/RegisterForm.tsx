@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useNotify } from '../../hooks/useNotify';
 import { useRegisterEdit } from '../../hooks/useRegisterEdit';
 import type { Connection, RegisterSettings } from '../../types/model';
+import type { RowFilter } from '../../values/connections/rowFilter';
 import { unitTitle } from '../../values/connections/units';
 import { manualSpanText, placeText } from '../../values/registers/addressing';
 import { isWritable, type Row } from '../../values/registers/rows';
@@ -15,26 +16,31 @@ import { HeadBand } from '../ui/Bands';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
 import { BitLamps } from './BitLamps';
 import { History } from './History';
+import { lossQuestion } from './lossQuestion';
+import { nextRow } from './nextRow';
 import { NotAvailableOffer } from './NotAvailableOffer';
 import { RegisterFields } from './RegisterFields';
 
 interface Props {
   connection: Connection;
   row: Row;
+  filter: RowFilter;
   /** The alias takes the keyboard at once. */
   startsTyping: boolean;
   onNext(row: Row, wasRenamed: boolean): void;
 }
 
-export function RegisterForm({ connection, row, startsTyping, onNext }: Props): ReactNode {
+export function RegisterForm({ connection, row, filter, startsTyping, onNext }: Props): ReactNode {
   const notify = useNotify();
   const edit = useRegisterEdit(connection, row);
   const [writeSheet, openWriteSheet] = useWriteSheet(connection.id);
-  const { form, used, drafted, next } = edit;
+  const { form, used, drafted } = edit;
+  const next = nextRow(connection, drafted, filter);
   const { block, address } = row;
 
   const save = async (settings: RegisterSettings, ask: Ask): Promise<boolean> => {
-    if (!(await agrees(ask, hideQuestion(block, drafted.block)))) return false;
+    for (const question of [lossQuestion(edit), hideQuestion(block, drafted.block)])
+      if (!(await agrees(ask, question))) return false;
     await edit.save(settings);
     return true;
   };

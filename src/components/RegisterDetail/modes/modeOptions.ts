@@ -1,13 +1,13 @@
-import type { Cells } from '../../modbus/pdu/pdu';
-import type { Block, ModeId } from '../../types/model';
-import { spanText } from '../../values/registers/addressing';
+import type { Cells } from '../../../modbus/pdu/pdu';
+import type { Block, ModeId } from '../../../types/model';
+import { spanText } from '../../../values/registers/addressing';
 import {
   decodeValue,
   type DisplayMode,
   MODE_LIST,
   MODES,
   rawValueText,
-} from '../../values/registers/displayModes';
+} from '../../../values/registers/displayModes';
 
 export interface ModeChoice {
   /** The row's own. */
@@ -25,16 +25,20 @@ export interface ModeOption {
   isDisabled: boolean;
 }
 
+/** Floats come first in their width: they are looked for most, and so need no scrolling. */
+const MODE_IDS = [...MODE_LIST]
+  .sort((a, b) => a.words - b.words || Number(a.range !== null) - Number(b.range !== null))
+  .map(({ id }) => id);
+
 export function choiceLabel({ displayMode, blockMode }: ModeChoice): string {
   return displayMode ? MODES[displayMode].label : `As the block: ${MODES[blockMode].label}`;
 }
 
 export function modeOptions(block: Block, address: number, isForBlock: boolean): ModeOption[] {
   const offset = address - block.startAddress;
-  const ids = MODE_LIST.map(({ id }) => id);
   const choices = isForBlock
-    ? ids.map((blockMode) => ({ displayMode: null, blockMode }))
-    : [null, ...ids].map((displayMode) => ({ displayMode, blockMode: block.displayMode }));
+    ? MODE_IDS.map((blockMode) => ({ displayMode: null, blockMode }))
+    : [null, ...MODE_IDS].map((displayMode) => ({ displayMode, blockMode: block.displayMode }));
 
   return choices.map((choice) => {
     const mode = MODES[choice.displayMode ?? choice.blockMode];

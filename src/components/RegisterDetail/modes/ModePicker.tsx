@@ -2,15 +2,15 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { type LayoutChangeEvent, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
-import { colors } from '../../constants/colors';
-import { CORNER_RADIUS, DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../constants/metrics';
-import { useFeedState, usePoll } from '../../hooks/useAppState';
-import { useLastCells } from '../../hooks/useLastCells';
-import type { Row } from '../../values/registers/rows';
-import { Action } from '../ui/Action';
-import { Icon } from '../ui/Icon';
-import { SwitchPill } from '../ui/SwitchPill';
-import { layout, text } from '../ui/textStyles';
+import { colors } from '../../../constants/colors';
+import { CORNER_RADIUS, DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../../constants/metrics';
+import { useFeedState, usePoll } from '../../../hooks/useAppState';
+import { useLastCells } from '../../../hooks/useLastCells';
+import type { Row } from '../../../values/registers/rows';
+import { Action } from '../../ui/Action';
+import { Icon } from '../../ui/Icon';
+import { SwitchPill } from '../../ui/SwitchPill';
+import { layout, text } from '../../ui/textStyles';
 import { type ModeChoice, type ModeOption, modeOptions, optionValue } from './modeOptions';
 
 /** Shows that the list goes on above the current mode. */

@@ -3,12 +3,12 @@ import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { Provider as StoreProvider, useStore } from 'react-redux';
 
-import { colors } from '../../constants/colors';
-import type { Row } from '../../values/registers/rows';
-import { FieldFrame } from '../forms/FieldFrame';
-import { SELECT_BOX } from '../forms/SelectField';
-import { Icon } from '../ui/Icon';
-import { layout, text } from '../ui/textStyles';
+import { colors } from '../../../constants/colors';
+import type { Row } from '../../../values/registers/rows';
+import { FieldFrame } from '../../forms/FieldFrame';
+import { SELECT_BOX } from '../../forms/SelectField';
+import { Icon } from '../../ui/Icon';
+import { layout, text } from '../../ui/textStyles';
 import { choiceLabel, type ModeChoice } from './modeOptions';
 import { ModePicker } from './ModePicker';
 
