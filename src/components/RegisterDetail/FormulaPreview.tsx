@@ -12,6 +12,10 @@ export function FormulaPreview({ connectionId, row }: { connectionId: string; ro
   const { isCurrent } = useFeedState(connectionId, row.block.id);
   if (row.mode?.radix) return <FieldNote hint="Hex and binary show the raw word, without the formula." />;
   if (raw === NO_VALUE || !row.formula)
-    return <FieldNote hint="x is the raw value, as in x/10 or x*0.1-273.15" />;
+    return (
+      <FieldNote
+        hint={`x is the ${row.scaleRegister === null ? 'raw' : 'scaled'} value, as in x/10 or x*0.1-273.15`}
+      />
+    );
   return <FieldNote hint={`Preview: x = ${raw} gives ${result}${isCurrent ? '' : ' (not live)'}`} />;
 }

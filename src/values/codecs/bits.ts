@@ -1,5 +1,6 @@
 import type { Cells } from '../../modbus/pdu/pdu';
-import { decodeValue, encodeValue, patternText } from '../registers/displayModes';
+import type { ModeId } from '../../types/model';
+import { decodeValue, encodeValue, MODES, patternText } from '../registers/displayModes';
 import type { Row } from '../registers/rows';
 import { type Codec, isWholeRow } from './codec';
 import { NUMBER } from './number';
@@ -11,7 +12,9 @@ export const BITS: Codec = {
   isQuantity: false,
   isScalable: false,
   hasNames: true,
-  modeFor: (chosen) => (chosen.range && chosen.words <= 2 ? chosen : null),
+  // The top bit is no sign: 0x8000 is above 0x0001, and can be typed.
+  modeFor: ({ id, range, words }) =>
+    range && words <= 2 ? MODES[id.replace(/^int/, 'uint') as ModeId] : null,
   show({ mode, names }, { text }) {
     const pattern = Number(text);
     const lit = [...names].filter(([bit]) => isSet(pattern, Number(bit))).map(([, name]) => name);

@@ -44,3 +44,8 @@ test('with a formula, a picked name is written as its code and a typed number as
   ]);
   expect(plan(setpoint, '65535').errors[0]).toMatch(/holds 0 to 6553.5$/);
 });
+
+test('bits in a signed mode are written as they are shown, the top one too', () => {
+  const { value } = plan({ showAs: 'bits', displayMode: 'int32-cdab' }, '0x8000000F');
+  expect([value.request.values, newValuesText(value)]).toEqual([[0x000f, 0x8000], '0x8000000F']);
+});
