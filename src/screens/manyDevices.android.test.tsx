@@ -95,3 +95,16 @@ test('a serial line takes copies for slaves 1 to 247 only, and a block can be du
   await pickFor('Slave 7', 'Duplicate');
   await seesRows('U7.HR0 U7.HR0 U7.HR1 U7.HR1');
 });
+
+test('a block moves past the one that is listed beside it', async () => {
+  await user.launch();
+  await user.addRtu();
+  for (const start of [0, 10, 1]) await user.addBlock(start, 2);
+  await user.tap('Search');
+  await user.fill({ 'Alias or address': '1' });
+  await seesRows('U7.HR1 U7.HR1');
+  await pickFor('Slave 7', 'Move down');
+  const { store } = await globalThis.startedOnce.get('jobs');
+  const starts = () => store.getState().connections[0].blocks.map(({ startAddress }) => startAddress);
+  await waitFor(() => expect(starts()).toEqual([10, 1, 0]));
+});

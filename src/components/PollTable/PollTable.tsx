@@ -25,19 +25,19 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
   const navigation = useRoutes();
   const { id: connectionId, blocks } = connection;
   const view = useTableView(connection);
-  const { table, items, folded, toggleFold, follow, changeFilter } = view;
+  const { table, items, filter, folded, toggleFold, changeFilter } = view;
   const [isSearching, setSearching] = useState(false);
-  const [blockMenu, openBlockMenu] = useBlockMenu(connection, follow);
+  const [blockMenu, openBlockMenu] = useBlockMenu(connection, view);
   const [writeSheet, openWriteSheet] = useWriteSheet(connectionId);
 
   const toggleSearch = (): void => {
-    if (view.filter.query !== '') changeFilter({ query: '' });
+    if (filter.query !== '') changeFilter({ query: '' });
     setSearching(!isSearching);
   };
   const openDetail = useCallback(
     ({ block, address }: Row) =>
-      navigation.navigate('RegisterDetail', { connectionId, blockId: block.id, address }),
-    [navigation, connectionId],
+      navigation.navigate('RegisterDetail', { connectionId, blockId: block.id, address, ...filter }),
+    [navigation, connectionId, filter],
   );
   const renderRow = useCallback(
     (row: Row) => (

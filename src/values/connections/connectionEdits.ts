@@ -104,12 +104,12 @@ export function replaceBlock(blockId: string, settings: BlockSettings): Connecti
   return editBlock(blockId, ({ id }) => ({ ...settings, id, registers: {} }));
 }
 
-export function moveBlock(blockId: string, step: 1 | -1): ConnectionEdit {
+/** A negative number of places moves it up. */
+export function moveBlock(blockId: string, places: number): ConnectionEdit {
   return (connection) => {
     const from = connection.blocks.findIndex(({ id }) => id === blockId);
     const blocks = [...connection.blocks];
-    if (from >= 0 && blocks[from + step])
-      [blocks[from], blocks[from + step]] = [blocks[from + step], blocks[from]];
+    if (from >= 0 && blocks[from + places]) blocks.splice(from + places, 0, ...blocks.splice(from, 1));
     return { ...connection, blocks };
   };
 }

@@ -16,6 +16,7 @@ import { unitWord } from '../../../values/connections/describeTarget';
 import { unitSettings, unitTitle } from '../../../values/connections/units';
 import { type MenuItem, MenuSheet } from '../../dialogs/MenuSheet';
 import type { Ask } from '../../dialogs/useQuestion';
+import type { TableView } from '../list/useTableView';
 import { blockTitle } from './BlockHeader';
 
 export type BlockSheet = 'copy' | 'name';
@@ -24,12 +25,12 @@ interface Props {
   connection: Connection;
   block: Block;
   ask: Ask;
-  onMove(block: Block): void;
+  view: TableView;
   onSheet(sheet: BlockSheet): void;
   onClose(): void;
 }
 
-export function BlockMenu({ connection, block, ask, onMove, onSheet, onClose }: Props): ReactNode {
+export function BlockMenu({ connection, block, ask, view, onSheet, onClose }: Props): ReactNode {
   const changes = useConnectionChanges();
   const navigation = useRoutes();
   const attempt = useAttempt();
@@ -37,15 +38,17 @@ export function BlockMenu({ connection, block, ask, onMove, onSheet, onClose }: 
   const title = `${unitTitle(connection, block.unitId)} · ${blockTitle(block)}`;
   const unit = unitWord(connection.target.type).toLowerCase();
   const { name, isOff } = unitSettings(connection, block.unitId);
-  const position = connection.blocks.indexOf(block);
   const save = (edit: ConnectionEdit): Promise<boolean> =>
     attempt('save', () => changes.edit(connection.id, edit));
-  const move = (step: 1 | -1): void => {
-    onMove(block);
-    void save(moveBlock(block.id, step));
+  const [above, below] = [-1, 1].map(
+    (step): Block | undefined => view.listed[view.listed.indexOf(block) + step],
+  );
+  const movePast = (other: Block): void => {
+    view.follow(block);
+    void save(moveBlock(block.id, connection.blocks.indexOf(other) - connection.blocks.indexOf(block)));
   };
 
-  const items: (MenuItem | false)[] = [
+  const items: (MenuItem | undefined)[] = [
     {
       label: 'Edit',
       icon: 'pencil-outline',
@@ -59,12 +62,8 @@ export function BlockMenu({ connection, block, ask, onMove, onSheet, onClose }: 
       },
     },
     { label: `Copy to ${unit}s…`, icon: 'content-duplicate', run: () => onSheet('copy') },
-    position > 0 && { label: 'Move up', icon: 'arrow-up', run: () => move(-1) },
-    position < connection.blocks.length - 1 && {
-      label: 'Move down',
-      icon: 'arrow-down',
-      run: () => move(1),
-    },
+    above && { label: 'Move up', icon: 'arrow-up', run: () => movePast(above) },
+    below && { label: 'Move down', icon: 'arrow-down', run: () => movePast(below) },
     {
       label: `${name ? 'Rename' : 'Name'} ${unit} ${block.unitId}…`,
       icon: 'tag-outline',
@@ -86,5 +85,5 @@ export function BlockMenu({ connection, block, ask, onMove, onSheet, onClose }: 
       },
     },
   ];
-  return <MenuSheet title={title} items={items.filter((item) => item !== false)} onClose={onClose} />;
+  return <MenuSheet title={title} items={items.filter((item) => item !== undefined)} onClose={onClose} />;
 }

@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import type { Block, Connection } from '../../../types/model';
 import { useQuestion } from '../../dialogs/useQuestion';
+import type { TableView } from '../list/useTableView';
 import { BlockMenu, type BlockSheet } from './BlockMenu';
 import { CopySheet } from './CopySheet';
 import { UnitNameSheet } from './UnitNameSheet';
@@ -11,7 +12,7 @@ import { UnitNameSheet } from './UnitNameSheet';
 /** A block's menu and the dialogs that follow it: render the first part, and call the second. */
 export function useBlockMenu(
   connection: Connection,
-  onMove: (block: Block) => void,
+  view: TableView,
 ): [dialogs: ReactNode, open: (block: Block) => void] {
   const [shown, setShown] = useState<{ block: Block; what: 'menu' | BlockSheet } | null>(null);
   const [question, ask] = useQuestion();
@@ -29,7 +30,7 @@ export function useBlockMenu(
         {...common}
         block={block}
         ask={ask}
-        onMove={onMove}
+        view={view}
         onSheet={(sheet) => setShown({ block, what: sheet })}
       />
     ) : (

@@ -12,6 +12,8 @@ export interface TableView {
   table: RefObject<Table | null>;
   items: Item[];
   filter: RowFilter;
+  /** The blocks that the filter leaves. */
+  listed: Block[];
   /** Folded rows included. */
   matchCount: number;
   /** By block id. */
@@ -68,6 +70,7 @@ export function useTableView({ id, blocks, units }: Connection): TableView {
     table,
     items,
     filter,
+    listed: sections.map(({ block }) => block),
     matchCount: sections.reduce((sum, { rows }) => sum + rows.length, 0),
     folded,
     isAllFolded,
