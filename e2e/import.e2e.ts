@@ -19,12 +19,12 @@ async function importSixMeters(user, port) {
   }
   await user.tap('Preview');
   await user.sees(/refuses this block of 48/);
-  await user.fill({ 'Unit IDs': '1-6', 'Request limit': 40 });
+  await user.fill({ 'Unit IDs': '1-6', 'Request limit': 40, 'Float decimals': 2 });
   await user.sees('30 blocks, room for 500');
   await user.tap('Continue');
   await user.save();
   await user.toggle('Polling');
-  await user.seesIn('U1.IR0', /^2[23]\d(\.\d+)? V$/);
+  await user.seesIn('U1.IR0', /^2[23]\d\.\d\d V$/);
 }
 
 check('six meters go from a vendor’s file to live, named values in at most 25 taps', null, async (user) => {

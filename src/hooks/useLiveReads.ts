@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { visitDevice } from '../jobs/exploring/visit';
 import type { ReadOutcome } from '../modbus/client/client';
-import type { AdapterFailure, Unreachable } from '../modbus/messages/failure';
+import { type Failure, isFinalException } from '../modbus/messages/failure';
 import type { ConnectionSettings, ReadRange } from '../types/model';
 import { registerKey } from '../values/registers/addressing';
 import { useAttempt } from './useAttempt';
@@ -11,39 +11,59 @@ import { useJobs } from './useJobs';
 export interface LiveReads {
   /** Undefined until the range has been read. */
   outcomeOf(range: ReadRange): ReadOutcome | undefined;
+  /** When the oldest value was read. */
+  readAt: number | null;
   /** Why nothing can be read. */
-  failure: Unreachable | AdapterFailure | null;
+  failure: Failure | null;
   readAgain(): void;
 }
 
-interface Results extends Pick<LiveReads, 'failure'> {
+interface Results extends Pick<LiveReads, 'readAt'> {
   device: ConnectionSettings | null;
   round: number;
   outcomes: Partial<Record<string, ReadOutcome>>;
 }
 
-const NOTHING = { outcomes: {}, failure: null };
+const NOTHING = { outcomes: {}, readAt: null };
 
 const keyOf = (range: ReadRange): string => `${registerKey(range, range.startAddress)}+${range.quantity}`;
+const isOfLink = ({ kind }: Failure): boolean => kind === 'unreachable' || kind === 'adapter';
 
-/** Reads each range once, and again when the ranges change. It is no poll, and reaches no counter. */
+/** Some devices stay silent at an address that they lack, so silence counts only while there is nothing else. */
+function commonFailure(outcomes: Results['outcomes']): Failure | null {
+  const all = Object.values(outcomes);
+  const failures = all.flatMap((outcome) => (outcome?.ok === false ? outcome.failure : []));
+  const hasAnswered = failures.length < all.length || failures.some(isFinalException);
+  return failures.find((failure) => isOfLink(failure) || !hasAnswered) ?? null;
+}
+
+/** Reads each range once. It is no poll, and reaches no counter. */
 export function useLiveReads(device: ConnectionSettings | null, ranges: ReadRange[]): LiveReads {
   const jobs = useJobs();
   const attempt = useAttempt();
   const [results, setResults] = useState<Results>({ ...NOTHING, device, round: 0 });
   if (results.device !== device) setResults({ ...NOTHING, device, round: 0 });
+  const { outcomes, readAt, round } = results;
 
+  const note = (key: string, outcome: ReadOutcome): void => {
+    const at = outcome.ok ? jobs.services.clock.wall() : null;
+    setResults((last) => ({
+      ...last,
+      readAt: last.readAt ?? at,
+      outcomes: { ...last.outcomes, [key]: outcome },
+    }));
+  };
   const wanted = new Map(ranges.map((range) => [keyOf(range), range]));
+  const unread = [...wanted].filter(([key]) => !outcomes[key]);
   const readAll = useEffectEvent(async (signal: AbortSignal) => {
-    if (!device || wanted.size === 0) return;
+    if (!device || unread.length === 0) return;
     await visitDevice(jobs, device, signal, async (visit) => {
-      for (const [key, range] of wanted) {
-        const outcome = await visit.read(range);
+      let linkDown: ReadOutcome | null = null;
+      for (const [key, range] of unread) {
+        const outcome: ReadOutcome = linkDown ?? (await visit.read(range));
         if (signal.aborted) return;
-        const failure = outcome.ok ? null : outcome.failure;
-        if (failure?.kind === 'unreachable' || failure?.kind === 'adapter')
-          return setResults((last) => ({ ...last, ...NOTHING, failure }));
-        setResults((last) => ({ ...last, failure: null, outcomes: { ...last.outcomes, [key]: outcome } }));
+        if (!outcome.ok && isOfLink(outcome.failure)) linkDown = outcome;
+        note(key, outcome);
       }
     });
   });
@@ -52,11 +72,12 @@ export function useLiveReads(device: ConnectionSettings | null, ranges: ReadRang
     const leaving = new AbortController();
     void attempt('read the device', () => readAll(leaving.signal));
     return () => leaving.abort();
-  }, [attempt, device, keys, results.round]);
+  }, [attempt, device, keys, round]);
 
   return {
-    outcomeOf: (range) => results.outcomes[keyOf(range)],
-    failure: results.failure,
-    readAgain: () => setResults({ ...NOTHING, device, round: results.round + 1 }),
+    outcomeOf: (range) => outcomes[keyOf(range)],
+    readAt,
+    failure: unread.length === 0 ? commonFailure(outcomes) : null,
+    readAgain: () => setResults({ ...NOTHING, device, round: round + 1 }),
   };
 }

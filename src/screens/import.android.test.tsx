@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { user } from '../../tools/testing/appUser';
 import { pressBack } from '../../tools/testing/backButton';
@@ -20,11 +21,11 @@ async function pick(content, name = 'pump.csv') {
   await user.tap('Choose file');
 }
 
-async function startInPollTable() {
+async function startInPollTable(fields) {
   const { tcp, port } = await user.startDevice();
   tcp.device.holding.set([2301, 520], 100);
   await user.launch();
-  await user.addTcp(port);
+  await user.addTcp(port, fields);
   await user.tap('Import a map');
   return tcp;
 }
@@ -35,6 +36,7 @@ test('each answer shows what it would read, and a double tap adds the blocks onc
   tcp.onRequest = ({ pdu }) => codes.add(pdu[0]);
   await pick(MAP);
   await user.sees('23010 V');
+  expect(screen.queryByText(/multiply or divide/)).toBeNull();
   expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
   expect(user.field('Preview')).toBeDisabled();
   fireEvent.press(screen.getAllByRole('radio', { name: /23010 V/ })[0]);
@@ -69,7 +71,7 @@ test('a file that is too large, no map or unreadable gets its cause, and the nex
   await user.tap('Choose file');
   await user.sees('The provider is offline');
   await pick(MAP);
-  expect(await user.sees('2 questions to answer')).toBeTruthy();
+  expect(await user.sees('Pick an answer')).toBeTruthy();
 });
 
 test('Back from the editor and from the preview loses nothing, and 500 blocks are the most', async () => {
@@ -78,7 +80,6 @@ test('Back from the editor and from the preview loses nothing, and 500 blocks ar
   await user.fill({ 'Or paste cells': MAP.replaceAll(';', '\t') });
   await user.tap('Use these cells');
   await choose('radio', /HR100/);
-  await user.sees('1 question to answer');
   await choose('radio', /x\/10/);
   await user.tap('Preview');
   await user.fill({ 'Unit IDs': '1-251' });
@@ -109,4 +110,53 @@ test('a shared file cannot put the broadcast ID on a serial line', async () => {
   await user.fill({ 'Slave IDs': 7 });
   await user.tap('Add blocks');
   await user.seesIn('U7.HR0', 'Speed');
+});
+
+test('an answer holds for as long as its column does', async () => {
+  await user.launch();
+  await user.tap('Import');
+  await pick(MAP);
+  await choose('radio', /HR100/);
+  await choose('radio', /x\/10/);
+  await user.tap('Change columns');
+  await user.choose('Unit', 'None');
+  await user.seesNo(/Unit: “Unit”/);
+  expect(screen.getAllByRole('radio', { checked: true })).toHaveLength(2);
+  await user.choose('Address', '5. Factor');
+  await user.sees('Pick an answer');
+  expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
+});
+
+test('a silent unit gets advice', async () => {
+  const tcp = await startInPollTable({ Timeout: 100 });
+  tcp.chooseFault = () => 'drop';
+  await pick(MAP);
+  expect(await user.sees(/^Check the unit ID/)).toBeTruthy();
+});
+
+test('a map imported again asks before it replaces its blocks, and floats can be rounded', async () => {
+  const tcp = await startInPollTable();
+  tcp.device.holding.set([0x4364, 0x38db, 7]);
+  const preview = async () => {
+    await pick('Address;Name;Table;Type;Byte order\n0;Voltage;Holding;Float;ABCD\n2;Starts;Holding;U16;');
+    await user.tap('Preview');
+  };
+  await preview();
+  fireEvent(await screen.findByLabelText('Name or address'), 'focus');
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } });
+  await user.seesNo('Unit IDs');
+  DeviceEventEmitter.emit('keyboardDidHide', {});
+  await user.tap('Add blocks');
+  await user.tap('Table menu');
+  await user.pick('Import a map');
+  await preview();
+  await user.fill({ 'Float decimals': 1 });
+  await screen.findAllByDisplayValue('1');
+  await user.tap('Add blocks');
+  await user.sees(/already reads HR0–2 on unit 1/);
+  await user.tap('Replace');
+  await user.toggle('Polling');
+  await user.seesIn('U1.HR0', '228.2');
+  await user.seesIn('U1.HR2', '7');
+  expect(screen.getAllByTestId('U1.HR0')).toHaveLength(1);
 });

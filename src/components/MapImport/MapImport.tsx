@@ -6,12 +6,14 @@ import { AboveKeyboard } from '../forms/Fields';
 import { OtherMap } from './OtherMap';
 import { OwnMapStep } from './OwnMapStep';
 import { SourceStep } from './SourceStep';
+import { useFinish } from './useFinish';
 
 /** With a connection it adds blocks to it. Without one it leads to the editor of a new one. */
 export function MapImport({ connection }: { connection: Connection | undefined }): ReactNode {
   const [pasted, setPasted] = useState('');
   const [opened, setOpened] = useState<(OpenedMap & { fileName: string | null }) | null>(null);
-  const shared = { connection, fileName: opened?.fileName ?? null, onBack: () => setOpened(null) };
+  const [question, onFinish] = useFinish(connection);
+  const shared = { connection, fileName: opened?.fileName ?? null, onBack: () => setOpened(null), onFinish };
   return (
     <AboveKeyboard>
       {!opened && (
@@ -23,6 +25,7 @@ export function MapImport({ connection }: { connection: Connection | undefined }
       )}
       {opened?.kind === 'own' && <OwnMapStep map={opened.map} {...shared} />}
       {opened?.kind === 'other' && <OtherMap sheets={opened.sheets} {...shared} />}
+      {question}
     </AboveKeyboard>
   );
 }

@@ -1,64 +1,43 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { MapSheet } from '../../maps/columns/mapSheet';
-import { draftMap } from '../../maps/import/draft';
-import type { Answers } from '../../maps/import/questions';
 import type { ConnectionSettings } from '../../types/model';
 import { countText } from '../../values/numbers/counts';
 import { MapBand, type OpenedProps } from './MapBand';
-import { type Picks, PreviewStep, UNTOUCHED } from './preview/PreviewStep';
+import { type Picks, UNTOUCHED } from './preview/picks';
+import { PreviewStep } from './preview/PreviewStep';
 import { QuestionsStep } from './questions/QuestionsStep';
 import { SheetFields } from './questions/SheetFields';
 import { useBackStep } from './useBackStep';
-import { useFinish } from './useFinish';
+import { useSheets } from './useSheets';
 
 /** Someone else's map: first the questions, then the preview. Going back and forth loses nothing. */
 export function OtherMap(props: OpenedProps & { sheets: MapSheet[] }): ReactNode {
-  const { connection, fileName } = props;
-  const [sheets, setSheets] = useState(props.sheets);
-  const [sheetIndex, setSheetIndex] = useState(0);
-  const [answers, setAnswers] = useState<Answers>({});
-  const [device, setDevice] = useState<ConnectionSettings | null>(connection ?? null);
-  const [picks, setPicks] = useState<Picks>(UNTOUCHED);
+  const { connection = null, fileName } = props;
+  const sheets = useSheets(props.sheets);
+  const { draft, answers, index } = sheets;
+  const [device, setDevice] = useState<ConnectionSettings | null>(connection);
+  const [picksBySheet, setPicksBySheet] = useState<Partial<Record<number, Picks>>>({});
   const [isPreview, setPreview] = useState(false);
-  const finish = useFinish(connection);
 
-  const hasWork =
-    sheets !== props.sheets ||
-    Object.keys(answers).length > 0 ||
-    picks !== UNTOUCHED ||
-    device !== (connection ?? null);
+  const hasWork = sheets.isTouched || Object.keys(picksBySheet).length > 0 || device !== connection;
   const question = useBackStep(hasWork && !isPreview, isPreview ? () => setPreview(false) : props.onBack);
 
-  const sheet = sheets[sheetIndex];
-  const draft = useMemo(() => draftMap(sheet), [sheet]);
-  // An answer holds only for the cells that it was given for.
-  const chooseSheet = (index: number): void => {
-    if (index === sheetIndex) return;
-    setSheetIndex(index);
-    setAnswers({});
-    setPicks({ ...picks, unticked: UNTOUCHED.unticked });
-  };
-  const changeColumns = (changed: MapSheet): void => {
-    setSheets(sheets.map((other) => (other === sheet ? changed : other)));
-    setAnswers({});
-  };
-
+  const changePicks = (changes: Partial<Picks>): void =>
+    setPicksBySheet((last) => ({ ...last, [index]: { ...UNTOUCHED, ...last[index], ...changes } }));
+  const name = fileName?.replace(/\.\w+$/, '') ?? '';
   return (
     <>
       {isPreview && draft.ok ? (
         <PreviewStep
           draft={draft.value}
           answers={answers}
-          connection={connection}
+          connection={props.connection}
           device={device}
-          picks={picks}
-          onChange={(changes) => setPicks((last) => ({ ...last, ...changes }))}
+          picks={picksBySheet[index] ?? UNTOUCHED}
+          onChange={changePicks}
           onFinish={(blocks) =>
-            finish(
-              { blocks },
-              { ...device, name: fileName?.replace(/\.\w+$/, '') ?? '', defaultUnit: blocks[0].unitId },
-            )
+            props.onFinish({ blocks }, { ...device, name, defaultUnit: blocks[0].unitId })
           }
         />
       ) : (
@@ -66,19 +45,13 @@ export function OtherMap(props: OpenedProps & { sheets: MapSheet[] }): ReactNode
           draft={draft}
           answers={answers}
           device={device}
-          isSaved={connection !== undefined}
-          onAnswers={setAnswers}
+          isSaved={connection !== null}
+          onAnswer={sheets.answer}
           onDevice={setDevice}
           onDone={() => setPreview(true)}
         >
-          <MapBand fileName={fileName} detail={countText(sheet.rows.length, 'row')} />
-          <SheetFields
-            sheets={sheets}
-            index={sheetIndex}
-            hasError={!draft.ok}
-            onChoose={chooseSheet}
-            onChange={changeColumns}
-          />
+          <MapBand fileName={fileName} detail={countText(sheets.all[index].rows.length, 'row')} />
+          <SheetFields sheets={sheets} />
         </QuestionsStep>
       )}
       {question}

@@ -17,7 +17,6 @@ import { MapBand, type OpenedProps } from './MapBand';
 import { SkippedLine } from './SkippedLine';
 import { parseUnits, UnitsField, unitsLabel } from './UnitsField';
 import { useBackStep } from './useBackStep';
-import { useFinish } from './useFinish';
 
 /** A name that the app made from the target goes with it. */
 function withoutTarget({ target, ...settings }: Partial<ConnectionSettings>): Partial<ConnectionSettings> {
@@ -35,10 +34,10 @@ function onUnits({ blocks, units = {}, ...rest }: ConnectionContents, unitIds: n
 }
 
 /** A file in the app's own format needs no answers. A whole, shared connection goes straight to the editor. */
-export function OwnMapStep({ map, connection, fileName, onBack }: OpenedProps & { map: OwnMap }): ReactNode {
+export function OwnMapStep(props: OpenedProps & { map: OwnMap }): ReactNode {
+  const { map, connection, fileName, onBack, onFinish } = props;
   const { settings, contents, skipped } = map;
   const question = useBackStep(false, onBack);
-  const finishWith = useFinish(connection);
   const lacksUsb = !useSupportsUsb() && !connection && settings.target?.type === 'rtu';
   const known = lacksUsb ? withoutTarget(settings) : settings;
   const { target, defaultUnit = 1 } = connection ?? known;
@@ -50,8 +49,8 @@ export function OwnMapStep({ map, connection, fileName, onBack }: OpenedProps & 
 
   const finish = (): void => {
     if (!units.ok) return;
-    if (!isOneUnit || units.value.join() === fileUnits.join()) void finishWith(contents, known);
-    else void finishWith(onUnits(contents, units.value), { ...known, defaultUnit: units.value[0] });
+    if (!isOneUnit || units.value.join() === fileUnits.join()) void onFinish(contents, known);
+    else void onFinish(onUnits(contents, units.value), { ...known, defaultUnit: units.value[0] });
   };
   const skipIfWhole = useEffectEvent(() => {
     if (!connection && known.target && skipped.length === 0 && contents.blocks.length <= MAX_BLOCKS) finish();

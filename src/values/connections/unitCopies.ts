@@ -2,7 +2,7 @@ import { MAX_BLOCKS } from '../../constants/limits';
 import type { Block, Connection, ReadRange } from '../../types/model';
 import { accept, type Parsed, reject } from '../input/parsed';
 import { countText } from '../numbers/counts';
-import { placeText, sameRange } from '../registers/addressing';
+import { overlap, placeText, sameRange } from '../registers/addressing';
 import { TOO_MANY_BLOCKS } from './connectionEdits';
 import { unitWord } from './describeTarget';
 import { shortList } from './shortList';
@@ -13,14 +13,6 @@ export interface UnitCopies {
   blocks: Block[];
   /** What will be added, and what will not. */
   summary: string;
-}
-
-function overlap(a: ReadRange, b: ReadRange): boolean {
-  return (
-    a.functionCode === b.functionCode &&
-    a.startAddress < b.startAddress + b.quantity &&
-    b.startAddress < a.startAddress + a.quantity
-  );
 }
 
 function scaleRegistersOf(block: Block): ReadRange[] {

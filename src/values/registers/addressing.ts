@@ -64,3 +64,12 @@ export function sameRange(a: ReadRange, b: ReadRange): boolean {
     a.quantity === b.quantity
   );
 }
+
+/** Whether they have an address of one table in common, whatever their units. */
+export function overlap(a: ReadRange, b: ReadRange): boolean {
+  return (
+    a.functionCode === b.functionCode &&
+    a.startAddress < b.startAddress + b.quantity &&
+    b.startAddress < a.startAddress + a.quantity
+  );
+}

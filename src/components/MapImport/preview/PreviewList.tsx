@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../../constants/metrics';
+import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import type { MapPreview, PreviewRow } from '../../../maps/import/preview';
 import type { SkippedRow } from '../../../maps/tables/sheet';
 import { FORM_SCROLLING } from '../../forms/Fields';
@@ -25,6 +26,7 @@ interface Props {
 
 export function PreviewList({ preview, unticked, onChange, children }: Props): ReactNode {
   const [search, setSearch] = useState('');
+  const [isInSearch, setInSearch] = useState(false);
   const [showsSkipped, setShowsSkipped] = useState(preview.rows.length === 0);
   const sought = useDeferredValue(search);
   const found = useMemo(() => searchPreview(preview, sought), [preview, sought]);
@@ -36,11 +38,13 @@ export function PreviewList({ preview, unticked, onChange, children }: Props): R
     for (const { line } of rows) lines[isTicked ? 'delete' : 'add'](line);
     onChange(lines);
   };
+  // Under the fields, the keyboard would cover the matches.
+  const isTyping = useIsKeyboardOpen() && isInSearch;
   const head = (
     <>
-      {children}
+      <View style={isTyping && styles.hidden}>{children}</View>
       <View style={styles.search}>
-        <View style={styles.field}>
+        <View style={styles.field} onFocus={() => setInSearch(true)} onBlur={() => setInSearch(false)}>
           <SearchField label="Name or address" value={search} onChange={setSearch} />
         </View>
         <Action
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.side,
     paddingTop: space.small,
   },
+  hidden: { display: 'none' },
   field: { flexGrow: 1, flexBasis: 180 },
 });

@@ -5,7 +5,8 @@ import { space } from '../../../constants/metrics';
 import type { LiveReads } from '../../../hooks/useLiveReads';
 import { blocksFor } from '../../../maps/blocksFor';
 import type { MapValue } from '../../../maps/mapValue';
-import { describeFailure } from '../../../modbus/messages/failure';
+import type { Failure } from '../../../modbus/messages/failure';
+import { hex } from '../../../modbus/pdu/bytes';
 import type { Block } from '../../../types/model';
 import { accept, type Parsed, reject } from '../../../values/input/parsed';
 import { type Row, rowAt } from '../../../values/registers/rows';
@@ -30,11 +31,16 @@ export function exampleOf(value: MapValue, unitId: number): Example {
   return { value, row, blocks };
 }
 
+/** Most answers are wrong ones, so a read that fails is no fault here. */
+function briefCause(failure: Failure): string {
+  return failure.kind === 'exception' ? `exception ${hex(failure.code, 2)}` : 'no answer';
+}
+
 /** What the Poll Table would show. */
 function liveText({ row, blocks }: Example, { outcomeOf }: LiveReads): Parsed<string> {
   const own = outcomeOf(row.block);
   if (!own || !blocks.every(outcomeOf)) return accept('…');
-  if (!own.ok) return reject(describeFailure(own.failure));
+  if (!own.ok) return reject(briefCause(own.failure));
   const cycle = new CycleReads(new Readers(blocks));
   const [peers] = blocks.map((block) => {
     const outcome = outcomeOf(block);
@@ -52,7 +58,7 @@ export function ExampleLine({ example, reads }: { example: Example; reads: LiveR
       <Text
         style={[text.detail, layout.shrink]}
       >{`${placeOf(example.value)} ${shortName(alias, LONGEST_NAME)}`}</Text>
-      <Text style={[shown.ok ? text.mono : text.failure, styles.value]}>
+      <Text style={[shown.ok ? text.mono : text.detail, styles.value]}>
         {shown.ok ? shown.value : shown.error}
       </Text>
     </View>

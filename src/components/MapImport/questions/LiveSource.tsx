@@ -8,11 +8,12 @@ import { adviseOn } from '../../../modbus/messages/advice';
 import { describeFailure } from '../../../modbus/messages/failure';
 import type { ConnectionSettings } from '../../../types/model';
 import { describeTarget, unitWord } from '../../../values/connections/describeTarget';
+import { timeText } from '../../../values/numbers/durations';
 import { Action } from '../../ui/Action';
 import { Banner } from '../../ui/Banner';
 import { RowButton } from '../../ui/ListRow';
 import { OfflineBanner } from '../../ui/OfflineBanner';
-import { layout, text } from '../../ui/textStyles';
+import { text } from '../../ui/textStyles';
 import { DeviceSheet } from './DeviceSheet';
 
 interface Props {
@@ -23,7 +24,7 @@ interface Props {
 }
 
 /** Where the values beside the answers come from. */
-export function LiveSource({ reads: { failure, readAgain }, ...props }: Props): ReactNode {
+export function LiveSource({ reads: { failure, readAt, readAgain }, ...props }: Props): ReactNode {
   const { device } = props;
   const [isEditing, setEditing] = useState(false);
   const edit = (): void => setEditing(true);
@@ -31,11 +32,14 @@ export function LiveSource({ reads: { failure, readAgain }, ...props }: Props): 
     <>
       {device ? (
         <View style={styles.line}>
-          <Text style={[text.detail, layout.fill]}>
+          <Text style={[text.detail, styles.words]}>
             {`Values from ${describeTarget(device.target)}, ${unitWord(device.target.type).toLowerCase()} ${device.defaultUnit}`}
+            {readAt !== null && `, read at ${timeText(readAt)}`}
           </Text>
-          <Action label="Change" accessibilityLabel="Change device" onPress={edit} />
-          <RowButton icon="refresh" label="Read again" onPress={readAgain} />
+          <View style={styles.actions}>
+            <Action label="Change" accessibilityLabel="Change device" onPress={edit} />
+            <RowButton icon="refresh" label="Read again" onPress={readAgain} />
+          </View>
         </View>
       ) : (
         <Banner
@@ -63,5 +67,7 @@ export function LiveSource({ reads: { failure, readAgain }, ...props }: Props): 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.side },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.side },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  actions: { flexDirection: 'row' },
 });

@@ -1,27 +1,21 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { type MapSheet, withRole } from '../../../maps/columns/mapSheet';
+import { withRole } from '../../../maps/columns/mapSheet';
 import { ROLE_LABELS, ROLES } from '../../../maps/columns/roles';
 import { Fields } from '../../forms/Fields';
 import { FoldedFields } from '../../forms/FoldedFields';
 import { type Choice, SelectField } from '../../forms/SelectField';
 import { shortName } from '../../ui/shortName';
 import { text } from '../../ui/textStyles';
+import type { Sheets } from '../useSheets';
 
 const LONGEST_CELL = 24;
 
-interface Props {
-  sheets: MapSheet[];
-  index: number;
-  hasError: boolean;
-  onChoose(index: number): void;
-  onChange(sheet: MapSheet): void;
-}
-
 /** Which sheet is read, and which of its columns holds what. */
-export function SheetFields({ sheets, index, hasError, onChoose, onChange }: Props): ReactNode {
-  const sheet = sheets[index];
+export function SheetFields({ sheets }: { sheets: Sheets }): ReactNode {
+  const { all, index } = sheets;
+  const sheet = all[index];
   const columns = sheet.columns.map(({ heading, examples }, at) => ({
     value: at,
     // Numbered, as headings may repeat or be missing.
@@ -39,18 +33,18 @@ export function SheetFields({ sheets, index, hasError, onChoose, onChange }: Pro
 
   return (
     <Fields>
-      {sheets.length > 1 && (
+      {all.length > 1 && (
         <SelectField
           label="Sheet"
-          choices={sheets.map(({ name }, at) => ({ value: at, label: name }))}
+          choices={all.map(({ name }, at) => ({ value: at, label: name }))}
           value={index}
           error={undefined}
           refusals={0}
-          onChange={onChoose}
+          onChange={sheets.choose}
         />
       )}
       <Text style={text.detail}>{summary.join(' · ')}</Text>
-      <FoldedFields label="Change columns" startsOpen={false} hasError={hasError}>
+      <FoldedFields label="Change columns" startsOpen={false} hasError={!sheets.draft.ok}>
         {roles.map(({ role, label, column }) => (
           <SelectField
             key={role}
@@ -60,7 +54,7 @@ export function SheetFields({ sheets, index, hasError, onChoose, onChange }: Pro
             value={column?.value ?? null}
             error={undefined}
             refusals={0}
-            onChange={(chosen) => onChange(withRole(sheet, role, chosen))}
+            onChange={(chosen) => sheets.changeColumns(withRole(sheet, role, chosen))}
           />
         ))}
       </FoldedFields>
