@@ -160,3 +160,28 @@ test('a map imported again asks before it replaces its blocks, and floats can be
   await user.seesIn('U1.HR2', '7');
   expect(screen.getAllByTestId('U1.HR0')).toHaveLength(1);
 });
+
+test('the editor moves imported blocks with the default unit, and leaves none on unit 0 of an RTU line', async () => {
+  await user.launch();
+  await user.tap('Import');
+  await pick('table,address,name,mode\nHR,0,Speed,uint16');
+  const saveOverRtu = async (unitIds, blocks) => {
+    await user.fill({ 'Unit IDs': unitIds });
+    await user.sees(`${blocks}, room for 500`);
+    await user.tap('Continue');
+    await user.fill({ Host: '127.0.0.1', 'Default unit ID': 5 });
+    await user.choose('Framing', 'RTU over TCP');
+    await user.sees(/^For a serial converter/);
+    await user.tap('Save');
+  };
+  await saveOverRtu('3 255', '2 blocks');
+  await user.sees(/First move or delete the blocks on ID 255/);
+  pressBack();
+  await user.tap('Discard');
+  await user.seesNo('Save');
+  await saveOverRtu('0', '1 block');
+  await user.sees('RTU cannot read unit 0.');
+  expect(screen.queryByText(/^Keep on/)).toBeNull();
+  await user.tap('Move');
+  await user.seesIn('U5.HR0', 'Speed');
+});

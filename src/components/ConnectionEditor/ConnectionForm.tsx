@@ -3,10 +3,12 @@ import { type ReactNode, useRef } from 'react';
 import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
 import { useRoutes } from '../../hooks/useRoutes';
+import { isSlaveId } from '../../modbus/framing/rtu';
+import { framingOf } from '../../modbus/link/route';
 import type { Connection, ConnectionContents, ConnectionSettings, Target } from '../../types/model';
-import { blocksOnDefaultUnit, changeSettings } from '../../values/connections/connectionEdits';
+import { blocksOnDefaultUnit, changeSettings, newConnection } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
-import { checkConnection, connectionDraft } from '../../values/input/connectionForm';
+import { checkConnection, connectionDraft, DEFAULT_UNIT } from '../../values/input/connectionForm';
 import { countText } from '../../values/numbers/counts';
 import type { Ask, Question } from '../dialogs/useQuestion';
 import { Editor } from '../forms/Editor';
@@ -25,31 +27,37 @@ interface Props {
   contents: ConnectionContents | undefined;
 }
 
-function moveQuestion(connection: Connection, newUnit: number): Question | null {
+function moveQuestion(connection: Connection, { target, defaultUnit }: ConnectionSettings): Question | null {
   const count = blocksOnDefaultUnit(connection).length;
-  if (count === 0 || newUnit === connection.defaultUnit) return null;
-  const unit = unitWord(connection.target.type).toLowerCase();
-  return {
-    title: `Move ${countText(count, 'block')} to ${unit} ${newUnit}?`,
-    message: `Otherwise reads and writes there keep going to ${unit} ${connection.defaultUnit}.`,
-    yes: 'Move',
-    no: `Keep on ${unit} ${connection.defaultUnit}`,
-  };
+  if (count === 0 || defaultUnit === connection.defaultUnit) return null;
+  const unit = unitWord(target.type).toLowerCase();
+  const old = `${unit} ${connection.defaultUnit}`;
+  const move = { title: `Move ${countText(count, 'block')} to ${unit} ${defaultUnit}?`, yes: 'Move' };
+  return framingOf(target) === 'rtu' && !isSlaveId(connection.defaultUnit)
+    ? { ...move, message: `RTU cannot read ${old}.` }
+    : { ...move, message: `Otherwise reads and writes there keep going to ${old}.`, no: `Keep on ${old}` };
 }
 
 export function ConnectionForm({ type, connection, known, contents }: Props): ReactNode {
   const navigation = useRoutes();
   const savedId = useRef('');
   const changes = useConnectionChanges();
-  const form = useForm(connectionDraft(type, connection ?? known), checkConnection);
+  const { defaultUnit = DEFAULT_UNIT } = connection ?? known;
+  const unitIds = (connection ?? contents)?.blocks.map(({ unitId }) => unitId);
+  const otherUnitIds = unitIds?.filter((unitId) => unitId !== defaultUnit);
+  const form = useForm(connectionDraft(type, connection ?? known), (draft) =>
+    checkConnection(draft, otherUnitIds),
+  );
 
   const save = async (settings: ConnectionSettings, ask: Ask): Promise<boolean> => {
-    const question = connection && moveQuestion(connection, settings.defaultUnit);
+    const before = connection ?? newConnection({ ...settings, defaultUnit }, 0, contents);
+    const question = moveQuestion(before, settings);
     const answer = question ? await ask(question) : 'no';
     if (answer === 'cancel') return false;
+    const edit = changeSettings(settings, answer === 'yes');
     const saved = await (connection
-      ? changes.edit(connection.id, changeSettings(settings, answer === 'yes'))
-      : changes.add(settings, contents));
+      ? changes.edit(connection.id, edit)
+      : changes.add(settings, edit(before)));
     savedId.current = saved.id;
     return true;
   };
@@ -61,7 +69,7 @@ export function ConnectionForm({ type, connection, known, contents }: Props): Re
 
   return (
     <Editor form={form} save={save} leave={contents && showImported}>
-      {contents && <ImportNotice contents={contents} />}
+      {contents && <ImportNotice type={type} contents={contents} />}
       <Fields>
         <TextField label="Name" hint="Optional" {...form.bind('name')} />
         {type === 'tcp' ? <TcpFields form={form} /> : <RtuFields form={form} />}

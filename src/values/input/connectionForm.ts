@@ -7,6 +7,7 @@ import { parseEndpoint } from './typedHost';
 import { parseInteger } from './typedNumber';
 import { parseLabel } from './typedText';
 
+export const DEFAULT_UNIT = 1;
 const UNIT_BOUNDS: Record<FramingName, Bounds> = { mbap: TCP_UNIT, rtu: RTU_UNIT };
 
 /** In an RTU frame, over any link, 0 means every slave. */
@@ -41,7 +42,7 @@ const NEW_CONNECTION: Omit<ConnectionDraft, 'type' | 'framing'> = {
   parity: 'N',
   stopBits: 1,
   timeoutMs: '1000',
-  defaultUnit: '1',
+  defaultUnit: String(DEFAULT_UNIT),
   settleMs: '0',
   gapMs: '0',
 };
@@ -55,7 +56,7 @@ export function connectionDraft(type: Target['type'], known: Partial<ConnectionS
     ...(target?.type === 'tcp' && { host: target.host, port: String(target.port) }),
     ...(target?.type === 'rtu' && { ...target, baud: String(target.baud) }),
     type,
-    framing: type === 'rtu' || (target?.type === 'tcp' && target.framing) ? 'rtu' : 'mbap',
+    framing: (target?.type === 'tcp' && target.framing) || 'mbap',
     name: target ? typedName({ name, target, defaultUnit: Number(text('defaultUnit')) }) : name,
     timeoutMs: text('timeoutMs'),
     defaultUnit: text('defaultUnit'),
@@ -89,17 +90,27 @@ function checkTarget(draft: ConnectionDraft): Checked<Target> {
   };
 }
 
-export function checkConnection(draft: ConnectionDraft): Checked<ConnectionSettings> {
+/** `keptUnitIds` are those whose blocks stay where they are, whatever the default unit becomes. */
+export function checkConnection(
+  draft: ConnectionDraft,
+  keptUnitIds: number[] = [],
+): Checked<ConnectionSettings> {
+  const unitIds = UNIT_BOUNDS[draft.type === 'rtu' ? 'rtu' : draft.framing];
   const target = checkTarget(draft);
   const rest = checkFields({
     name: parseLabel(draft.name),
     timeoutMs: parseInteger(draft.timeoutMs, TIMEOUT_MS),
-    defaultUnit: parseInteger(draft.defaultUnit, UNIT_BOUNDS[draft.framing]),
+    defaultUnit: parseInteger(draft.defaultUnit, unitIds),
     settleMs: parseInteger(draft.settleMs.trim() || '0', WAIT_MS),
     gapMs: parseInteger(draft.gapMs.trim() || '0', WAIT_MS),
   });
   if (!target.ok || !rest.ok) {
     return { ok: false, errors: { ...(!target.ok && target.errors), ...(!rest.ok && rest.errors) } };
+  }
+  const stray = keptUnitIds.find((unitId) => unitId < unitIds.min || unitId > unitIds.max);
+  if (stray !== undefined) {
+    const error = `RTU takes IDs from ${unitIds.min} to ${unitIds.max}. First move or delete the blocks on ID ${stray}.`;
+    return { ok: false, errors: { [draft.type === 'tcp' ? 'framing' : 'defaultUnit']: error } };
   }
   const name = rest.value.name || defaultName(target.value, rest.value.defaultUnit);
   return { ok: true, value: { ...rest.value, name, target: target.value } };
