@@ -4,7 +4,7 @@ import { isIdentityCode, isRead, isWrite } from '../pdu/pdu';
 import { Carrier, DROPPED, type Pacing } from './carrier';
 import { chooseCheck } from './checkRead';
 import { Alarm, type Clock } from './clock';
-import type { Exchange } from './exchange';
+import type { Exchange, LinkUser } from './exchange';
 import { DOUBTFUL, ReplySorter } from './replySorter';
 import type { Route } from './route';
 import type { Response } from './transport';
@@ -32,6 +32,8 @@ export class StepKeeper {
   private readonly units: Partial<Record<number, UnitHabits>> = {};
   private readonly quiet: Alarm;
   private request: Exchange | null = null;
+  /** The search whose silences make the request need checks. They are its own, and their failure is too. */
+  private search: LinkUser | null = null;
   private steps = 0;
   /** Set once the request has got a doubtful reply: how long its own could still take. */
   private quietMs = 0;
@@ -58,6 +60,8 @@ export class StepKeeper {
 
   run(request: Exchange): void {
     this.request = request;
+    const mayFollowSearch = this.hasUnanswered && !request.user.triesFirst && isRead(request.pdu[0]);
+    this.search = mayFollowSearch ? this.record.searchBefore(request) : null;
     this.steps = this.quietMs = 0;
     this.giveUpAt = Infinity;
     this.step(request);
@@ -104,7 +108,7 @@ export class StepKeeper {
     const habits = this.habitsOf(request);
     const { answered, provenChecks: proven, twinFirst } = habits;
     const read = chooseCheck({ pdu, answered, proven, twinFirst, isAwake, owed: this.record.owedBy(unitId) });
-    const check = { unitId, pdu: read, isCheck: true, user, timeoutMs, sent: false };
+    const check = { unitId, pdu: read, isCheck: true, user: this.search ?? user, timeoutMs, sent: false };
     if (!this.carrier.needsProof(check)) return this.carrier.carry(check);
     habits.missedCheck();
     this.step(request);
@@ -137,8 +141,12 @@ export class StepKeeper {
 
   private afterCheck(request: Exchange, response: Response): void {
     if (response.ok || isFinalException(response.failure)) this.step(request, true);
-    else if (response.sent && this.quietMs > 0 && this.habitsOf(request).ignoresChecks) this.step(request);
+    else if (response.sent && this.outlivesMissedCheck(request)) this.step(request);
     else this.finish({ ...response, sent: request.sent, ofCheck: response.sent });
+  }
+
+  private outlivesMissedCheck(request: Exchange): boolean {
+    return this.search !== null || (this.quietMs > 0 && this.habitsOf(request).ignoresChecks);
   }
 
   private learnFrom(exchange: Exchange, response: Response): void {

@@ -70,13 +70,17 @@ export class Unanswered {
 
   /** What a frame from this unit may be the reply to, oldest first. */
   owedBy(unitId: number): Request[] {
-    return this.entries
-      .filter((entry) => !entry.writtenOff && mayAnswerAs(entry, unitId))
-      .map((entry) => entry.request);
+    return this.entriesOwedBy(unitId).map((entry) => entry.request);
   }
 
-  hasLookalike({ unitId, pdu }: Request): boolean {
-    return this.owedBy(unitId).some((owed) => repliesLookAlike(owed.pdu, pdu));
+  hasLookalike(request: Request): boolean {
+    return this.lookalikesOf(request).length > 0;
+  }
+
+  /** The search that has left every request whose reply would look like this one's. */
+  searchBefore(request: Request): LinkUser | null {
+    const users = this.lookalikesOf(request).map(({ user }) => user);
+    return users.every((user) => user?.triesFirst) ? (users.at(-1) ?? null) : null;
   }
 
   hasId(id: number): boolean {
@@ -118,6 +122,14 @@ export class Unanswered {
       if (entry.request.unitId === unitId) entry.writtenOff = true;
       else if (mayAnswerAs(entry, unitId)) entry.passedBy.push(unitId);
     }
+  }
+
+  private entriesOwedBy(unitId: number): Entry[] {
+    return this.entries.filter((entry) => !entry.writtenOff && mayAnswerAs(entry, unitId));
+  }
+
+  private lookalikesOf({ unitId, pdu }: Request): Entry[] {
+    return this.entriesOwedBy(unitId).filter(({ request }) => repliesLookAlike(request.pdu, pdu));
   }
 
   private settleFirst(count: number, unitId: number): void {
