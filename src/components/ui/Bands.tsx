@@ -58,10 +58,16 @@ export function HeadBand({ icon, title, detail, status, children }: HeadProps): 
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.side, backgroundColor: colors.band },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.side,
+    paddingRight: space.medium,
+    backgroundColor: colors.band,
+  },
   section: { minHeight: 40 },
   words: { flex: 1, paddingVertical: space.tight, paddingRight: space.small },
-  head: { paddingVertical: space.small, paddingRight: space.medium, gap: space.medium },
+  head: { paddingVertical: space.small, gap: space.medium },
   circle: {
     width: 44,
     height: 44,
