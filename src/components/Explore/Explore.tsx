@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { SearchPlan } from '../../maps/search/searchPlan';
 import { spanKey } from '../../maps/search/spans';
 import type { Connection } from '../../types/model';
-import { unitWord } from '../../values/connections/describeTarget';
+import { unitTitle } from '../../values/connections/units';
 import { spanText, TABLES } from '../../values/registers/addressing';
 import { AboveKeyboard, FORM_SCROLLING } from '../forms/Fields';
 import { FormScroll } from '../forms/FormScroll';
@@ -27,14 +27,15 @@ interface Props {
   explorer: Explorer;
 }
 
-function planText({ target }: Connection, { unitId, tables, first, last }: SearchPlan): string {
+function planText(connection: Connection, { unitId, tables, first, last }: SearchPlan): string {
   const names = tables.map((code) => TABLES[code].short).join(', ');
-  return `${unitWord(target.type)} ${unitId}: ${names} ${spanText(first, last + 1 - first)}`;
+  return `${unitTitle(connection, unitId)}: ${names} ${spanText(first, last + 1 - first)}`;
 }
 
 function Head({ connection, explorer }: Props): ReactNode {
   const { form, isFormOpen, identity, search } = explorer;
   const { found } = search;
+  const showsFindings = found !== null && !isFormOpen;
   return (
     <>
       {connection.target.type === 'tcp' && <OfflineBanner />}
@@ -42,14 +43,14 @@ function Head({ connection, explorer }: Props): ReactNode {
         connection={connection}
         task={identity}
         unitId={explorer.unitId}
-        showsFacts={isFormOpen || !found}
+        isBrief={showsFindings}
         unitField={form.bind('unitId')}
         onIdentify={explorer.identify}
       />
       <ModelList models={identity.found?.models ?? []} unticked={explorer.untickedModels} />
       <SectionBand
         title="Find registers"
-        detail={found && !isFormOpen ? planText(connection, found.plan) : undefined}
+        detail={showsFindings ? planText(connection, found.plan) : undefined}
       >
         {explorer.toggleForm && (
           <Action label={isFormOpen ? 'Hide' : found ? 'Change' : 'Set up'} onPress={explorer.toggleForm} />
@@ -84,7 +85,12 @@ export function Explore({ connection }: { connection: Connection }): ReactNode {
         data={found?.spans}
         keyExtractor={spanKey}
         renderItem={({ item }) => (
-          <SpanRow span={item} unticked={explorer.untickedSpans} suggested={explorer.suggested} />
+          <SpanRow
+            span={item}
+            suggestion={explorer.suggestions.get(item)}
+            unticked={explorer.untickedSpans}
+            accepted={explorer.accepted}
+          />
         )}
         ListHeaderComponent={<Head connection={connection} explorer={explorer} />}
         ListEmptyComponent={status === 'done' && !found?.stoppedBy ? nothingFound : null}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { useNotify } from '../../hooks/useNotify';
-import { suggestionFor } from '../../maps/search/spanBlocks';
 import { spanKey } from '../../maps/search/spans';
 import type { Connection, NewBlock } from '../../types/model';
 import { addBlocks } from '../../values/connections/connectionEdits';
@@ -27,7 +26,7 @@ export function ExploreActions({
   connection: Connection;
   explorer: Explorer;
 }): ReactNode {
-  const { search, suggested } = explorer;
+  const { suggestions, accepted } = explorer;
   const [isSaving, finish] = useFinish(connection.id);
   const notify = useNotify();
   const add = (blocks: NewBlock[]): void => {
@@ -38,11 +37,11 @@ export function ExploreActions({
   };
   if (explorer.isFormOpen)
     return <Action look="filled" label="Find registers" onPress={explorer.findRegisters} />;
-  const suggestions = search.found?.spans.filter(suggestionFor).map(spanKey) ?? [];
+  const keys = [...suggestions.keys()].map(spanKey);
   return (
     <>
-      {!suggestions.every(suggested.has) && (
-        <Action label="Use all suggested modes" onPress={() => suggested.reset(suggestions)} />
+      {!keys.every(accepted.has) && (
+        <Action label="Use all suggested modes" onPress={() => accepted.reset(keys)} />
       )}
       <Action
         look="filled"

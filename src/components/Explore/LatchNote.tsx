@@ -4,10 +4,5 @@ import { Banner } from '../ui/Banner';
 
 /** Stands on the button that starts a search, so that it is never scrolled out of sight. */
 export function LatchNote(): ReactNode {
-  return (
-    <Banner
-      tone="notice"
-      message="A search only reads, but on a few devices a read clears a latch or queue."
-    />
-  );
+  return <Banner tone="notice" message="On a few devices, a read clears a latch or queue." />;
 }

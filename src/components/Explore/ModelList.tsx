@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import type { SunSpecModel } from '../../maps/sunspec/discover';
+import type { SunSpecModel } from '../../maps/sunspec/sunSpecModel';
 import { countText } from '../../values/numbers/counts';
 import { spanText } from '../../values/registers/addressing';
 import { Fields } from '../forms/Fields';

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import type { Task } from '../../hooks/useExploring';
 import type { Findings } from '../../maps/search/registerSearch';
 import { notesOn, noteText, problemOf } from '../../maps/search/searchNotes';
+import { framingOf } from '../../modbus/link/route';
 import type { Target } from '../../types/model';
 import { countText } from '../../values/numbers/counts';
 import { Fields } from '../forms/Fields';
@@ -20,29 +21,32 @@ interface Props {
   onRetry(): void;
 }
 
-function progressText({ status }: Props['task'], { fraction, requests, stoppedBy }: Findings): string {
+function stageText(isRunning: boolean, { fraction, hasAnswered, stoppedBy }: Findings): string {
   const share = `${Math.floor(100 * fraction)}%`;
-  const ending = stoppedBy
-    ? `${stoppedBy.kind === 'cancelled' ? 'Cancelled' : 'Stopped'} at ${share}`
-    : 'Finished';
-  return `${status === 'running' ? `Searching: ${share}` : ending}, ${countText(requests, 'request')}`;
+  if (isRunning) return `Searching: ${hasAnswered ? share : 'no answer yet'}`;
+  if (!stoppedBy) return 'Finished';
+  return `${stoppedBy.kind === 'cancelled' ? 'Cancelled' : 'Stopped'} at ${share}`;
 }
 
 /** The title over what a search finds, with its progress and what it has learnt of the device. */
 export function SearchStatus({ title, target, task, onRetry }: Props): ReactNode {
   const { found, status, adapterFailure } = task;
   if (!found) return null;
+  const isRunning = status === 'running';
   const notes = notesOn(found).map(noteText).join('\n');
   return (
     <>
       <Progress label="Search progress" fraction={found.fraction} />
-      <SectionBand title={title} detail={progressText(task, found)}>
-        {status === 'running' && <Action label="Cancel" onPress={task.cancel} />}
+      <SectionBand
+        title={title}
+        detail={`${stageText(isRunning, found)}, ${countText(found.requests, 'request')}`}
+      >
+        {isRunning && <Action label="Cancel" onPress={task.cancel} />}
       </SectionBand>
       <ProblemBanner
         target={target}
         adapterFailure={adapterFailure}
-        problem={problemOf(found, target.type === 'rtu')}
+        problem={problemOf(found, framingOf(target) === 'rtu')}
         onRetry={onRetry}
       />
       {notes !== '' && (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { firstValues, modeLabel, suggestionFor } from '../../maps/search/spanBlocks';
+import { firstValues } from '../../maps/search/spanBlocks';
+import { modeLabel, type SpanMode } from '../../maps/search/spanModes';
 import { type Span, spanKey } from '../../maps/search/spans';
 import { countText } from '../../values/numbers/counts';
 import { placeText } from '../../values/registers/addressing';
@@ -14,15 +15,15 @@ const SUGGESTED_VALUES = 3;
 
 interface Props {
   span: Span;
+  suggestion: SpanMode | undefined;
   unticked: Marks<string>;
   /** The spans whose suggested mode the user has taken. */
-  suggested: Marks<string>;
+  accepted: Marks<string>;
 }
 
-export function SpanRow({ span, unticked, suggested }: Props): ReactNode {
+export function SpanRow({ span, suggestion, unticked, accepted }: Props): ReactNode {
   const { functionCode, startAddress, quantity, pieces } = span;
   const key = spanKey(span);
-  const suggestion = suggestionFor(span);
   return (
     <View>
       <TickRow
@@ -31,17 +32,17 @@ export function SpanRow({ span, unticked, suggested }: Props): ReactNode {
         ticked={!unticked.has(key)}
         onPress={() => unticked.toggle(key)}
       >
-        <Text style={text.monoDetail}>{firstValues(span, null, PLAIN_VALUES)}</Text>
+        <Text style={text.monoDetail}>{firstValues(span, PLAIN_VALUES)}</Text>
       </TickRow>
       {suggestion && (
         <View style={styles.suggestion}>
           <TickRow
             title={`Suggested: ${modeLabel(suggestion)}`}
-            ticked={suggested.has(key)}
+            ticked={accepted.has(key)}
             disabled={unticked.has(key)}
-            onPress={() => suggested.toggle(key)}
+            onPress={() => accepted.toggle(key)}
           >
-            <Text style={text.monoDetail}>{firstValues(span, suggestion, SUGGESTED_VALUES)}</Text>
+            <Text style={text.monoDetail}>{firstValues(span, SUGGESTED_VALUES, suggestion)}</Text>
           </TickRow>
         </View>
       )}

@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { usePartSearch } from '../../hooks/useExploring';
 import { lostAddresses, replaceWithParts } from '../../maps/search/splitBlock';
 import type { Block, Connection, ReadRange } from '../../types/model';
-import { unitWord } from '../../values/connections/describeTarget';
+import { unitTitle } from '../../values/connections/units';
 import { countText } from '../../values/numbers/counts';
 import { placeText, sameRange } from '../../values/registers/addressing';
 import { listText } from '../BlockEditor/blockQuestions';
@@ -61,11 +61,7 @@ export function Split({ connection, block }: { connection: Connection; block: Bl
     <>
       <FormScroll>
         {target.type === 'tcp' && <OfflineBanner />}
-        <HeadBand
-          icon="content-cut"
-          title={rangeText(block)}
-          detail={`${unitWord(target.type)} ${block.unitId}`}
-        />
+        <HeadBand icon="content-cut" title={rangeText(block)} detail={unitTitle(connection, block.unitId)} />
         <SearchStatus
           title={`Readable parts: ${(parts ?? spans).length}`}
           target={target}

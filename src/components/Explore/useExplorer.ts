@@ -6,9 +6,10 @@ import { type Form, useForm } from '../../hooks/useForm';
 import type { Findings } from '../../maps/search/registerSearch';
 import { checkSearch, type SearchDraft, usualRange } from '../../maps/search/searchForm';
 import type { SearchPlan } from '../../maps/search/searchPlan';
-import { spanBlocks, suggestionFor } from '../../maps/search/spanBlocks';
-import { spanKey } from '../../maps/search/spans';
-import { sunSpecBlocks } from '../../maps/sunspec/sunSpecBlocks';
+import { spanBlocks } from '../../maps/search/spanBlocks';
+import { type SpanMode, spanModesOf } from '../../maps/search/spanModes';
+import { type Span, spanKey } from '../../maps/search/spans';
+import { sunSpecBlocks } from '../../maps/sunspec/sunSpecModel';
 import type { Connection, NewBlock } from '../../types/model';
 import { unitBoundsOf } from '../../values/input/connectionForm';
 import { type Marks, useMarks } from './useMarks';
@@ -25,7 +26,9 @@ export interface Explorer {
   search: Task<SearchPlan, Findings>;
   untickedModels: Marks<number>;
   untickedSpans: Marks<string>;
-  suggested: Marks<string>;
+  suggestions: Map<Span, SpanMode>;
+  /** The spans whose suggestion the user has taken. */
+  accepted: Marks<string>;
   hasTicks: boolean;
   identify(): void;
   findRegisters(): void;
@@ -43,13 +46,15 @@ export function useExplorer(connection: Connection): Explorer {
   const [wantsForm, setFormOpen] = useState(false);
   const untickedModels = useMarks<number>();
   const untickedSpans = useMarks<string>();
-  const suggested = useMarks<string>();
+  const accepted = useMarks<string>();
   const onArrival = useEffectEvent(() => identity.start(unitId));
   useEffect(() => onArrival(), []);
 
   const knownModels = identity.found?.models.filter(({ values }) => values.length > 0) ?? [];
   const tickedModels = knownModels.filter(({ address }) => !untickedModels.has(address));
-  const tickedSpans = search.found?.spans.filter((span) => !untickedSpans.has(spanKey(span))) ?? [];
+  const spans = search.found?.spans ?? [];
+  const tickedSpans = spans.filter((span) => !untickedSpans.has(spanKey(span)));
+  const suggestions = spanModesOf(spans);
   const needsForm = form.hasErrors || (knownModels.length === 0 && search.status === 'idle');
 
   const begin = (start: (plan: SearchPlan) => void) => (): void => {
@@ -74,7 +79,8 @@ export function useExplorer(connection: Connection): Explorer {
     search,
     untickedModels,
     untickedSpans,
-    suggested,
+    suggestions,
+    accepted,
     hasTicks: tickedModels.length + tickedSpans.length > 0,
     identify: begin((plan) => {
       untickedModels.reset();
@@ -82,13 +88,13 @@ export function useExplorer(connection: Connection): Explorer {
     }),
     findRegisters: begin((plan) => {
       untickedSpans.reset();
-      suggested.reset();
+      accepted.reset();
       search.start(plan);
     }),
     tickedBlocks: () => [
       ...sunSpecBlocks(tickedModels, unitId),
       ...tickedSpans.flatMap((span) =>
-        spanBlocks(span, suggested.has(spanKey(span)) ? suggestionFor(span) : null),
+        spanBlocks(span, accepted.has(spanKey(span)) ? suggestions.get(span) : undefined),
       ),
     ],
   };

@@ -18,6 +18,11 @@ function serve(device) {
   return device;
 }
 
+function silentDevice(width, spans) {
+  const ranges = spans.split(' ').map((span) => span.split('-').map(Number));
+  return new FussyDevice({ functionCode: 3, stretches: stretchesOf(width, ranges), atHoles: 'silence' });
+}
+
 function run(job, input, settings) {
   return visitDevice(app.jobs, tcpSettings(502, settings), controller.signal, (visit) =>
     job(visit, input, (soFar) => reports.push(soFar)),
@@ -68,47 +73,47 @@ it.each([
 );
 
 it.each([
-  [
-    '16-bit registers',
-    1,
-    [
-      [0, 9],
-      [30, 30],
-      [61, 70],
-    ],
-  ],
-  [
-    'whole floats',
-    2,
-    [
-      [0, 9],
-      [30, 31],
-      [61, 70],
-    ],
-  ],
-  [
-    'lone floats only',
-    2,
-    [
-      [0, 1],
-      [31, 32],
-    ],
-  ],
-  [
-    'floats far from the start',
-    2,
-    [
-      [50, 59],
-      [71, 72],
-    ],
-  ],
-])('finds %s on a device that is silent at all else, check reads included', async (_, width, ranges) => {
-  serve(
-    new FussyDevice({ functionCode: 3, stretches: stretchesOf(width, ranges), atHoles: 'silence' }),
-  ).lacking = 'silence';
+  ['answers check reads', 1],
+  ['ignores them', 2],
+])('keeps the checks after its silences out of the poll of a device that %s', async (_, width) => {
+  serve(silentDevice(width, '0-9 50-59'));
+  const meter = await app.connect(tcpSettings(502, { gapMs: 20 }), [range(0, 2)]);
+  let polls = 0;
+  tcp.onRequest = ({ pdu }) => (polls += pdu.join() === '3,0,0,0,2');
+  await meter.session.start();
+  expect(await spansAfter(run(findRegisters, { ...PLAN, tables: [3], first: 40, last: 69 }))).toEqual([
+    '50-59',
+  ]);
+  await app.clock.advance(10_000);
+  meter.session.stop();
+  const [tx, , err] = meter.counts();
+  expect(err).toBe(0);
+  expect(tx).toBeLessThanOrEqual(polls);
+});
+
+it('lets a poll see a device die during a search', async () => {
+  serve(silentDevice(1, '0-9'));
+  const meter = await app.connect(tcpSettings(502), [range(0, 2)]);
+  await meter.session.start();
+  const search = run(findRegisters, PLAN);
+  await app.clock.advance(10_000);
+  serve(null);
+  await app.clock.advance(8000);
+  expect(meter.feed().failure).toEqual({ kind: 'timeout' });
+  expect((await app.clock.until(search)).stoppedBy.kind).toBe('timeout');
+  expect(meter.counts()[2]).toBeGreaterThan(0);
+  meter.session.stop();
+});
+
+it.each([
+  ['16-bit registers', 1, '0-9 30-30 61-70'],
+  ['whole floats', 2, '0-9 30-31 61-70'],
+  ['lone floats only', 2, '0-1 31-32'],
+  ['floats far from the start', 2, '50-59 71-72'],
+])('finds %s on a device that is silent at all else, check reads included', async (_, width, spans) => {
+  serve(silentDevice(width, spans)).lacking = 'silence';
   await app.clock.until(run(portray, 1));
-  const search = run(findRegisters, { ...PLAN, tables: [3] });
-  expect(await spansAfter(search)).toEqual(ranges.map((ends) => ends.join('-')));
+  expect(await spansAfter(run(findRegisters, { ...PLAN, tables: [3] }))).toEqual(spans.split(' '));
 });
 
 it('finds the registers of a device that hangs up at holes', async () => {
@@ -125,11 +130,11 @@ it('finds the registers of a device that hangs up at holes', async () => {
   expect(await spansAfter(run(findRegisters, { ...PLAN, last: 29 }))).toEqual(['5-14', '21-22']);
 });
 
-it('gives up on a dead unit after about 30 timeouts', async () => {
+it('gives up on a dead unit after about 12 timeouts', async () => {
   serve(null);
   const { stoppedBy } = await app.clock.until(run(findRegisters, { ...PLAN, last: 9999 }));
   expect(stoppedBy.kind).toBe('timeout');
-  expect(app.clock.now()).toBeLessThan(35_000);
+  expect(app.clock.now()).toBeLessThan(15_000);
 });
 
 it('takes no late reply for another address’s, behind a gateway that stamps the current id', async () => {
@@ -213,4 +218,11 @@ it('names a device by FC43, or else by its SunSpec model', async () => {
   const { title, models } = await app.clock.until(run(portray, 1));
   expect(title).toMatch(/^Simulated Inverter 5K \S+$/);
   expect(models.map(({ id }) => id)).toEqual([1, 103, 160, 64001]);
+});
+
+it('calls silence at the SunSpec addresses a failure only if the unit gives no identity either', async () => {
+  serve(silentDevice(1, '100-109')).identity = ['Acme', 'Flow', '2'];
+  expect(await app.clock.until(run(portray, 1))).toMatchObject({ title: 'Acme Flow 2', failure: null });
+  serve(null);
+  expect((await app.clock.until(run(portray, 1))).failure).toEqual({ kind: 'timeout' });
 });

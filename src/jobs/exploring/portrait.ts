@@ -1,9 +1,10 @@
-import { discoverSunSpec, type SunSpecModel } from '../../maps/sunspec/discover';
-import { sunSpecBlocks } from '../../maps/sunspec/sunSpecBlocks';
+import { discoverSunSpec, isIgnored } from '../../maps/sunspec/discover';
+import { sunSpecBlocks, type SunSpecModel } from '../../maps/sunspec/sunSpecModel';
 import { identify, type Identity } from '../../modbus/client/identify';
+import type { Failure } from '../../modbus/messages/failure';
+import { NOT_AVAILABLE } from '../../values/codecs/codec';
 import { rowsOf } from '../../values/registers/rows';
 import { valueOf } from '../../values/registers/shownValue';
-import { NOT_AVAILABLE } from '../../values/codecs/codec';
 import type { Visit } from './visit';
 
 const COMMON_MODEL = 1;
@@ -11,12 +12,13 @@ const TITLE_POINTS = ['Manufacturer', 'Model', 'Version'];
 
 /** What a unit says about itself. */
 export interface Portrait extends Identity {
-  unitId: number;
   models: SunSpecModel[];
+  /** What left open whether it has SunSpec. */
+  failure: Failure | null;
 }
 
 /** Few inverters offer FC43, but all name themselves in SunSpec's first model. */
-async function sunSpecTitle(visit: Visit, { unitId, models }: Portrait): Promise<string> {
+async function sunSpecTitle(visit: Visit, unitId: number, models: SunSpecModel[]): Promise<string> {
   const common = models.find(({ id }) => id === COMMON_MODEL);
   const block = common && sunSpecBlocks([common], unitId).at(0);
   if (!block) return '';
@@ -35,18 +37,23 @@ export async function portray(
   unitId: number,
   report: (soFar: Portrait) => void,
 ): Promise<Portrait> {
-  let portrait: Portrait = { unitId, title: '', facts: [], models: [], problem: null };
+  let portrait: Portrait = { title: '', facts: [], models: [], problem: null, failure: null };
   const add = (news: Partial<Portrait>): void => report((portrait = { ...portrait, ...news }));
   report(portrait);
-  const { problem } = await discoverSunSpec({
-    read: (startAddress, quantity) => visit.read({ unitId, functionCode: 3, startAddress, quantity }),
-    isCancelled: () => visit.isOver,
-    onModel: (model) => add({ models: [...portrait.models, model] }),
-  });
-  add({ title: await sunSpecTitle(visit, portrait) });
+  const { models, problem, failure } = await discoverSunSpec(visit, unitId, (soFar) =>
+    add({ models: soFar }),
+  );
+  add({ title: await sunSpecTitle(visit, unitId, models) });
 
   const identity = await visit.ask((client) => identify(client, unitId));
-  if ('failure' in identity) return { ...portrait, problem };
-  const title = identity.title || portrait.title;
-  return { ...portrait, title, facts: identity.facts, problem: problem ?? identity.problem };
+  if ('failure' in identity) return { ...portrait, problem, failure };
+  const { title, facts } = identity;
+  const lacksMarker = failure !== null && isIgnored(failure) && facts.length > 0;
+  return {
+    title: title || portrait.title,
+    facts,
+    models,
+    problem: problem ?? identity.problem,
+    failure: lacksMarker ? null : failure,
+  };
 }

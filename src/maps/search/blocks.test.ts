@@ -1,17 +1,24 @@
 import { blockOf } from '../../../tools/testing/fixtures';
 import { rowsOf } from '../../values/registers/rows';
 import { firstValues, spanBlocks } from './spanBlocks';
+import { spanModesOf } from './spanModes';
 import { spansOf } from './spans';
 import { lostAddresses, partsOf, replaceWithParts } from './splitBlock';
 
 const TABLE = { unitId: 1, functionCode: 3 };
 const FLOATS = 'float32-abcd';
+const AS_FLOATS = { kind: 'floats', mode: FLOATS, offset: 0 };
 
-const served = (...reads) =>
+const holding = (pieces) =>
   spansOf(
-    reads.map(([startAddress, quantity]) => ({ startAddress, cells: new Uint16Array(quantity) })),
+    Object.entries(pieces).map(([start, words]) => ({
+      startAddress: Number(start),
+      cells: new Uint16Array(words),
+    })),
     TABLE,
   );
+/** Each read is a start and a quantity of zeros. */
+const served = (...reads) => holding(Object.fromEntries(reads));
 const layoutOf = (blocks) =>
   blocks.map((block) =>
     rowsOf(block)
@@ -68,10 +75,38 @@ describe('a span', () => {
     expect(layoutOf(blocks)).toEqual(['10+1 11+2 13+2', '15+2 17+2']);
   });
 
+  it('is cut between its floats, into reads no longer than those served', () => {
+    const [span] = served([10, 4], [14, 4]);
+    const blocks = spanBlocks(span, { kind: 'floats', mode: FLOATS, offset: 1 });
+    expect(layoutOf(blocks)).toEqual(['10+1 11+2', '13+2 15+2', '17+1']);
+  });
+
   it('shows its first values plain, as floats or as text', () => {
-    const [span] = spansOf([{ startAddress: 0, cells: Uint16Array.of(0x4148, 0, 0, 0) }], TABLE);
-    expect(firstValues(span, null, 2)).toBe('16712, 0, …');
-    expect(firstValues(span, { kind: 'floats', mode: FLOATS, offset: 0 }, 2)).toBe('12.5, 0');
-    expect(firstValues(span, { kind: 'text-swapped' }, 2)).toBe('HA');
+    const [span] = holding({ 0: [0x4148, 0, 0, 0] });
+    expect(firstValues(span, 2)).toBe('16712, 0, …');
+    expect(firstValues(span, 2, AS_FLOATS)).toBe('12.5, 0');
+    expect(firstValues(span, 2, { kind: 'text-swapped' })).toBe('HA');
+  });
+
+  it('shows a suggestion’s values from the first that is not zero', () => {
+    const [span] = holding({ 0: [0, 0], 2: [0, 0, 0x4148, 0] });
+    expect(firstValues(span, 2, AS_FLOATS)).toBe('…, 12.5');
+  });
+
+  it('has a row for each of its texts', () => {
+    const [span] = holding({ 0: [0, 0x4142, 0x4300, 0x5631, 0, 0x3432] });
+    expect(layoutOf(spanBlocks(span, { kind: 'text' }))).toEqual(['0+1 1+2 3+2 5+1']);
+    expect(firstValues(span, 3, { kind: 'text' })).toBe('…, ABC, V1, 42');
+  });
+
+  it('is floats beside a meter’s other floats, if its words allow that', () => {
+    const short = { 20: [17752, 19325, 16223, 21783], 30: [0, 0], 40: [2301, 4998] };
+    const modesIn = (pieces) =>
+      [...spanModesOf(holding(pieces))].map(([span, mode]) => [span.startAddress, mode]);
+    expect(modesIn(short)).toEqual([]);
+    expect(modesIn({ ...short, 0: [0x4366, 0x199a, 0x4365, 0xcccd, 0x4367, 0, 0x4248, 0] })).toEqual([
+      [0, AS_FLOATS],
+      [20, AS_FLOATS],
+    ]);
   });
 });

@@ -3,8 +3,8 @@ import type { ReadRange } from '../../types/model';
 import { sameRange } from '../../values/registers/addressing';
 import type { SearchPlan } from './searchPlan';
 
-const PATIENCE_MS = 20_000;
-const FEWEST_READS = 30;
+const PATIENCE_MS = 12_000;
+const FEWEST_READS = 12;
 const MOST_READS = 100;
 /** Makers start their tables at round addresses, counted from 0 or from 1. */
 const GRIDS = [1000, 100, 256, 50, 10, 2];

@@ -4,10 +4,9 @@ import { describeFailure, type Failure, isFinalException } from '../../modbus/me
 import { encodeRead } from '../../modbus/pdu/pdu';
 import { repliesLookAlike } from '../../modbus/pdu/sizes';
 import type { ReadRange } from '../../types/model';
+import { endsSearch, isOutOfReach, readPatiently } from './patientRead';
 import type { SearchLine } from './searchPlan';
 
-const BUSY_EXCEPTIONS = [0x05, 0x06];
-const BUSY_WAITS_MS = [50, 100, 200, 400, 800, 1600, 3200, 3200];
 const WITNESS_TRIES = 4;
 const SILENCES_TO_BE_SURE = 3;
 /** After this many sure holes, one silence will do, as long as no reply has been lost. */
@@ -25,9 +24,8 @@ function silenceIn(outcome: ReadOutcome): Failed | null {
   return outcome.ok || isFinalException(outcome.failure) ? null : outcome;
 }
 
-/** Gets a unit's verdict on a read. Busy, lost and dead are told from a hole here, and nowhere else. */
+/** Gets a unit's verdict on a read. A lost reply and a dead unit are told from a hole here. */
 export class Prober {
-  requests = 0;
   silentHoles = 0;
   /** The last reads with values, of two reply sizes. One is always unlike a silent read, and needs no check. */
   private witnesses: ReadRange[] = [];
@@ -68,8 +66,7 @@ export class Prober {
     const witness = this.witnessAfter(silent);
     const reads = witness ? Array<ReadRange>(WITNESS_TRIES).fill(witness) : this.likelyReads();
     for (const [index, read] of reads.entries()) {
-      // A device that hangs up at a hole looks like one that drops every socket.
-      if (!witness && failure.kind === 'unreachable' && failure.problem !== 'dropped') break;
+      if (!witness && isOutOfReach(failure)) break;
       const silence = silenceIn(await this.send(read));
       if (!silence) return witness !== null && index === 0;
       failure = silence.failure;
@@ -87,20 +84,12 @@ export class Prober {
   }
 
   private async send(range: ReadRange): Promise<ReadOutcome> {
-    for (let waits = 0; ; waits++) {
-      const outcome = await this.line.read(range);
-      if (outcome.ok || outcome.sent) this.requests++;
-      if (outcome.ok) {
-        const other = this.witnessUnlike(range);
-        this.witnesses = other ? [range, other] : [range];
-        return outcome;
-      }
-      const { failure } = outcome;
-      if (failure.kind === 'cancelled' || failure.kind === 'adapter') throw new SearchStopped(failure);
-      if (isFinalException(failure)) this.lastRefused = range;
-      if (failure.kind !== 'exception' || !BUSY_EXCEPTIONS.includes(failure.code)) return outcome;
-      if (waits === BUSY_WAITS_MS.length) throw new SearchStopped(failure);
-      await this.line.wait(BUSY_WAITS_MS[waits]);
-    }
+    const outcome = await readPatiently(this.line, range);
+    if (outcome.ok) {
+      const other = this.witnessUnlike(range);
+      this.witnesses = other ? [range, other] : [range];
+    } else if (endsSearch(outcome.failure)) throw new SearchStopped(outcome.failure);
+    else if (isFinalException(outcome.failure)) this.lastRefused = range;
+    return outcome;
   }
 }

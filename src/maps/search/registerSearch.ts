@@ -25,13 +25,23 @@ export interface Findings {
 export class RegisterSearch {
   private readonly prober: Prober;
   private readonly walks: TableWalk[];
+  private requests = 0;
   private stoppedBy: Failure | null = null;
 
   constructor(
     private readonly plan: SearchPlan,
     line: SearchLine,
   ) {
-    this.prober = new Prober(line, () => likelyReads(plan, line.timeoutMs));
+    const counted: SearchLine = {
+      timeoutMs: line.timeoutMs,
+      wait: (ms) => line.wait(ms),
+      read: async (range) => {
+        const outcome = await line.read(range);
+        if (outcome.ok || outcome.sent) this.requests++;
+        return outcome;
+      },
+    };
+    this.prober = new Prober(counted, () => likelyReads(plan, line.timeoutMs));
     this.walks = plan.tables.map((functionCode) => new TableWalk(this.prober, plan, functionCode));
   }
 
@@ -49,7 +59,7 @@ export class RegisterSearch {
 
   /** What has been found so far. */
   findings(): Findings {
-    const { plan, prober, walks, stoppedBy } = this;
+    const { plan, prober, walks, requests, stoppedBy } = this;
     const { unitId, first, last } = plan;
     const tablesWhere = (holds: (walk: TableWalk) => boolean): ReadCode[] =>
       walks.filter(holds).map(({ functionCode }) => functionCode);
@@ -57,7 +67,7 @@ export class RegisterSearch {
       plan,
       spans: walks.flatMap(({ pieces, functionCode }) => spansOf(pieces, { unitId, functionCode })),
       fraction: walks.reduce((sum, { next }) => sum + next - first, 0) / (walks.length * (last + 1 - first)),
-      requests: prober.requests,
+      requests,
       hasAnswered: prober.hasAnswered,
       isSilentAtHoles: prober.silentHoles > 0,
       missingTables: tablesWhere((walk) => walk.isMissing),

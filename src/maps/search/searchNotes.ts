@@ -1,6 +1,7 @@
 import { adviseOn } from '../../modbus/messages/advice';
-import { describeFailure, isGatewayException } from '../../modbus/messages/failure';
+import { describeFailure, type Failure, isGatewayException } from '../../modbus/messages/failure';
 import type { ReadCode } from '../../types/model';
+import { RTU_OVER_TCP } from '../../values/connections/describeTarget';
 import { countText } from '../../values/numbers/counts';
 import { TABLES } from '../../values/registers/addressing';
 import type { Findings } from './registerSearch';
@@ -17,16 +18,28 @@ function tablesText(tables: ReadCode[]): string {
   return tables.map((code) => TABLES[code].name.toLowerCase()).join(' and ');
 }
 
+/** For a unit that has answered nothing. `isSerial`: the requests were RTU frames. */
+export function failureNote(failure: Failure, isSerial: boolean): Note {
+  const advice =
+    failure.kind === 'timeout' && !isSerial
+      ? `Check the unit ID and the timeout. A serial converter needs the framing ${RTU_OVER_TCP}.`
+      : adviseOn(failure, { isSerial });
+  return { message: describeFailure(failure), advice };
+}
+
 /** Why the search ended early, unless the user ended it. */
 export function problemOf({ stoppedBy, hasAnswered, requests }: Findings, isSerial: boolean): Note | null {
   if (!stoppedBy || stoppedBy.kind === 'cancelled') return null;
-  const cause = describeFailure(stoppedBy);
-  const advice = adviseOn(stoppedBy, { isSerial, hasAnswered });
-  if (hasAnswered) return { message: `The search broke off. ${cause}`, advice };
-  if (stoppedBy.kind !== 'timeout' && !isGatewayException(stoppedBy)) return { message: cause, advice };
+  const { message, advice } = failureNote(stoppedBy, isSerial);
+  if (hasAnswered)
+    return {
+      message: `The search broke off. ${message}`,
+      advice: adviseOn(stoppedBy, { isSerial, hasAnswered }),
+    };
+  if (stoppedBy.kind !== 'timeout' && !isGatewayException(stoppedBy)) return { message, advice };
   return {
-    message: `No answer to ${countText(requests, 'read')} across the range. ${cause}`,
-    advice: `${advice} If it ignores addresses that it lacks, start the range at one that it has.`,
+    message: `No answer to ${countText(requests, 'read')} across the range. ${message}`,
+    advice: `${advice} If the device ignores addresses that it lacks, start the range at one that it has.`,
   };
 }
 

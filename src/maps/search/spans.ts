@@ -40,6 +40,17 @@ export function rangesOf({ unitId, functionCode, pieces }: Span): ReadRange[] {
   }));
 }
 
+/** Of the whole span, or of a part of it. */
+export function wordsOf(span: Span, { startAddress, quantity }: ReadRange = span): Uint16Array {
+  const words = new Uint16Array(quantity);
+  for (const piece of span.pieces) {
+    const at = piece.startAddress - startAddress;
+    if (at < quantity && endOf(piece) > startAddress)
+      words.set(piece.cells.subarray(Math.max(0, -at), quantity - at), Math.max(0, at));
+  }
+  return words;
+}
+
 /** Stays the same while the span grows. */
 export function spanKey(span: Span): string {
   return registerKey(span, span.startAddress);

@@ -17,20 +17,23 @@ const FLOAT_DOUBT: [FloatOrder, number][] = [
   ['badc', 5.5],
   ['dcba', 5.5],
 ];
-const DOUBT = { text: 5, swappedText: 6.5, oddAddress: 1.5, wordLeftOver: 3 };
+const DOUBT = { text: 5, swappedText: 6.5, oddAddress: 1.5, wordLeftOver: 3, usualOrder: 1, unusualOrder: 3 };
 
-/** The longer a span, the less often all of it is one bank. */
-function bankDoubt({ length }: Uint16Array): number {
-  return length < 8 ? 4.5 : 8;
+/** A long span is seldom all one bank, and neither is a span among floats. */
+function bankDoubt({ length }: Uint16Array, usualMode?: ModeId): number {
+  return length < 8 && !usualMode ? 4.5 : 8;
 }
 
-/** The likeliest way to read a span of registers. It is plain 16-bit unless the words speak for another. */
-export function suggestMode(span: Uint16Array, startAddress: number): Suggestion {
+/**
+ * The likeliest way to read a span of registers. It is plain 16-bit unless the words speak for another.
+ * `usualMode` is that of the device's other floats.
+ */
+export function suggestMode(span: Uint16Array, startAddress: number, usualMode?: ModeId): Suggestion {
   const from = Math.max(0, span.findIndex((word) => word !== 0) - 1) & ~1;
   const words = span.subarray(from, from + WORDS_WEIGHED);
   const asIntegers = integerChances(words);
   const rivals: [Suggestion, bits: number][] = [
-    [{ kind: 'plain' }, Math.max(0, bankEvidence(words, asIntegers) - bankDoubt(words))],
+    [{ kind: 'plain' }, Math.max(0, bankEvidence(words, asIntegers) - bankDoubt(words, usualMode))],
     [{ kind: 'text' }, textEvidence(words, asIntegers, false) - DOUBT.text],
     [{ kind: 'text-swapped' }, textEvidence(words, asIntegers, true) - DOUBT.swappedText],
   ];
@@ -38,8 +41,10 @@ export function suggestMode(span: Uint16Array, startAddress: number): Suggestion
     const leftOver = offset + ((span.length + offset) % 2);
     const misfit = leftOver * DOUBT.wordLeftOver + ((startAddress + offset) % 2) * DOUBT.oddAddress;
     for (const [order, doubt] of FLOAT_DOUBT) {
-      const bits = floatEvidence(words, asIntegers, order, offset) - doubt - misfit;
-      rivals.push([{ kind: 'floats', mode: `float32-${order}`, offset }, bits]);
+      const mode: ModeId = `float32-${order}`;
+      const needed = mode === usualMode ? DOUBT.usualOrder : doubt + (usualMode ? DOUBT.unusualOrder : 0);
+      const bits = floatEvidence(words, asIntegers, order, offset) - needed - misfit;
+      rivals.push([{ kind: 'floats', mode, offset }, bits]);
     }
   }
   return rivals.reduce((best, rival) => (rival[1] > best[1] ? rival : best))[0];

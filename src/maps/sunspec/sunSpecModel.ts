@@ -1,8 +1,10 @@
+import type { NewBlock } from '../../types/model';
+import { blocksFor } from '../blocksFor';
 import { type MapValue, widthOf } from '../mapValue';
 import { MODELS } from './models';
 import type { ModelLayout, Point } from './points';
 
-export interface ModelHeader {
+interface ModelHeader {
   id: number;
   /** Of the first point, which follows the id and the length. */
   address: number;
@@ -50,4 +52,9 @@ export function modelAt(header: ModelHeader, earlier: readonly ModelHeader[]): S
   const twins = earlier.filter(({ id }) => MODELS[id]?.points === layout.points).length;
   const suffix = twins > 0 ? ` (${twins + 1})` : '';
   return { ...header, label: layout.label + suffix, values: valuesOf(place(layout, header), suffix) };
+}
+
+/** One block a model, or several where it is longer than a request. */
+export function sunSpecBlocks(models: readonly SunSpecModel[], unitId: number): NewBlock[] {
+  return models.flatMap(({ values }) => blocksFor(values, { unitIds: [unitId] }));
 }

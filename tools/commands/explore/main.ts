@@ -2,11 +2,12 @@ import { setTimeout as wait } from 'node:timers/promises';
 
 import { mapText } from '../../../src/maps/own/writeOwnMap';
 import { RegisterSearch } from '../../../src/maps/search/registerSearch';
-import { notesOn, noteText, problemOf } from '../../../src/maps/search/searchNotes';
+import { failureNote, type Note, notesOn, noteText, problemOf } from '../../../src/maps/search/searchNotes';
 import type { SearchLine, SearchPlan } from '../../../src/maps/search/searchPlan';
-import { spanBlocks, suggestionFor } from '../../../src/maps/search/spanBlocks';
+import { spanBlocks } from '../../../src/maps/search/spanBlocks';
+import { spanModesOf } from '../../../src/maps/search/spanModes';
 import { discoverSunSpec } from '../../../src/maps/sunspec/discover';
-import { sunSpecBlocks } from '../../../src/maps/sunspec/sunSpecBlocks';
+import { sunSpecBlocks } from '../../../src/maps/sunspec/sunSpecModel';
 import { createClient } from '../../../src/modbus/client/createClient';
 import { Traffic } from '../../../src/modbus/client/traffic';
 import { systemClock } from '../../../src/modbus/link/clock';
@@ -21,7 +22,7 @@ interface Result {
   blocks: NewBlock[];
   notes: string[];
   /** Why the device could not be explored to the end. */
-  problem: string | null;
+  problem: Note | null;
 }
 
 /** A map has a line only for a register with settings. */
@@ -36,29 +37,27 @@ function withEveryRow(block: NewBlock): NewBlock {
 
 async function searchRange(line: SearchLine, plan: SearchPlan, isSerial: boolean): Promise<Result> {
   const findings = await new RegisterSearch(plan, line).run();
+  const modes = spanModesOf(findings.spans);
   const problem = problemOf(findings, isSerial);
   const notes = notesOn(findings).map(noteText);
   if (findings.spans.length === 0 && !problem) notes.push('Nothing is readable in this range.');
   return {
-    blocks: findings.spans.flatMap((span) => spanBlocks(span, suggestionFor(span))).map(withEveryRow),
+    blocks: findings.spans.flatMap((span) => spanBlocks(span, modes.get(span))).map(withEveryRow),
     notes,
-    problem: problem && noteText(problem),
+    problem,
   };
 }
 
-async function readSunSpec(line: SearchLine, unitId: number): Promise<Result> {
-  const { base, models, problem } = await discoverSunSpec({
-    read: (startAddress, quantity) => line.read({ unitId, functionCode: 3, startAddress, quantity }),
-    isCancelled: () => false,
-  });
+async function readSunSpec(line: SearchLine, unitId: number, isSerial: boolean): Promise<Result> {
+  const { base, failure, models, problem } = await discoverSunSpec(line, unitId);
   const notes = models
     .filter(({ values }) => values.length === 0)
     .map(({ id, address }) => `Skipped SunSpec model ${id} at address ${address}.`);
-  if (base === null && !problem)
+  if (base === null && !failure)
     notes.push('The device has no SunSpec marker. Give --table and --range to search it.');
   // A list that ends badly still gives every model that can be had.
-  if (base !== null && problem) notes.push(problem);
-  return { blocks: sunSpecBlocks(models, unitId), notes, problem: base === null ? problem : null };
+  if (problem) notes.push(problem);
+  return { blocks: sunSpecBlocks(models, unitId), notes, problem: failure && failureNote(failure, isSerial) };
 }
 
 async function main(): Promise<void> {
@@ -73,11 +72,12 @@ async function main(): Promise<void> {
   });
   const line: SearchLine = { read: (range) => client.read(range), wait, timeoutMs };
   const release = client.hold();
-  const exploring = plan ? searchRange(line, plan, route.line !== undefined) : readSunSpec(line, unitId);
+  const isSerial = route.framing === 'rtu';
+  const exploring = plan ? searchRange(line, plan, isSerial) : readSunSpec(line, unitId, isSerial);
   const { blocks, notes, problem } = await exploring.finally(release);
 
   process.stdout.write(mapText({ blocks }));
-  for (const note of problem ? [...notes, problem] : notes) console.error(note);
+  for (const note of problem ? [...notes, noteText(problem)] : notes) console.error(note);
   if (problem) process.exitCode = 1;
 }
 
