@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { space } from '../../constants/metrics';
 import { usePreference } from '../../hooks/usePreference';
 import type { Preference } from '../../reducers/preferences';
 import type { Separator } from '../../values/logs/sheet/cells';
+import { RadioGroup } from '../dialogs/RadioGroup';
 import { Sheet } from '../dialogs/Sheet';
 import { Action } from '../ui/Action';
 import { text } from '../ui/textStyles';
@@ -44,7 +44,7 @@ export function SpreadsheetOptions({ startText, onShare, onClose }: Props): Reac
         <Text
           style={text.body}
         >{`The log of ${startText}, with one line a cycle and one column a value.`}</Text>
-        <View role="radiogroup" aria-label="Separators" style={styles.list}>
+        <RadioGroup label="Separators">
           {CHOICES.map(({ separator, title, example }) => (
             <TickRow
               key={separator}
@@ -55,10 +55,8 @@ export function SpreadsheetOptions({ startText, onShare, onClose }: Props): Reac
               onPress={() => choose(separator)}
             />
           ))}
-        </View>
+        </RadioGroup>
       </Sheet>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({ list: { marginHorizontal: -space.side } });

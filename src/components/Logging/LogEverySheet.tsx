@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { MAX_LOG_ROWS } from '../../constants/limits';
-import { space } from '../../constants/metrics';
 import { useFullText, useLogEvery } from '../../hooks/useLogging';
 import type { Connection } from '../../types/model';
 import { LOG_PACES, type LogPace } from '../../values/logs/pace';
 import { countText } from '../../values/numbers/counts';
+import { RadioGroup } from '../dialogs/RadioGroup';
 import { Sheet } from '../dialogs/Sheet';
 import { Action } from '../ui/Action';
 import { text } from '../ui/textStyles';
@@ -44,15 +44,13 @@ export function LogEverySheet(props: Props): ReactNode {
         onDismiss={props.onClose}
         actions={<Action label="Cancel" onPress={props.onClose} />}
       >
-        <View role="radiogroup" aria-label="Log every" style={styles.list}>
+        <RadioGroup label="Log every">
           {LOG_PACES.map((pace) => (
             <PaceChoice key={pace.everyMs} pace={pace} {...props} />
           ))}
-        </View>
+        </RadioGroup>
         <Text style={text.detail}>{ADVICE}</Text>
       </Sheet>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({ list: { marginHorizontal: -space.side } });

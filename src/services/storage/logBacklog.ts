@@ -33,8 +33,8 @@ export function openLogInbox(database: Database): Promise<void> {
        WHEN EXISTS (SELECT 1 FROM log_sessions WHERE id = new.log_id)
        BEGIN
          INSERT INTO log_rows (session_id, timestamp, register, alias, raw, value, error, mark)
-         SELECT new.log_id, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-           value ->> 6
+         SELECT new.log_id, value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]',
+           value ->> '$[4]', value ->> '$[5]', value ->> '$[6]'
          FROM json_each(new.lines);
          UPDATE log_sessions
          SET row_count = row_count + new.line_count, byte_count = byte_count + new.bytes, written_at = new.at

@@ -62,8 +62,14 @@ function columnsOf(block: Block): Column[] {
   return columns;
 }
 
+let lastSecond = { at: NaN, time: '', offset: '' };
+
+/** Formatting a date costs as much as logging several rows, so it is done once a second. */
 export function logTimestamp(at: number): string {
-  return format(at, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+  const ms = at % 1000;
+  if (lastSecond.at !== at - ms)
+    lastSecond = { at: at - ms, time: format(at, "yyyy-MM-dd'T'HH:mm:ss"), offset: format(at, 'xxx') };
+  return `${lastSecond.time}.${String(ms).padStart(3, '0')}${lastSecond.offset}`;
 }
 
 /** Appends a row for each of the block's first `limit` addresses, and returns their size as CSV. */
