@@ -7,6 +7,7 @@ import { lostAddresses, partsOf, replaceWithParts } from './splitBlock';
 
 const TABLE = { unitId: 1, functionCode: 3 };
 const FLOATS = 'float32-abcd';
+const VOLTAGES = [0x4366, 0x199a, 0x4365, 0xcccd, 0x4367, 0, 0x4248, 0];
 const AS_FLOATS = { kind: 'floats', mode: FLOATS, offset: 0 };
 
 const holding = (pieces) =>
@@ -99,14 +100,15 @@ describe('a span', () => {
     expect(firstValues(span, 3, { kind: 'text' })).toBe('…, ABC, V1, 42');
   });
 
-  it('is floats beside a meter’s other floats, if its words allow that', () => {
-    const short = { 20: [17752, 19325, 16223, 21783], 30: [0, 0], 40: [2301, 4998] };
-    const modesIn = (pieces) =>
-      [...spanModesOf(holding(pieces))].map(([span, mode]) => [span.startAddress, mode]);
-    expect(modesIn(short)).toEqual([]);
-    expect(modesIn({ ...short, 0: [0x4366, 0x199a, 0x4365, 0xcccd, 0x4367, 0, 0x4248, 0] })).toEqual([
-      [0, AS_FLOATS],
-      [20, AS_FLOATS],
-    ]);
+  it.each([
+    ['alone', {}, true, []],
+    ['beside floats', { 0: VOLTAGES }, false, [0, 10]],
+    ['beside floats, in a table of whole values', { 0: VOLTAGES }, true, [0, 10, 20]],
+  ])('that is short is judged %s', (_, siblings, hasWholeValues, floatStarts) => {
+    const short = { 10: [17544, 20294], 20: [17752, 19325, 16223, 21783], 30: [0, 0], 40: [2301, 4998] };
+    const spans = holding({ ...short, ...siblings }).map((span) => ({ ...span, hasWholeValues }));
+    expect([...spanModesOf(spans)].map(([span, mode]) => [span.startAddress, mode])).toEqual(
+      floatStarts.map((start) => [start, AS_FLOATS]),
+    );
   });
 });

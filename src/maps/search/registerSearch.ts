@@ -65,7 +65,9 @@ export class RegisterSearch {
       walks.filter(holds).map(({ functionCode }) => functionCode);
     return {
       plan,
-      spans: walks.flatMap(({ pieces, functionCode }) => spansOf(pieces, { unitId, functionCode })),
+      spans: walks.flatMap(({ pieces, functionCode, hasWholeValues }) =>
+        spansOf(pieces, { unitId, functionCode, hasWholeValues }),
+      ),
       fraction: walks.reduce((sum, { next }) => sum + next - first, 0) / (walks.length * (last + 1 - first)),
       requests,
       hasAnswered: prober.hasAnswered,

@@ -2,6 +2,9 @@ import { isBitCode } from '../../modbus/pdu/pdu';
 import type { ModeId } from '../../types/model';
 import { KINDS } from '../../values/codecs/kinds';
 import { MODES } from '../../values/registers/displayModes';
+import { rowsOf } from '../../values/registers/rows';
+import { valueOf } from '../../values/registers/shownValue';
+import { mayBeReading } from '../suggest/floats';
 import { type Suggestion, suggestMode } from '../suggest/suggestMode';
 import { type Piece, type Span, wordsOf } from './spans';
 
@@ -13,15 +16,26 @@ const FEWEST_FOR_USUAL = 8;
 /** A running search reports its spans again and again. */
 const remembered = new WeakMap<Piece, Partial<Record<string, Suggestion>>>();
 
+function readsAs(span: Span, displayMode: ModeId): boolean {
+  const words = wordsOf(span);
+  const live = rowsOf({ ...span, id: '', displayMode, registers: {} }).filter(
+    ({ offset }) => words[offset] || words[offset + 1],
+  );
+  return live.length > 0 && live.every((row) => mayBeReading(Number(valueOf(row, words).text)));
+}
+
+/** Whole 32-bit values cannot be 16-bit integers, so among floats they need only read well. */
+function judge(span: Span, usualMode?: ModeId): Suggestion {
+  const suggestion = suggestMode(wordsOf(span), span.startAddress, usualMode);
+  if (suggestion.kind !== 'plain' || !usualMode || !span.hasWholeValues) return suggestion;
+  return readsAs(span, usualMode) ? { kind: 'floats', mode: usualMode, offset: 0 } : suggestion;
+}
+
 function suggestionFor(span: Span, usualMode?: ModeId): Suggestion {
   const [first] = span.pieces;
   const known = remembered.get(first) ?? {};
   remembered.set(first, known);
-  return (known[`${span.quantity} ${usualMode}`] ??= suggestMode(
-    wordsOf(span),
-    span.startAddress,
-    usualMode,
-  ));
+  return (known[`${span.quantity} ${span.hasWholeValues} ${usualMode}`] ??= judge(span, usualMode));
 }
 
 /** The float mode of the most registers, with each span judged alone. */

@@ -11,13 +11,18 @@ export interface Piece {
 /** Readable addresses without a hole. It may be longer than one request. */
 export interface Span extends ReadRange {
   pieces: Piece[];
+  /** Its table has refused every half of a 32-bit value. */
+  hasWholeValues: boolean;
 }
 
 export function endOf({ startAddress, cells }: Piece): number {
   return startAddress + cells.length;
 }
 
-export function spansOf(pieces: Piece[], table: Pick<ReadRange, 'unitId' | 'functionCode'>): Span[] {
+export function spansOf(
+  pieces: Piece[],
+  table: Pick<Span, 'unitId' | 'functionCode' | 'hasWholeValues'>,
+): Span[] {
   const spans: Span[] = [];
   let span: Span | undefined;
   for (const piece of [...pieces].sort((a, b) => a.startAddress - b.startAddress)) {

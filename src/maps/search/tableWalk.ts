@@ -48,6 +48,10 @@ export class TableWalk {
       for (const address of this.untriedSingles.splice(0)) await this.takeSingle(address);
   }
 
+  get hasWholeValues(): boolean {
+    return this.singles === 'refused';
+  }
+
   private get lastPiece(): Piece {
     return this.pieces[this.pieces.length - 1];
   }

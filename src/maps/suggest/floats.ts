@@ -35,12 +35,17 @@ function decimalChance(value: number): number {
   return Math.min(1, HIGH_WORDS_AN_EXPONENT / digits);
 }
 
+/** Integers that are taken for floats are nearly always far smaller or larger. */
+export function mayBeReading(value: number): boolean {
+  return Math.abs(value) > 1e-9 && Math.abs(value) < 1e12;
+}
+
 function floatChance(high: number, low: number, lastHigh: number): number {
   if (high === QUIET_NAN.high && low === 0) return QUIET_NAN.chance;
   view.setUint16(0, high);
   view.setUint16(2, low);
   const value = view.getFloat32(0);
-  if (!(Math.abs(value) > 1e-9 && Math.abs(value) < 1e12)) return 0;
+  if (!mayBeReading(value)) return 0;
   const ofHigh = NEIGHBOUR_SHARE * nearChance(high, lastHigh) + (1 - NEIGHBOUR_SHARE) * highWordChance(value);
   const ofLow = LOW_SHARES.decimal * decimalChance(value);
   const ofWhole = Number.isInteger(value)

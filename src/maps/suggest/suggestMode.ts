@@ -19,9 +19,9 @@ const FLOAT_DOUBT: [FloatOrder, number][] = [
 ];
 const DOUBT = { text: 5, swappedText: 6.5, oddAddress: 1.5, wordLeftOver: 3, usualOrder: 1, unusualOrder: 3 };
 
-/** A long span is seldom all one bank, and neither is a span among floats. */
-function bankDoubt({ length }: Uint16Array, usualMode?: ModeId): number {
-  return length < 8 && !usualMode ? 4.5 : 8;
+/** The longer a span, the less often all of it is one bank. */
+function bankDoubt({ length }: Uint16Array): number {
+  return length < 8 ? 4.5 : 8;
 }
 
 /**
@@ -33,7 +33,7 @@ export function suggestMode(span: Uint16Array, startAddress: number, usualMode?:
   const words = span.subarray(from, from + WORDS_WEIGHED);
   const asIntegers = integerChances(words);
   const rivals: [Suggestion, bits: number][] = [
-    [{ kind: 'plain' }, Math.max(0, bankEvidence(words, asIntegers) - bankDoubt(words, usualMode))],
+    [{ kind: 'plain' }, Math.max(0, bankEvidence(words, asIntegers) - bankDoubt(words))],
     [{ kind: 'text' }, textEvidence(words, asIntegers, false) - DOUBT.text],
     [{ kind: 'text-swapped' }, textEvidence(words, asIntegers, true) - DOUBT.swappedText],
   ];
