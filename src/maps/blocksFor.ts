@@ -5,7 +5,7 @@ import { DEFAULT_MODE } from '../values/registers/displayModes';
 import { BLANK_REGISTER } from '../values/registers/rows';
 import { type MapValue, widthOf } from './mapValue';
 
-export interface BlockChoices {
+interface BlockChoices {
   unitIds: readonly number[];
   /** What the device is known to have, so a block may cross it. It may include the wanted values. */
   listed?: readonly MapValue[];
@@ -100,4 +100,19 @@ export function blocksFor(
     }));
   });
   return unitIds.flatMap((unitId) => blocks.map((block) => ({ ...block, unitId })));
+}
+
+/** Reads each value from the unit that it names, or else from unit 1. */
+export function blocksByUnit(
+  wanted: readonly MapValue[],
+  { listed = [], maxQuantity }: Omit<BlockChoices, 'unitIds'> = {},
+): NewBlock[] {
+  return [...new Set(wanted.map(({ unitId }) => unitId))].flatMap((unitId) => {
+    const isOfUnit = (value: MapValue): boolean => value.unitId === unitId;
+    return blocksFor(wanted.filter(isOfUnit), {
+      unitIds: [unitId ?? 1],
+      listed: listed.filter(isOfUnit),
+      maxQuantity,
+    });
+  });
 }

@@ -3,13 +3,15 @@ import type { ReadCode, RegisterSettings } from '../types/model';
 import { widthOf as registersOf } from '../values/codecs/kinds';
 import { DEFAULT_MODE } from '../values/registers/displayModes';
 
-/** One line of a register map, before it has a unit id or a block. */
+/** One line of a register map, before it has a block. */
 export interface MapValue {
   functionCode: ReadCode;
   /** On the wire. */
   address: number;
   /** Without a display mode, the value is one unsigned register. */
   settings: RegisterSettings;
+  /** If the map names one. */
+  unitId?: number;
 }
 
 /** How many addresses the value takes. */

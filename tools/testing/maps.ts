@@ -5,10 +5,11 @@ import { questionsOf } from '../../src/maps/import/questions';
 import { TABLES } from '../../src/values/registers/addressing';
 
 /** `HR0 Voltage uint16 x/10 V`. */
-export function valueText({ functionCode, address, settings: s }) {
+export function valueText({ functionCode, address, settings: s, unitId }) {
   const scaledBy = s.scaleRegister !== undefined && `by ${s.scaleRegister}`;
   const parts = [s.alias, s.displayMode, s.formula, s.unit, s.showAs, s.names, scaledBy];
-  return [TABLES[functionCode].short + address, ...parts].filter(Boolean).join(' ');
+  const unit = unitId === undefined ? '' : `U${unitId}.`;
+  return [unit + TABLES[functionCode].short + address, ...parts].filter(Boolean).join(' ');
 }
 
 /** Takes someone else's map, as lines, text or bytes, all the way to its preview. */

@@ -2,8 +2,10 @@ import type { ReadCode } from '../../types/model';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { filledCells, hasNumber } from '../columns/header';
 import { headingOf, type MapSheet } from '../columns/mapSheet';
+import { isNothing } from '../spellings/cellText';
 import { tablesNamedIn } from '../spellings/table';
 import { type SkippedRow, skippedRow } from '../tables/sheet';
+import { type CodedTopic, codeQuestion, type QuestionId } from './answers';
 import { type Counting, possibleCountings } from './counting';
 import { entryReader } from './entries';
 import type { Entry } from './entry';
@@ -15,9 +17,19 @@ export interface MapDraft {
   skipped: SkippedRow[];
   /** The ways of counting addresses that the file leaves open. */
   countings: Counting[];
+  /** Of the unknown tables and types that are asked about one by one. */
+  codeQuestions: QuestionId[];
+  /** Those that the rows name. */
+  unitIds: number[];
 }
 
 const TABLE_STRIDE = 10_000_000;
+const MAX_CODE_QUESTIONS = 12;
+
+/** A number for each address of each table of each unit, so that neighbours differ by 1. */
+export function placeKey(unitId: number | undefined, table: ReadCode | undefined, address: number): number {
+  return ((unitId ?? 0) * 5 + (table ?? 0)) * TABLE_STRIDE + address;
+}
 
 /** A heading that names no table leaves the section as it is, and one that names several ends it. */
 function sectionAfter(section: ReadCode | undefined, heading: string): ReadCode | undefined {
@@ -28,8 +40,11 @@ function sectionAfter(section: ReadCode | undefined, heading: string): ReadCode 
 function noteNeighbours(entries: Entry[]): void {
   const byPlace = new Map<number, Entry[]>();
   for (const entry of entries) {
-    const place =
-      (entry.table ?? entry.address.table ?? entry.section ?? 0) * TABLE_STRIDE + entry.address.number;
+    const place = placeKey(
+      entry.unitId,
+      entry.table ?? entry.address.table ?? entry.section,
+      entry.address.number,
+    );
     if (!byPlace.get(place)?.push(entry)) byPlace.set(place, [entry]);
   }
   const places = Float64Array.from(byPlace.keys()).sort();
@@ -44,6 +59,13 @@ function noteNeighbours(entries: Entry[]): void {
       entry.isShared = isShared;
     }
   });
+}
+
+/** Rows with any further code share the question of the rows that name none. */
+function codeQuestionsOf(topic: CodedTopic, entries: Entry[]): QuestionId[] {
+  const cells = new Set(entries.filter((entry) => !entry[topic]).map((entry) => entry[`${topic}Text`]));
+  const codes = cells.size > 1 ? [...cells].filter((cell) => !isNothing(cell)) : [];
+  return codes.slice(0, MAX_CODE_QUESTIONS).map((code) => codeQuestion(topic, code));
 }
 
 export function draftMap(sheet: MapSheet): Parsed<MapDraft> {
@@ -63,5 +85,11 @@ export function draftMap(sheet: MapSheet): Parsed<MapDraft> {
     skipped.push(skippedRow(row, entry.error));
   });
   noteNeighbours(entries);
-  return accept({ entries, skipped, countings: possibleCountings(entries) });
+  return accept({
+    entries,
+    skipped,
+    countings: possibleCountings(entries),
+    codeQuestions: [...codeQuestionsOf('table', entries), ...codeQuestionsOf('type', entries)],
+    unitIds: [...new Set(entries.map(({ unitId }) => unitId))].filter((unitId) => unitId !== undefined),
+  });
 }

@@ -1,17 +1,18 @@
-import { MAX_TEXT_LENGTH } from '../../constants/limits';
+import { MAX_TEXT_LENGTH, TCP_UNIT } from '../../constants/limits';
 import type { Order32, ReadCode } from '../../types/model';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
+import { parseInteger } from '../../values/input/typedNumber';
 import { cellsOf, headingOf, type MapSheet } from '../columns/mapSheet';
 import { type Role, ROLES } from '../columns/roles';
 import { addressReader, type WrittenAddress } from '../spellings/address';
 import { readOrder } from '../spellings/byteOrder';
 import { isNothing, oneLine, quoted, remembered } from '../spellings/cellText';
+import { lengthReader } from '../spellings/length';
 import { findNameList } from '../spellings/nameList';
 import { readTable } from '../spellings/table';
 import { isCommonUnit } from '../spellings/unit';
 import { readType } from '../spellings/valueType';
 import type { Entry } from './entry';
-import { lengthReader } from './lengths';
 import { scalingReader } from './scalings';
 
 type Columns = Record<Role, string[]>;
@@ -55,6 +56,13 @@ function orderReader(cells: string[]): (cell: string) => Parsed<Order32 | undefi
   );
 }
 
+/** A unit is often named only in its first row. */
+function readUnitIds(cells: string[]): Parsed<number | undefined>[] {
+  const read = remembered((cell) => (isNothing(cell) ? null : parseInteger(cell, TCP_UNIT)));
+  let last: Parsed<number | undefined> = read(cells.find(read) ?? '') ?? accept(undefined);
+  return cells.map((cell) => (last = read(cell) ?? last));
+}
+
 /** Reads the row with a given index. How a cell reads can depend on the rest of its column. */
 export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode) => Parsed<Entry> {
   const cells = Object.fromEntries(ROLES.map((role) => [role, cellsOf(sheet, role)])) as Columns;
@@ -66,7 +74,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
   const scalingOf = scalingReader(sheet, addresses);
   const listOf = remembered(findNameList);
   const isMeasure = remembered(isCommonUnit);
-  const firstUnitId = cells.unitId.find((cell) => !isNothing(cell));
+  const unitIds = readUnitIds(cells.unitId);
 
   return (index, section) => {
     const row = sheet.rows[index];
@@ -79,11 +87,8 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
       );
     if ((cells.name[index] ? [cells.name[index]] : row.cells).some((cell) => RESERVED.test(cell)))
       return reject('Reserved');
-    const unitId = cells.unitId[index];
-    if (unitId !== firstUnitId && !isNothing(unitId))
-      return reject(
-        `For unit ${unitId}, while the rows above are for unit ${firstUnitId}: import one device at a time`,
-      );
+    const unitId = unitIds[index];
+    if (!unitId.ok) return reject(`Unit ID: ${unitId.error}`);
     const scaling = scalingOf(index);
     if (!scaling.ok) return scaling;
     const order = orderOf(cells.order[index]);
@@ -92,6 +97,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
     const notes = isMeasure(scaling.value.unit) ? '' : cells.notes[index];
     return accept({
       row,
+      unitId: unitId.value,
       address,
       table: tableOf(cells.table[index]),
       tableText: cells.table[index],

@@ -22,6 +22,7 @@ export interface Scaling {
 /** What one row says. Whatever is absent is left to an answer. */
 export interface Entry {
   row: SheetRow;
+  unitId?: number;
   address: WrittenAddress;
   table?: ReadCode;
   tableText: string;

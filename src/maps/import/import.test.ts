@@ -1,5 +1,6 @@
 import { imported, valueText } from '../../../tools/testing/maps';
 import { MAX_MAP_ROWS } from '../../constants/limits';
+import { blocksByUnit } from '../blocksFor';
 import { examplesFor } from './preview';
 
 const choicesOf = ({ questions }, id) =>
@@ -18,6 +19,11 @@ describe('questions', () => {
     [[], ['Register,FC,Type,Divisor', '0,3,u16,10']],
     [['scale'], ['Register,FC,Type,Decimals', '0,3,u16,1']],
     [[], ['Register,FC,Type,Decimals', '0,3,>f,1']],
+    [[], ['Register,FC,Type,Offset', '0,3,u16,-40']],
+    [['offset'], ['Register,FC,Type,Offset', '0,3,u16,40']],
+    [['offset'], ['Register,FC,Type,Unit,Offset', '0,3,u16,0.1A,-400']],
+    [['bits'], ['Register,Table,Type', '0,Input,BOOL']],
+    [[], ['Register,Table,Type', '0,Holding,BOOL']],
   ])('asks %j of %j', async (asked, lines) => {
     expect((await imported(lines)).asked).toEqual(asked);
   });
@@ -33,6 +39,48 @@ describe('questions', () => {
     const { questions, asked } = await imported(['Register,FC,Data type', '0,3,T5'], { type: 'float32' });
     expect(questions[0].text).toContain('“T5”');
     expect(asked).toEqual(['type', 'order']);
+  });
+
+  test('the notation is shown on an address of the file', async () => {
+    const { questions } = await imported(['Register,Type', '30013,u16']);
+    expect(questions[0].choices[2].label).toBe('30013 is input register 12');
+  });
+
+  test('each of a maker’s codes has its own answer and examples', async () => {
+    const answers = {
+      'table:ai': 'IR',
+      'table:ao': 'HR',
+      'type:2': 'int16',
+      'type:9': 'skip',
+      type: 'int32',
+    };
+    const { draft, asked, values, skipped } = await imported(
+      ['Register,Table,Data type', '0,AI,2', '1,ai,6', '2,AO,2', '3,AO,9', '4,AO,'],
+      { ...answers, 'type:6': 'uint16' },
+    );
+    expect(asked).toEqual(['table:ai', 'table:ao', 'type:2', 'type:6', 'type:9', 'type', 'order']);
+    expect(values).toEqual(['IR0 int16', 'IR1 uint16', 'HR2 int16', 'HR4 int32-abcd']);
+    expect(skipped).toEqual(['5: The type “9” is not known']);
+    expect(examplesFor(draft, answers, 'type:6', 'int16').map(valueText)).toEqual(['IR1 int16']);
+  });
+
+  test.each([
+    ['add', 'x/10+400'],
+    ['add-raw', '(x+400)/10'],
+    ['subtract', 'x/10-400'],
+    ['subtract-raw', '(x-400)/10'],
+  ])('the offset answer %s gives %s', async (offset, formula) => {
+    const { values } = await imported(['Register,Scale,Offset', '0,1/10,400'], { offset });
+    expect(values).toEqual([`HR0 uint16 ${formula}`]);
+  });
+
+  test.each([
+    ['registers', 'IR1 uint16'],
+    ['CO', 'CO1'],
+    ['DI', 'DI1'],
+  ])('bits beside registers go to %s', async (bits, value) => {
+    const { values } = await imported(['Register,Type', '0,INT', '1,BOOL'], { table: 'IR', bits });
+    expect(values).toEqual(['IR0 int16', value]);
   });
 
   test('each answer has the first rows that it changes', async () => {
@@ -168,7 +216,7 @@ test.each([
   ],
   [
     ['Register,Type', '0,BOOL', '1,BCD', '2,ASCII'],
-    { table: 'HR' },
+    { table: 'HR', bits: 'skip' },
     [
       '2: A bit, and the file does not say in which table',
       '3: The type “BCD” cannot be shown',
@@ -191,11 +239,7 @@ test.each([
     {},
     ['3: The byte order “TRUE” is not understood'],
   ],
-  [
-    ['Slave address,Register', '1,5', '2,6'],
-    {},
-    ['3: For unit 2, while the rows above are for unit 1: import one device at a time'],
-  ],
+  [['Slave address,Register', '1,5', '256,6'], {}, ['3: Unit ID: Must be from 0 to 255']],
   [
     ['Register,Scale,Unit', '0,1,5,V'],
     {},
@@ -203,6 +247,16 @@ test.each([
   ],
 ])('of %j, with %j, skips %j', async (lines, answers, skipped) => {
   expect((await imported(lines, answers)).skipped).toEqual(skipped);
+});
+
+test('a list of several units gives each its own rows and blocks', async () => {
+  const { draft, rows, values } = await imported(['Slave,Register,Name', '3,0,Flow', ',1,Heat', '7,0,Level']);
+  expect(values).toEqual(['U3.HR0 Flow uint16', 'U3.HR1 Heat uint16', 'U7.HR0 Level uint16']);
+  expect(draft.unitIds).toEqual([3, 7]);
+  expect(blocksByUnit(rows.map(({ value }) => value))).toMatchObject([
+    { unitId: 3, quantity: 2 },
+    { unitId: 7, quantity: 1 },
+  ]);
 });
 
 test('a map in the app’s own format asks nothing, also with a spreadsheet’s semicolons', async () => {

@@ -1,10 +1,10 @@
 import { ADDRESS } from '../../constants/limits';
-import type { ReadCode } from '../../types/model';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { type MapValue, widthOf } from '../mapValue';
 import { type SkippedRow, skippedRow } from '../tables/sheet';
-import type { MapDraft } from './draft';
-import { type Answers, decide, DEPENDS_ON, type QuestionId } from './questions';
+import { type Answers, decide, type QuestionId } from './answers';
+import { type MapDraft, placeKey } from './draft';
+import { isAbout } from './questions';
 import { resolver } from './resolve';
 
 export interface PreviewRow {
@@ -21,11 +21,9 @@ export interface MapPreview {
 const EXAMPLES = 3;
 const NO_SCALE_REGISTER = 'The row that its scale names is skipped, or is not one register of the same table';
 
-const placeKey = (table: ReadCode, address: number): number => table * (ADDRESS.max + 1) + address;
-
 /** Gives a row its addresses, or says which earlier row has one of them. */
 function claim(owners: Map<number, PreviewRow>, row: PreviewRow): Parsed<PreviewRow> {
-  const first = placeKey(row.value.functionCode, row.value.address);
+  const first = placeKey(row.value.unitId, row.value.functionCode, row.value.address);
   const end = first + widthOf(row.value);
   for (let place = first; place < end; place++) {
     const owner = owners.get(place);
@@ -41,12 +39,12 @@ function claim(owners: Map<number, PreviewRow>, row: PreviewRow): Parsed<Preview
 function lacksScaleRegister(owners: Map<number, PreviewRow>, value: MapValue): boolean {
   const address = value.settings.scaleRegister;
   if (address === undefined) return false;
-  const owner = owners.get(placeKey(value.functionCode, address))?.value;
+  const owner = owners.get(placeKey(value.unitId, value.functionCode, address))?.value;
   return !owner || owner === value || widthOf(owner) > 1;
 }
 
 export function previewMap(draft: MapDraft, answers: Answers): MapPreview {
-  const resolve = resolver(decide(draft, answers));
+  const resolve = resolver(decide(answers, draft.countings));
   const owners = new Map<number, PreviewRow>();
   const results = draft.entries.map((entry) => {
     const resolved = resolve(entry);
@@ -63,11 +61,12 @@ export function previewMap(draft: MapDraft, answers: Answers): MapPreview {
 
 /** The first rows that a question is about, as they would be under one answer to it. */
 export function examplesFor(draft: MapDraft, answers: Answers, id: QuestionId, answer: string): MapValue[] {
-  const decisions = decide(draft, { ...answers, [id]: answer });
+  const decisions = decide({ ...answers, [id]: answer }, draft.countings);
+  const isAsked = isAbout(draft, id, decisions);
   const resolve = resolver(decisions);
   const examples: MapValue[] = [];
   for (const entry of draft.entries) {
-    const resolved = DEPENDS_ON[id](entry, decisions) && resolve(entry);
+    const resolved = isAsked(entry) && resolve(entry);
     if (resolved && resolved.ok && examples.push(resolved.value) === EXAMPLES) break;
   }
   return examples;

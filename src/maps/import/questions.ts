@@ -1,16 +1,24 @@
 import { isBitCode } from '../../modbus/pdu/pdu';
-import type { Order32 } from '../../types/model';
-import { READ_CODES, TABLES } from '../../values/registers/addressing';
+import { placeText } from '../../values/registers/addressing';
 import { isNothing, quoted } from '../spellings/cellText';
-import { readType } from '../spellings/valueType';
-import { type Counting, placeOf } from './counting';
+import {
+  ANSWER_LABELS,
+  type Answers,
+  codeQuestion,
+  decide,
+  type Decisions,
+  isCoded,
+  type QuestionId,
+  type Topic,
+  TOPICS,
+} from './answers';
+import { placeOf } from './counting';
 import type { MapDraft } from './draft';
 import type { Entry } from './entry';
-import { type Decisions, type FactorUse, formulaOf, layoutOf } from './resolve';
-import { hasOrder } from './shape';
+import { isLooseBit, layoutOf, needsOffsetAnswer, scaledText } from './resolve';
+import { hasOrder, isNumber, type Shape } from './shape';
 
-export type QuestionId = 'addresses' | 'table' | 'type' | 'order' | 'scale';
-export type Answers = Partial<Record<QuestionId, string>>;
+export type { Answers };
 
 export interface Question {
   id: QuestionId;
@@ -18,81 +26,55 @@ export interface Question {
   choices: { answer: string; label: string }[];
 }
 
-type Labels = Record<string, string>;
-
-/** Every answer that a question takes, with its label. */
-export const ANSWER_LABELS = {
-  addresses: {
-    wire: 'From 0, as on the wire',
-    'from-1': 'From 1',
-    modicon: '40001 is holding register 0',
-  } satisfies Record<Counting, string>,
-  table: Object.fromEntries(([3, 4, 1, 2] as const).map((code) => [TABLES[code].short, TABLES[code].name])),
-  type: {
-    uint16: '16-bit unsigned',
-    int16: '16-bit signed',
-    uint32: '32-bit unsigned',
-    int32: '32-bit signed',
-    float32: '32-bit float',
-    uint64: '64-bit unsigned',
-    int64: '64-bit signed',
-    float64: '64-bit double',
-  },
-  order: {
-    abcd: 'ABCD, high word first',
-    cdab: 'CDAB, low word first',
-    badc: 'BADC, bytes swapped',
-    dcba: 'DCBA, all reversed',
-  } satisfies Record<Order32, string>,
-  scale: {
-    multiply: 'It multiplies',
-    divide: 'It divides',
-    power: 'It is a power of ten',
-  } satisfies Record<FactorUse, string>,
-} satisfies Record<QuestionId, Labels>;
+type Wording = [text: string, labels: Record<string, string>];
 
 const NAMED_SPELLINGS = 6;
 
-/** An open question takes its first choice. */
-export function decide(draft: MapDraft, answers: Answers): Decisions {
-  const type = readType(answers.type ?? '') ?? { kind: 'uint', bits: 16 };
-  return {
-    counting: (answers.addresses ?? draft.countings[0]) as Counting,
-    table: READ_CODES.find((code) => TABLES[code].short === answers.table) ?? 3,
-    type,
-    order: (answers.order ?? 'abcd') as Order32,
-    factors: (answers.scale ?? 'multiply') as FactorUse,
-  };
+function shapeIs(entry: Entry, decisions: Decisions, test: (shape: Shape) => boolean): boolean {
+  const layout = layoutOf(entry, decisions);
+  return layout.ok && test(layout.value.shape);
 }
 
-/** Whether the answer to a question changes a row. */
-export const DEPENDS_ON: Record<QuestionId, (entry: Entry, decisions: Decisions) => boolean> = {
+/** Whether the answer on a topic changes a row. */
+const DEPENDS_ON: Record<Topic, (entry: Entry, decisions: Decisions) => boolean> = {
   addresses: () => true,
   table: (entry, { counting }) => {
     const place = !entry.table && placeOf(entry, counting);
     return place && place.ok && !place.value.table;
   },
-  type: (entry, { counting, table }) => {
+  bits: isLooseBit,
+  type: (entry, { counting, tableFor }) => {
     const place = !entry.type && !entry.address.isPart && placeOf(entry, counting);
-    return place && place.ok && !isBitCode(place.value.table ?? table);
+    const table = place && place.ok && (place.value.table ?? tableFor(entry.tableText));
+    return table ? !isBitCode(table) : false;
   },
-  order: (entry, decisions) => {
-    const layout = !entry.order && layoutOf(entry, decisions);
-    return layout && layout.ok && hasOrder(layout.value.shape);
-  },
+  order: (entry, decisions) => !entry.order && shapeIs(entry, decisions, hasOrder),
   scale: (entry, decisions) => {
     const { scaling } = entry;
     const isBare = scaling.scale?.kind === 'factor' && !scaling.scale.operator;
-    const layout = (isBare || scaling.mayImplyPoint === true) && layoutOf(entry, decisions);
-    return (
-      layout &&
-      layout.ok &&
-      formulaOf(scaling, layout.value.shape, 'multiply') !== formulaOf(scaling, layout.value.shape, 'divide')
-    );
+    const differs = (shape: Shape): boolean =>
+      isNumber(shape) && scaledText(scaling, shape, 'multiply') !== scaledText(scaling, shape, 'divide');
+    return (isBare || scaling.mayImplyPoint === true) && shapeIs(entry, decisions, differs);
   },
+  offset: (entry, decisions) => needsOffsetAnswer(entry.scaling) && shapeIs(entry, decisions, isNumber),
 };
 
-/** "rows that give none", or "rows that say “T5” or “T6”". */
+function questionFor(draft: MapDraft, topic: Topic, entry: Entry): QuestionId {
+  const id = isCoded(topic) && codeQuestion(topic, entry[`${topic}Text`]);
+  return id && draft.codeQuestions.includes(id) ? id : topic;
+}
+
+/** Tells the rows that a question is about. */
+export function isAbout(draft: MapDraft, id: QuestionId, decisions: Decisions): (entry: Entry) => boolean {
+  const topic = topicOf(id);
+  return (entry) => DEPENDS_ON[topic](entry, decisions) && questionFor(draft, topic, entry) === id;
+}
+
+export function topicOf(id: QuestionId): Topic {
+  return id.split(':')[0] as Topic;
+}
+
+/** "rows that name none", or "rows that say “T5” or “T6”". */
 function rowsSaying(cells: string[]): string {
   const spellings = [...new Set(cells)];
   const unknown = spellings.filter((cell) => !isNothing(cell));
@@ -103,7 +85,20 @@ function rowsSaying(cells: string[]): string {
   return `rows that say ${named.join(' or ')}`;
 }
 
-function scaleWording(entries: Entry[]): [text: string, labels: Labels] {
+/** The notation is shown on the file's own first address in it. */
+function addressWording(entries: Entry[], { countings }: MapDraft): Wording {
+  const labels = { ...ANSWER_LABELS.addresses };
+  const entry = entries.find((entry) => entry.address.number > 10_000 && placeOf(entry, 'modicon').ok);
+  const place = entry && placeOf(entry, 'modicon');
+  if (entry && place?.ok && place.value.table)
+    labels.modicon = `${entry.address.number} is ${placeText(place.value.table, place.value.address, 1).toLowerCase()}`;
+  return [
+    'How does the file count its addresses?',
+    Object.fromEntries(countings.map((counting) => [counting, labels[counting]])),
+  ];
+}
+
+function scaleWording(entries: Entry[]): Wording {
   const {
     scale,
     exponent,
@@ -120,14 +115,15 @@ function scaleWording(entries: Entry[]): [text: string, labels: Labels] {
 }
 
 /** The words of a question, given the rows that it is about. */
-const WORDINGS: Record<QuestionId, (entries: Entry[], draft: MapDraft) => [text: string, labels: Labels]> = {
-  addresses: (_, { countings }) => [
-    'How does the file count its addresses?',
-    Object.fromEntries(countings.map((counting) => [counting, ANSWER_LABELS.addresses[counting]])),
-  ],
+const WORDINGS: Record<Topic, (entries: Entry[], draft: MapDraft) => Wording> = {
+  addresses: addressWording,
   table: (entries) => [
     `Which table holds the ${rowsSaying(entries.map(({ tableText }) => tableText))}?`,
     ANSWER_LABELS.table,
+  ],
+  bits: (entries) => [
+    `Where are the bits, the ${rowsSaying(entries.map(({ typeText }) => typeText))}?`,
+    ANSWER_LABELS.bits,
   ],
   type: (entries) => [
     `What is the type of the ${rowsSaying(entries.map(({ typeText }) => typeText))}?`,
@@ -135,16 +131,27 @@ const WORDINGS: Record<QuestionId, (entries: Entry[], draft: MapDraft) => [text:
   ],
   order: () => ['What is the byte order of 32- and 64-bit values?', ANSWER_LABELS.order],
   scale: scaleWording,
+  offset: ([{ scaling }]) => [`How is an offset such as ${scaling.offset} used?`, ANSWER_LABELS.offset],
 };
+
+function questionAbout(draft: MapDraft, id: QuestionId, entries: Entry[]): Question {
+  const [text, labels] = WORDINGS[topicOf(id)](entries, draft);
+  const choices = Object.entries(labels).map(([answer, label]) => ({ answer, label }));
+  const isAboutAll = entries.length === draft.entries.length;
+  return { id, text, choices: choices.filter(({ answer }) => answer !== 'skip' || !isAboutAll) };
+}
 
 /** What the file cannot tell, answered or not. An answer may settle or raise a later question. */
 export function questionsOf(draft: MapDraft, answers: Answers): Question[] {
-  const decisions = decide(draft, answers);
-  return (Object.keys(WORDINGS) as QuestionId[]).flatMap((id) => {
-    const entries = draft.entries.filter((entry) => DEPENDS_ON[id](entry, decisions));
-    if (entries.length === 0) return [];
-    const [text, labels] = WORDINGS[id](entries, draft);
-    const choices = Object.entries(labels).map(([answer, label]) => ({ answer, label }));
-    return choices.length > 1 ? { id, text, choices } : [];
-  });
+  const decisions = decide(answers, draft.countings);
+  const asked = new Map<QuestionId, Entry[]>();
+  for (const topic of TOPICS) {
+    for (const entry of draft.entries.filter((entry) => DEPENDS_ON[topic](entry, decisions))) {
+      const id = questionFor(draft, topic, entry);
+      if (!asked.get(id)?.push(entry)) asked.set(id, [entry]);
+    }
+  }
+  return Array.from(asked, ([id, entries]) => questionAbout(draft, id, entries)).filter(
+    ({ choices }) => choices.length > 1,
+  );
 }

@@ -1,48 +1,46 @@
 import { ADDRESS } from '../../constants/limits';
 import { isBitCode } from '../../modbus/pdu/pdu';
-import type { Order32, ReadCode, RegisterSettings } from '../../types/model';
+import type { ReadCode, RegisterSettings } from '../../types/model';
 import { checkKind } from '../../values/codecs/kinds';
 import { parseNames } from '../../values/codecs/nameList';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { DEFAULT_MODE } from '../../values/registers/displayModes';
 import { BLANK_REGISTER } from '../../values/registers/rows';
 import type { MapValue } from '../mapValue';
+import { quoted } from '../spellings/cellText';
 import type { NameList } from '../spellings/nameList';
-import type { ValueType } from '../spellings/valueType';
-import { type Counting, placeOf } from './counting';
+import type { Answer, Decisions } from './answers';
+import { placeOf } from './counting';
 import type { Entry, Scaling } from './entry';
-import { displayOf, type Shape, shapeOf } from './shape';
+import { displayOf, isNumber, type Shape, shapeOf } from './shape';
 
-export type FactorUse = 'multiply' | 'divide' | 'power';
-
-/** An answer to every question. */
-export interface Decisions {
-  counting: Counting;
-  table: ReadCode;
-  type: ValueType;
-  order: Order32;
-  factors: FactorUse;
-}
-
-export interface Layout {
+interface Layout {
   table: ReadCode;
   address: number;
   shape: Shape;
 }
 
+const BIT_TABLES = { CO: 1, DI: 2 } as const;
+
+/** Such a row may be a coil or a discrete input, and the register of that number is then something else. */
+export function isLooseBit(entry: Entry, { counting, tableFor }: Decisions): boolean {
+  const place = entry.type?.kind === 'bit' && !entry.address.isPart && placeOf(entry, counting);
+  if (!place || !place.ok) return false;
+  if (place.value.table) return /^inputs?$/i.test(entry.tableText);
+  const table = tableFor(entry.tableText);
+  return table !== undefined && !isBitCode(table);
+}
+
 export function layoutOf(entry: Entry, decisions: Decisions): Parsed<Layout> {
   const place = placeOf(entry, decisions.counting);
   if (!place.ok) return place;
-  const { table = decisions.table, address } = place.value;
-  const shape = shapeOf(entry, table, decisions.type);
+  const { table: usual = decisions.tableFor(entry.tableText), address } = place.value;
+  if (!usual) return reject(`The table ${quoted(entry.tableText)} is not known`);
+  const bits = isLooseBit(entry, decisions) ? decisions.bits : 'registers';
+  if (bits === 'skip') return reject('A bit, and the file does not say in which table');
+  const table = bits === 'registers' ? usual : BIT_TABLES[bits];
+  const shape = shapeOf(entry, table, decisions.typeFor(entry.typeText));
   if (!shape.ok) return shape;
-  // Such a row is likely a coil or a discrete input, and the register of that number is something else.
-  if (
-    entry.type?.kind === 'bit' &&
-    !isBitCode(table) &&
-    (!place.value.table || /^inputs?$/i.test(entry.tableText))
-  )
-    return reject('A bit, and the file does not say in which table');
   if (address + shape.value.width - 1 > ADDRESS.max)
     return reject(`Ends past the last address, ${ADDRESS.max}`);
   return accept({ table, address, shape: shape.value });
@@ -52,10 +50,10 @@ function timesPowerOfTen(exponent: number): string {
   return exponent === 0 ? 'x' : `x${exponent < 0 ? '/' : '*'}1${'0'.repeat(Math.abs(exponent))}`;
 }
 
-function scaledText(
+export function scaledText(
   { scale, exponent, decimals = 0, mayImplyPoint }: Scaling,
   { kind }: Shape,
-  use: FactorUse,
+  use: Answer<'scale'>,
 ): string {
   if (use === 'power' && exponent !== undefined) return timesPowerOfTen(exponent);
   if (!scale) return timesPowerOfTen(mayImplyPoint && kind !== 'float' && use === 'divide' ? -decimals : 0);
@@ -63,11 +61,22 @@ function scaledText(
   return `x${scale.operator ?? (use === 'divide' ? '/' : '*')}${scale.factor}`;
 }
 
-export function formulaOf(scaling: Scaling, shape: Shape, use: FactorUse): string {
-  if (shape.kind === 'bit' || shape.kind === 'text') return '';
-  const { offset } = scaling;
-  const formula = scaledText(scaling, shape, use) + (offset === 0 ? '' : `${offset > 0 ? '+' : ''}${offset}`);
-  return formula === 'x' ? '' : formula;
+/** Makers write both 40 and −40 for a value that is sent 40 too high, and put it before or after the scale. */
+export function needsOffsetAnswer({ offset, scale, exponent, mayImplyPoint }: Scaling): boolean {
+  return offset > 0 || (offset < 0 && Boolean(scale || exponent || mayImplyPoint));
+}
+
+function formulaOf(scaling: Scaling, shape: Shape, decisions: Decisions): Parsed<string> {
+  const scaled = scaledText(scaling, shape, decisions.scale);
+  if (/^x[*/]0(?![.\d])/.test(scaled)) return reject('A scale of 0');
+  if (scaling.offset === 0) return accept(scaled === 'x' ? '' : scaled);
+  const use = needsOffsetAnswer(scaling) ? decisions.offset : 'add';
+  if (use === 'skip') return reject(`The file does not say how the offset ${scaling.offset} is used`);
+  const offset = use.startsWith('add') ? scaling.offset : -scaling.offset;
+  const term = `${offset > 0 ? '+' : ''}${offset}`;
+  return accept(
+    use.endsWith('raw') && scaled !== 'x' ? scaled.replace(/\bx\b/g, `(x${term})`) : scaled + term,
+  );
 }
 
 /** Null if the list does not suit the type, and the number shows instead. */
@@ -81,10 +90,10 @@ function withNames(plain: RegisterSettings, { showAs, text }: NameList): Registe
 function settingsOf(entry: Entry, shape: Shape, decisions: Decisions): Parsed<RegisterSettings> {
   const { unit, decimals, scaleAddress } = entry.scaling;
   const plain = { ...BLANK_REGISTER, ...displayOf(shape, entry.order ?? decisions.order) };
-  if (shape.kind === 'bit' || shape.kind === 'text') return accept(plain);
-  const formula = formulaOf(entry.scaling, shape, decisions.factors);
-  if (/^x[*/]0(?![.\d])/.test(formula)) return reject('A scale of 0');
-  const isScaled = formula !== '' || scaleAddress !== undefined;
+  if (!isNumber(shape)) return accept(plain);
+  const formula = formulaOf(entry.scaling, shape, decisions);
+  if (!formula.ok) return formula;
+  const isScaled = formula.value !== '' || scaleAddress !== undefined;
   const named = entry.nameList && !isScaled && !plain.showAs && withNames(plain, entry.nameList);
   if (named) return accept(named);
   if (plain.displayMode === 'hex16' && !isScaled) return accept(plain);
@@ -94,7 +103,7 @@ function settingsOf(entry: Entry, shape: Shape, decisions: Decisions): Parsed<Re
     ...plain,
     // Hex takes no formula.
     displayMode: plain.displayMode === 'hex16' ? 'uint16' : plain.displayMode,
-    formula,
+    formula: formula.value,
     unit,
     ...(decimals !== undefined && { decimals }),
     ...(scalePlace && { scaleRegister: scalePlace.value.address }),
@@ -113,6 +122,11 @@ export function resolver(decisions: Decisions): (entry: Entry) => Parsed<MapValu
     const settings = ofScaling.get(key) ?? settingsOf(entry, shape, decisions);
     known.set(entry.scaling, ofScaling.set(key, settings));
     if (!settings.ok) return settings;
-    return accept({ functionCode: table, address, settings: { ...settings.value, alias: entry.name } });
+    return accept({
+      functionCode: table,
+      address,
+      settings: { ...settings.value, alias: entry.name },
+      unitId: entry.unitId,
+    });
   };
 }

@@ -53,15 +53,20 @@ function bitShape({ type, typeText, length = 1, address }: Entry, table: ReadCod
     : reject(`${TABLES[table].name} are bits, and cannot hold ${quoted(typeText)}`);
 }
 
-export function shapeOf(entry: Entry, table: ReadCode, chosenType: ValueType): Parsed<Shape> {
+export function shapeOf(entry: Entry, table: ReadCode, chosenType: ValueType | null): Parsed<Shape> {
   if (isBitCode(table)) return bitShape(entry, table);
   const type = entry.type ?? chosenType;
+  if (!type) return reject(`The type ${quoted(entry.typeText)} is not known`);
   if (type.kind === 'foreign') return reject(`The type ${quoted(entry.typeText)} cannot be shown`);
   if (entry.address.isPart || type.kind === 'part') return PART_OF_REGISTER;
   if (type.kind === 'text') return textShape(type, entry);
   if (type.bits <= 16 && type.isSwapped)
     return reject(`The type ${quoted(entry.typeText)} swaps the bytes of one register, which no mode does`);
   return entry.isShared && type.bits < 16 ? PART_OF_REGISTER : numberShape(type, entry);
+}
+
+export function isNumber({ kind }: Shape): boolean {
+  return kind !== 'bit' && kind !== 'text';
 }
 
 export function hasOrder({ kind, width }: Shape): boolean {

@@ -1,7 +1,15 @@
 import { parseArgs } from 'node:util';
 
 import { type Role, ROLES } from '../../../src/maps/columns/roles';
-import { ANSWER_LABELS, type Answers, type QuestionId } from '../../../src/maps/import/questions';
+import {
+  ANSWER_LABELS,
+  type Answers,
+  codeQuestion,
+  isCoded,
+  type QuestionId,
+  type Topic,
+  TOPICS,
+} from '../../../src/maps/import/answers';
 import { MAX_COLUMNS } from '../../../src/maps/tables/refusals';
 import { integerArgument } from '../../node/commandLine';
 
@@ -15,10 +23,11 @@ export interface MapArguments {
 
 export const USAGE = `Usage: npm run -s map -- FILE [--addresses wire|from-1|modicon] [--scale multiply|divide|power]
     [--order abcd|cdab|badc|dcba] [--table CO|DI|IR|HR] [--type uint16|int16|float32|...]
-    [--column ROLE=N]... [--sheet NAME]
+    [--column ROLE=N]... [--sheet NAME] [--bits registers|CO|DI] [--offset add|add-raw|subtract|subtract-raw]
+--table and --type also take one of the file's own codes, as in --type T5=int32, and can be repeated.
 Columns count from 1, and 0 is none. Roles: ${ROLES.join(', ')}.`;
 
-const TEXT = { type: 'string' } as const;
+const TEXTS = { type: 'string', multiple: true } as const;
 
 function oneOf<T extends string>(name: string, text: string, choices: T[]): T {
   const choice = choices.find((known) => known.toLowerCase() === text.trim().toLowerCase());
@@ -33,30 +42,24 @@ function parseRole(text: string): MapArguments['roles'][number] {
   return [role, column === 0 ? null : column - 1];
 }
 
+function parseAnswer(topic: Topic, text: string): [QuestionId, string] {
+  const answer = (typed: string): string => oneOf(`--${topic}`, typed, Object.keys(ANSWER_LABELS[topic]));
+  const [, code, forCode] = /^(.+)=(.*)$/.exec(text) ?? [];
+  return code && isCoded(topic) ? [codeQuestion(topic, code), answer(forCode)] : [topic, answer(text)];
+}
+
 export function parseMapArguments(args: string[]): MapArguments {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: {
-      addresses: TEXT,
-      scale: TEXT,
-      order: TEXT,
-      table: TEXT,
-      type: TEXT,
-      sheet: TEXT,
-      column: { ...TEXT, multiple: true },
-    },
+    options: Object.fromEntries([...TOPICS, 'column', 'sheet'].map((name) => [name, TEXTS])),
   });
   if (positionals.length !== 1) throw new Error('Name one file');
-  const answers: Answers = {};
-  for (const id of Object.keys(ANSWER_LABELS) as QuestionId[]) {
-    const text = values[id];
-    if (text !== undefined) answers[id] = oneOf(`--${id}`, text, Object.keys(ANSWER_LABELS[id]));
-  }
+  const answers = TOPICS.flatMap((topic) => (values[topic] ?? []).map((text) => parseAnswer(topic, text)));
   return {
     file: positionals[0],
-    answers,
+    answers: Object.fromEntries(answers),
     roles: (values.column ?? []).map(parseRole),
-    sheetName: values.sheet,
+    sheetName: values.sheet?.at(-1),
   };
 }

@@ -1,9 +1,9 @@
-import { blocksFor } from '../../../src/maps/blocksFor';
+import { blocksByUnit } from '../../../src/maps/blocksFor';
 import { type MapSheet, withRole } from '../../../src/maps/columns/mapSheet';
 import { draftMap } from '../../../src/maps/import/draft';
 import { openMap } from '../../../src/maps/import/openMap';
 import { previewMap } from '../../../src/maps/import/preview';
-import { type Question, questionsOf } from '../../../src/maps/import/questions';
+import { type Question, questionsOf, topicOf } from '../../../src/maps/import/questions';
 import { mapText } from '../../../src/maps/own/writeOwnMap';
 import type { SkippedRow } from '../../../src/maps/tables/sheet';
 import { accept, type Parsed, reject } from '../../../src/values/input/parsed';
@@ -17,6 +17,9 @@ interface Conversion {
   text: string | null;
   skipped: SkippedRow[];
 }
+
+/** Without these answers the rest of the map is still good, so their rows are skipped. */
+const OPTIONAL = { bits: 'skip', offset: 'skip' };
 
 function chooseSheet(sheets: MapSheet[], { sheetName, roles }: MapArguments): Parsed<MapSheet> {
   const names = sheets.map(({ name }) => `“${name}”`);
@@ -33,7 +36,8 @@ function chooseSheet(sheets: MapSheet[], { sheetName, roles }: MapArguments): Pa
 }
 
 function questionText({ id, text, choices }: Question): string {
-  return [text, ...choices.map(({ answer, label }) => `  --${id} ${answer.padEnd(9)}${label}`)].join('\n');
+  const option = id.includes(':') ? `--${id.replace(':', ' ')}=` : `--${id} `;
+  return [text, ...choices.map(({ answer, label }) => `  ${option}${answer.padEnd(14)}${label}`)].join('\n');
 }
 
 function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Conversion> {
@@ -41,13 +45,15 @@ function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Convers
   if (!sheet.ok) return sheet;
   const draft = draftMap(sheet.value);
   if (!draft.ok) return reject(`${draft.error}\n  --column address=N`);
-  const open = questionsOf(draft.value, options.answers).filter(({ id }) => !options.answers[id]);
-  if (open.length > 0) return reject(open.map(questionText).join('\n'));
-  const { rows, skipped } = previewMap(draft.value, options.answers);
-  const blocks = blocksFor(
-    rows.map(({ value }) => value),
-    { unitIds: [1] },
+  const { answers } = options;
+  const open = questionsOf(draft.value, { ...OPTIONAL, ...answers }).filter(
+    ({ id }) => !answers[id] && !answers[topicOf(id)],
   );
+  const asked = open.map(questionText).join('\n');
+  if (open.some(({ id }) => !(id in OPTIONAL))) return reject(asked);
+  if (asked) console.error(asked);
+  const { rows, skipped } = previewMap(draft.value, { ...OPTIONAL, ...answers });
+  const blocks = blocksByUnit(rows.map(({ value }) => value));
   return accept({ text: rows.length > 0 ? mapText({ blocks }) : null, skipped });
 }
 

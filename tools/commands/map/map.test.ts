@@ -35,6 +35,13 @@ test('prints the open questions and exits 2', async () => {
   expect([...new Set(stderr.match(/--\w+/g))]).toEqual(['--order', '--scale']);
 });
 
+test('answers for one code or for all, and skips the rows of an unexplained offset', async () => {
+  const list = 'Register,FC,Data type,Offset\n0,3,T1,\n1,3,T2,\n2,3,T1,40\n';
+  const { code, stdout, stderr } = await map(list, '--type uint16 --type T2=int16');
+  expect([code, stdout.match(/HR,\d,,\w+/g)]).toEqual([0, ['HR,0,,uint16', 'HR,1,,int16']]);
+  expect(stderr).toMatch(/--offset subtract.*Skipped line 4/s);
+});
+
 test('takes a sheet and the columns’ roles', async () => {
   const workbook = workbookOf({ Old: [[0, 'Gone']], New: [[7, 0, 'a', 'Run']] });
   const { stdout } = await map(workbook, '--sheet new --table CO --column address=2 --column name=4');

@@ -1,5 +1,5 @@
-import { meaningOf, type Spellings } from '../spellings/cellText';
-import { registersOf, type ValueType } from '../spellings/valueType';
+import { meaningOf, type Spellings } from './cellText';
+import { registersOf, type ValueType } from './valueType';
 
 /** How many of each make a register. */
 const MEASURES: Spellings<number> = [
