@@ -21,7 +21,8 @@ function sheetXml(rows: Rows, strings: Map<string, number>): string {
     const xml = cells.map((cell, column) => cellXml(cell, columnName(column) + (index + 1)));
     return `<row r="${index + 1}">${xml.join('')}</row>`;
   });
-  return `<worksheet><sheetData>${lines.join('')}</sheetData></worksheet>`;
+  const width = rows.reduce((most, cells) => Math.max(most, cells.length), 1);
+  return `<worksheet><dimension ref="A1:${columnName(width - 1)}${rows.length || 1}"/><sheetData>${lines.join('')}</sheetData></worksheet>`;
 }
 
 /** An .xlsx file with the given sheets, for tests and benchmarks. A hole in an array is left out of the file. */

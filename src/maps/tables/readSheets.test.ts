@@ -60,6 +60,11 @@ test('a workbook’s formatted but empty rows do not count', async () => {
   expect(await read(workbookOf({ Map: [[1], [2], ...empty] }))).toHaveLength(2);
 });
 
+test('a large sheet is refused by its stated length, before all of it is counted', async () => {
+  const rows = Array(MAX_FILE_ROWS + 1).fill(Array(16).fill(1));
+  expect(await read(workbookOf({ Map: rows }))).toMatch(/20,000 rows, counting formatted blank ones/);
+});
+
 test.each([
   [/is a PDF/, () => strToU8('%PDF-1.7\n1 0 obj')],
   [/old \.xls/, () => Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1)],

@@ -11,6 +11,7 @@ export const EMPTY = 'The file is empty.';
 export const TOO_LARGE = `The file is larger than ${MAX_MAP_BYTES / 1e6} MB. ${SAVE_LESS}`;
 export const TOO_LARGE_UNPACKED = `The workbook unpacks to more than ${MAX_MAP_UNPACKED_BYTES / 1e6} MB. ${SAVE_LESS}`;
 export const TOO_MANY_ROWS = `The file has more than ${countText(MAX_MAP_ROWS, 'row')}. ${SAVE_LESS}`;
+export const TOO_MANY_USED_ROWS = `The file has more than ${countText(MAX_MAP_ROWS, 'row')}, counting formatted blank ones. ${SAVE_LESS}`;
 export const TOO_MANY_COLUMNS = `The file has more than ${MAX_COLUMNS} columns. ${SAVE_LESS}`;
 export const PDF =
   'This is a PDF. Copy its register table into a spreadsheet, then import that or paste its cells.';
