@@ -1,7 +1,8 @@
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { hasNumber } from '../columns/header';
 import { type MapSheet, toMapSheet } from '../columns/mapSheet';
-import { isOwnMap, type OwnMap, readOwnMap } from '../own/readOwnMap';
+import { ownLikeness } from '../own/likeness';
+import { type OwnMap, readOwnMap } from '../own/readOwnMap';
 import { readSheets } from '../tables/readSheets';
 import { EMPTY } from '../tables/refusals';
 
@@ -17,13 +18,20 @@ function likelihood({ roles }: MapSheet): number {
   return roles.address === undefined ? 0 : Math.min(Object.keys(roles).length, ROLES_OF_A_MAP);
 }
 
-/** Takes a file's bytes or pasted cells. An error is a message for the user. */
-export async function openMap(source: Uint8Array | string): Promise<Parsed<OpenedMap>> {
+/**
+ * Takes a file's bytes or pasted cells. An error is a message for the user.
+ * `isOther` is the user's word that a file which merely looks like the app's own is someone else's.
+ */
+export async function openMap(
+  source: Uint8Array | string,
+  isOther: boolean = false,
+): Promise<Parsed<OpenedMap>> {
   const read = await readSheets(source);
   if (!read.ok) return read;
   const filled = read.value.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) return reject(EMPTY);
-  if (isOwnMap(filled[0].rows)) {
+  const likeness = ownLikeness(filled[0].rows);
+  if (likeness === 'sure' || (likeness === 'likely' && !isOther)) {
     const map = readOwnMap(filled[0].rows);
     return map.ok ? accept({ kind: 'own', map: map.value }) : map;
   }

@@ -26,6 +26,12 @@ test.each([
   ['Table,Address,Name\nholding,1,Speed', 'other'],
   ['Table,Address,Mode\nHR,1,R/W', 'other'],
   ['Table,Address,Name\nHR,40001,Speed\nIR,30001,Load\nCO,1,Run', 'other'],
+  ['table,address\nHR,1\nHR,2\nholding,3', 'other'],
+  ['table,address,mode\nHR,0,float32\nHR,2,uint16', 'other'],
+  ['table,address,unit\nHR,1,0.1V', 'other'],
+  ['table,address,unit\nHR,1,m3/h', 'own'],
+  ['table,address,block\nHR,40083,40080-40090', 'own'],
+  ['# host,127.0.0.1\ntable,address\nHR,40083', 'own'],
   ['table,address,show_as\nHR,40001,', 'own'],
   ['table,address\nIR,40001', 'own'],
 ])('%j is taken for %s', async (text, kind) => {
@@ -55,6 +61,11 @@ test.each([
   const map = await read(`${COLUMNS}\nHR,0,Good,float32-abcd\n${COLUMNS.map((column) => cells[column])}`);
   expect(ranges(map)).toEqual(['1:3:0:2']);
   expect(map.skipped).toMatchObject([{ line: 3, reason: expect.stringContaining(reason) }]);
+});
+
+test('a description is the name where there is no other', async () => {
+  const { contents } = await read('Table,Address,Description\nHR,1,Flow');
+  expect(contents.blocks[0].registers[1].alias).toBe('Flow');
 });
 
 test('a row that is added inside a value of the block’s mode is skipped', async () => {

@@ -5,11 +5,10 @@ import { accept, checkFields, type Parsed, reject } from '../../values/input/par
 import { parseInteger } from '../../values/input/typedNumber';
 import { type SheetRow, type SkippedRow, skippedRow } from '../tables/sheet';
 import { BlockGatherer } from './blockGatherer';
-import { cellsOf, findHeader, isComment, isOwnMap, parseTable, valueRows } from './header';
+import { cellsOf, findHeader, isComment, parseTable, valueRows } from './header';
 import { firstProblem } from './firstProblem';
+import { ownLikeness } from './likeness';
 import { readPreamble } from './settingLines';
-
-export { isOwnMap };
 
 export interface OwnMap {
   settings: Partial<ConnectionSettings>;
@@ -26,7 +25,7 @@ export function readOwnMap(rows: readonly SheetRow[], unitId?: number): Parsed<O
   const header = findHeader(rows);
   if (!header) return reject(`${NOT_OURS}: it has no columns “table” and “address”`);
   const { index, headings, foreign } = header;
-  if (foreign.length > 0 && !isOwnMap(rows))
+  if (foreign.length > 0 && ownLikeness(rows) === 'no')
     return reject(`${NOT_OURS}, which has no column “${foreign[0]}”`);
   const repeated = headings.find((name, at) => name && headings.indexOf(name) < at);
   if (repeated) return reject(`Two columns are called “${repeated}”`);

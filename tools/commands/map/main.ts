@@ -57,10 +57,18 @@ function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Convers
   return accept({ text: rows.length > 0 ? mapText({ blocks }) : null, skipped });
 }
 
+/** The app's own format has wire addresses, named columns, and unsigned registers where a row has no mode. */
+function departsFromOwnFormat({ answers, roles }: MapArguments): boolean {
+  const { addresses = 'wire', type = 'uint16' } = answers;
+  return addresses !== 'wire' || type !== 'uint16' || roles.length > 0;
+}
+
 async function convert(options: MapArguments): Promise<Parsed<Conversion>> {
-  const opened = await openMap(await readMapFile(options.file));
+  const isOther = departsFromOwnFormat(options);
+  const opened = await openMap(await readMapFile(options.file), isOther);
   if (!opened.ok) return opened;
   if (opened.value.kind === 'other') return convertSheet(opened.value.sheets, options);
+  if (isOther) console.error('The file is in the app’s own format, so the options are not used.');
   const { contents, settings, skipped } = opened.value.map;
   return accept({ text: mapText(contents, settings), skipped });
 }

@@ -42,6 +42,16 @@ test('answers for one code or for all, and skips the rows of an unexplained offs
   expect(stderr).toMatch(/--offset subtract.*Skipped line 4/s);
 });
 
+test('options apply to a list that only has our column names, and not to a whole map of ours', async () => {
+  const { stdout } = await map('table,address,name,mode\nHR,21,Flow,int16\n', '--addresses from-1');
+  expect(stdout).toMatch(/\nHR,20,Flow,int16,/);
+  expect(await map(stdout, '--addresses from-1')).toEqual({
+    code: 0,
+    stdout,
+    stderr: expect.stringMatching(/not used/),
+  });
+});
+
 test('takes a sheet and the columns’ roles', async () => {
   const workbook = workbookOf({ Old: [[0, 'Gone']], New: [[7, 0, 'a', 'Run']] });
   const { stdout } = await map(workbook, '--sheet new --table CO --column address=2 --column name=4');
