@@ -3,6 +3,7 @@ import { readOrder } from '../spellings/byteOrder';
 import { isNothing, remembered } from '../spellings/cellText';
 import { findNameList } from '../spellings/nameList';
 import { readScale } from '../spellings/scale';
+import { readSign } from '../spellings/sign';
 import { readTable } from '../spellings/table';
 import { isCommonUnit } from '../spellings/unit';
 import { readType } from '../spellings/valueType';
@@ -26,8 +27,10 @@ const SOME = 0.3;
 const NEARLY_ALL = 0.8;
 
 const FEW = 0.1;
+const WIDEST_NUMBER = 4;
 const SAMPLE_CELLS = 200;
 const POWER_OF_TEN = /^(1\/|[x*])?(10*([.,]0)?|0[.,]0*1)$/i;
+const CODE = /^[a-z]?\d{1,2}$/i;
 const FLAG = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|read.*)$/i;
 
 function share(cells: string[], suits: (cell: string) => unknown): number {
@@ -42,11 +45,12 @@ function isUnnamed({ hints }: Sample): boolean {
   return Object.keys(hints).length === 0;
 }
 
-function isRising({ cells }: Sample): boolean {
-  const rises = cells.filter(
-    (cell, index) => Number(cells[index - 1]) >= 0 && Number(cell) > Number(cells[index - 1]),
-  );
-  return rises.length > 0 && rises.length >= NEARLY_ALL * (cells.length - 1);
+/** Addresses go up, mostly in small steps, and start again with each table. */
+function holdsAddresses({ heading, cells }: Sample): boolean {
+  const numbers = cells.map(addressReader(heading, cells)).map((address) => address?.number ?? NaN);
+  const steps = numbers.slice(1).map((number, index) => number - numbers[index]);
+  const rises = steps.filter((step) => step > 0 && (step <= WIDEST_NUMBER || steps.length > 3));
+  return rises.length > 0.6 * steps.length;
 }
 
 /** R/W, or yes and no. */
@@ -80,6 +84,23 @@ const judgeAddress: Judge = (column, hint) => {
   return (hint > POSSIBLE ? 10 : 0) + hint + 3 * fit * fill + 2 * variety(column) - (countsRows ? 0.5 : 0);
 };
 
+// A lone digit or letter is a table only under a heading that says so.
+const namesTable = (cell: string, hint: number = 0): unknown =>
+  (hint > POSSIBLE || !/^(\w|0x\w+|[-+\d.,/ ]+)$/i.test(cell)) && readTable(cell);
+
+const judgeKnownTypes = byContents((cell, hint) => {
+  const type = readType(cell);
+  return type && (hint || type.kind !== 'foreign');
+});
+
+/** "Type" may head tables, of which "coil" is a type too, or a maker's own codes. */
+const judgeType: Judge = (column, hint) => {
+  const { cells, hints } = column;
+  if (share(cells, namesTable) >= NEARLY_ALL) return 0;
+  const holdsCodes = hint > POSSIBLE && hints.table && share(cells, (cell) => CODE.test(cell)) >= NEARLY_ALL;
+  return judgeKnownTypes(column, hint) || (holdsCodes ? 0.5 : 0);
+};
+
 /** A scale that is passed over gives wrong values, so a column of 1, 10 and 0.1 counts under any unknown heading. */
 const judgeScale: Judge = (column, hint) => {
   const { cells } = column;
@@ -111,14 +132,9 @@ const judgeNotes: Judge = ({ cells, fill }, hint) => hint && fill * (hint + 20 *
 /** In the order in which the roles take their columns. */
 const JUDGES: Record<Role, Judge> = {
   address: judgeAddress,
-  type: byContents((cell, hint) => {
-    const type = readType(cell);
-    return type && (hint || type.kind !== 'foreign');
-  }),
-  // A lone digit or letter is a table only under a heading that says so.
-  table: byContents(
-    (cell, hint) => (hint > POSSIBLE || !/^(\w|0x\w+|[-+\d.,/ ]+)$/i.test(cell)) && readTable(cell),
-  ),
+  type: judgeType,
+  table: byContents(namesTable),
+  sign: (column, hint) => (hint ? column.fill : byContents((cell) => readSign(cell, ''))(column, hint)),
   order: (column, hint) => (hint ? column.fill : byContents(readOrder)(column, hint)),
   unitId: byHeading(/^\d+$/),
   end: byHeading(/\d/),
@@ -129,7 +145,7 @@ const JUDGES: Record<Role, Judge> = {
   scale: judgeScale,
   formula: byHeading(/./),
   // Beside an address, "Offset" is often the same address counted another way.
-  offset: (column, hint) => (column.fill > 0 && !isRising(column) ? hint : 0),
+  offset: (column, hint) => (column.fill > 0 && !holdsAddresses(column) ? hint : 0),
   unit: judgeUnit,
   name: judgeName,
   values: judgeValues,

@@ -13,7 +13,7 @@ const ADDRESS = 'addr|adres|direccion|indirizzo|endereco|адрес|地址';
 
 /** Headings without case, spaces or accents. The first match counts, so "Register type" is no address. */
 const HEADINGS: [spelling: string, hints: Hints][] = [
-  ['slave|^unitid|^(device|station)(id|addr)', { unitId: SURE }],
+  ['slave(?!.*reg)|^unitid|^(device|station)(id|addr)', { unitId: SURE }],
   [
     '^ipaddr|(hi|lo|high|low)byte|(addr|address|hex)(hi|lo|high|low)$|bacnet|details|default|initial|^(min|max)|interval|version',
     { other: SURE },
@@ -22,21 +22,26 @@ const HEADINGS: [spelling: string, hints: Hints][] = [
   [`(end|last|stop)(${ADDRESS}|reg)|(addr|address|register)end`, { end: SURE }],
   ['endian|(byte|word)(order|swap)|^swap|reihenfolge', { order: SURE }],
   ['^(start)?bit(no|nr|num|number|index|pos|position|offset)?$', { bit: SURE }],
+  ['^((is)?(un)?signed)+$|^(sign|signedness|vorzeichen)$', { sign: SURE, type: POSSIBLE }],
   ['divis|divide|teiler', { divisor: SURE }],
   [
     'scal|fa[ck]tor|multipl|skalier|facteur|echelle|fattore|coeff|^(gain|sf$)|множит|系数|倍率|比例|增益',
     { scale: SURE },
   ],
-  ['formula|formel|transform|conversion', { scale: LIKELY, formula: SURE }],
+  ['formula|formel|transform(?!er|at[eo])|conversion', { scale: LIKELY, formula: SURE }],
   ['resolution|auflosung|精度|分辨率', { scale: LIKELY }],
   ['decimals|decimalp|nachkomma|dezimalstellen|^precision|小数', { decimals: SURE }],
   ['^(modbus|read)?(fun[ck]tions?codes?|fc|fncode|table|tabelle)|功能码|寄存器类型', { table: SURE }],
   ['^(modbus)?(reg|register|object|memory|modbus)(typ|art|kind|table|area)', { table: SURE, type: POSSIBLE }],
   ['^(modbus|read)?(fun[ck]tion|func|fonction)s?$', { table: LIKELY, name: POSSIBLE }],
-  ['^(data|daten|var|variable)(typ|format)|typededonnee|tipod[ei]dat|типданных|数据类型', { type: SURE }],
+  ['^(data|daten)format', { type: SURE, scale: POSSIBLE }],
+  [
+    '^(data|daten|var|variable)(typ|format)|typededonnee|tipod[ei]dat|типданных|数据类型',
+    { type: SURE, table: POSSIBLE },
+  ],
   ['^(type?|tipo|тип|类型)$', { type: LIKELY, table: POSSIBLE }],
   ['size|grosse|taille', { length: LIKELY, type: LIKELY }],
-  ['format', { type: LIKELY, scale: POSSIBLE }],
+  ['format(?!ion)', { type: LIKELY, scale: POSSIBLE }],
   ['type?$|encoding', { type: POSSIBLE, table: POSSIBLE }],
   [
     'length|lange|longueur|anzahl|count$|span$|^(len|qty|words?|bytes|regs)$|^(no|nr|num|number)(of)?(reg|word|byte)|长度|个数|数量',
@@ -53,7 +58,7 @@ const HEADINGS: [spelling: string, hints: Hints][] = [
     'descri|^desc$|beschreibung|omschrijving|opis|meaning|bedeutung|описан|描述|说明|含义',
     { notes: SURE, name: POSSIBLE },
   ],
-  ['comment|notes?$|remark|^info|bemerkung|kommentar|hinweis|备注', { notes: LIKELY }],
+  ['comment|notes?$|remark|^info(?!rmation)|bemerkung|kommentar|hinweis|备注', { notes: LIKELY }],
   [ADDRESS, { address: SURE }],
   [
     'paramet|^(tag|signal|point|datapoint|datenpunkt|variable|item|measurement|messwert|content)s?$|参数',

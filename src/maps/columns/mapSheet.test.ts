@@ -18,6 +18,15 @@ test.each([
   ['- address name', ['No.,Register,Name', '1,20,Flow', '2,21,Level']],
   ['- address name', ['No.,Address,Name', '1,4.00E+04,Flow', '2,4.01E+04,Level']],
   ['address - name', ['Register,Offset,Name', '40001,0,Flow', '40002,1,Level']],
+  ['address - name', ['Register,Offset,Name', '40001,0,Flow', '40002,1,Level', '30001,0,In', '30003,2,Out']],
+  ['address offset name', ['Register,Offset,Name', '1,0,Flow', '2,40,Heat']],
+  ['address table name', ['Address,Type,Name', '1,holding,Flow', '2,coil,Run', '3,discrete,Trip']],
+  ['address name type', ['Address,Name,Type', '1,Flow,T1', '2,Heat,T17']],
+  [
+    'address name type - scale',
+    ['Address,Name,Data type,Information model,Data format', '1,Flow,U32,120,FIX2'],
+  ],
+  ['address name', ['Slave register,Name', '1,Flow', '2,Heat']],
   ['address offset name', ['Register,Offset,Name', '1,0,Flow', '2,-40,Heat']],
   [
     '- name address',

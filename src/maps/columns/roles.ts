@@ -5,6 +5,7 @@ export const ROLE_LABELS = {
   type: 'Type',
   scale: 'Scale',
   unit: 'Unit',
+  sign: 'Signed',
   divisor: 'Divisor',
   offset: 'Offset',
   formula: 'Formula',

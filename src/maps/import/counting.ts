@@ -38,6 +38,11 @@ function readReference(entry: Entry, address: WrittenAddress): { table?: ReadCod
   return isShortCoil ? { table: 1, number: address.number } : splitReference(address);
 }
 
+function notationProblem({ number, digits }: WrittenAddress): string {
+  if (digits === 0) return 'A hex address is not in 40001 notation';
+  return `${number} is not in 40001 notation${digits < 5 ? ', in which a coil is written as 00001' : ''}`;
+}
+
 /** Where the row's address, or another one that it refers to, is on the wire. */
 export function placeOf(
   entry: Entry,
@@ -45,7 +50,7 @@ export function placeOf(
   written: WrittenAddress = entry.address,
 ): Parsed<Place> {
   const read = counting === 'modicon' ? readReference(entry, written) : written;
-  if (!read) return reject(`${written.number} is not in 40001 notation`);
+  if (!read) return reject(notationProblem(written));
   const stated = entry.table ?? written.table;
   if (stated && read.table && stated !== read.table) {
     const [byTable, byAddress] = [stated, read.table].map((table) => TABLES[table].name.toLowerCase());

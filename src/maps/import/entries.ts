@@ -3,12 +3,13 @@ import type { Order32, ReadCode } from '../../types/model';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { parseInteger } from '../../values/input/typedNumber';
 import { cellsOf, headingOf, type MapSheet } from '../columns/mapSheet';
-import { type Role, ROLES } from '../columns/roles';
+import { type Role, ROLE_LABELS, ROLES } from '../columns/roles';
 import { addressReader, type WrittenAddress } from '../spellings/address';
 import { readOrder } from '../spellings/byteOrder';
 import { isNothing, oneLine, quoted, remembered } from '../spellings/cellText';
 import { lengthReader } from '../spellings/length';
 import { findNameList } from '../spellings/nameList';
+import { readSign } from '../spellings/sign';
 import { readTable } from '../spellings/table';
 import { isCommonUnit } from '../spellings/unit';
 import { readType } from '../spellings/valueType';
@@ -17,6 +18,8 @@ import { scalingReader } from './scalings';
 
 type Columns = Record<Role, string[]>;
 
+const ALL_BITS = /^(0\D+(15|31)|(15|31)\D+0)$/;
+const ALL_BITS_OR_SIZE = new RegExp(`${ALL_BITS.source}|^(16|32|64)$`);
 /** Many devices refuse a read that includes such a register. */
 const RESERVED = /^\W*(reserved?|reserviert|unused|not used|spare|保留|预留)\W*$/i;
 
@@ -32,9 +35,9 @@ function readAddresses(sheet: MapSheet, cells: Columns): (WrittenAddress | null)
   const read = addressReader(headingOf(sheet, 'address'), cells.address);
   // A column that gives every row bit 0 says nothing.
   const hasBits = cells.bit.some((cell) => cell !== '0');
-  const isBit = remembered(
-    (cell) => hasBits && /\d/.test(cell) && !/^(0\D+(15|31)|(15|31)\D+0|16|32|64)$/.test(cell),
-  );
+  // Beside 12, 16 is a bit's number. Otherwise it is the value's size.
+  const wholeValue = cells.bit.some((cell) => /^1[0-5]$/.test(cell)) ? ALL_BITS : ALL_BITS_OR_SIZE;
+  const isBit = remembered((cell) => hasBits && /\d/.test(cell) && !wholeValue.test(cell));
   const isBitUnit = remembered((cell) => /^bit ?\d/i.test(cell));
   return cells.address.map((cell, index) => {
     const address = read(cell);
@@ -69,6 +72,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
   const addresses = readAddresses(sheet, cells);
   const types = cells.type.map(remembered(readType));
   const tableOf = remembered(readTable);
+  const signOf = remembered((cell) => readSign(cell, headingOf(sheet, 'sign') || ROLE_LABELS.sign));
   const lengthOf = remembered(lengthReader(headingOf(sheet, 'length'), cells.length, types));
   const orderOf = orderReader(cells.order.filter((_, index) => (types[index]?.bits ?? Infinity) > 16));
   const scalingOf = scalingReader(sheet, addresses);
@@ -104,11 +108,15 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
       section,
       type: types[index],
       typeText: cells.type[index],
+      sign: signOf(cells.sign[index]),
       length: address.length ?? lengthOf(cells.length[index]),
       room: Infinity,
       isShared: false,
       order: cells.order[index] === '' ? types[index]?.order : order.value,
-      name: oneLine(cells.name[index] || cells.notes[index], MAX_TEXT_LENGTH),
+      name: oneLine(
+        [cells.name[index], cells.notes[index]].find((cell) => !isNothing(cell)) ?? '',
+        MAX_TEXT_LENGTH,
+      ),
       scaling: scaling.value,
       nameList: listOf(cells.values[index]) ?? listOf(cells.unit[index]) ?? listOf(notes),
     });

@@ -2,6 +2,7 @@ import type { Order32, ReadCode } from '../../types/model';
 import type { WrittenAddress } from '../spellings/address';
 import type { NameList } from '../spellings/nameList';
 import type { Scale } from '../spellings/scale';
+import type { Sign } from '../spellings/sign';
 import type { ValueType } from '../spellings/valueType';
 import type { SheetRow } from '../tables/sheet';
 
@@ -30,6 +31,8 @@ export interface Entry {
   section?: ReadCode;
   type: ValueType | null;
   typeText: string;
+  /** From a column of its own. */
+  sign?: Sign;
   /** In registers. */
   length?: number;
   /** How far it is to the next listed address. */

@@ -133,6 +133,31 @@ test.each([
     { scale: 'power' },
     ['HR0 uint16 x/100', 'HR1 uint16', 'HR2 uint16 x*10'],
   ],
+  [
+    'a sign in words',
+    ['Register,Size,Format', '0,16 bit,unsigned', '1,32 bit,signed'],
+    {},
+    ['HR0 uint16', 'HR1 int32-abcd'],
+  ],
+  [
+    'a sign as yes and no',
+    ['Register,Type,Signed', '0,Word,yes', '1,INT,no', '2,REAL,yes'],
+    {},
+    ['HR0 int16', 'HR1 uint16', 'HR2 float32-abcd'],
+  ],
+  ['a column “Unsigned”', ['Register,Unsigned', '0,yes', '1,no'], {}, ['HR0 uint16', 'HR1 int16']],
+  [
+    'names that say nothing',
+    ['Register,Name', '0,Flow', '1,-', '2,None'],
+    {},
+    ['HR0 Flow uint16', 'HR1 uint16', 'HR2 uint16'],
+  ],
+  [
+    'a bit field’s list, if it cannot be of masks',
+    ['Register,Name,Type,Values', '0,A,bitfield16,0=Ready;3=Fault', '1,B,bitfield16,1=Fan;2=Pump'],
+    {},
+    ['HR0 A hex16 bits 0=Ready;3=Fault', 'HR1 B hex16'],
+  ],
   ['decimals that place the point', ['Register,Decimals', '0,2'], { scale: 'divide' }, ['HR0 uint16 x/100']],
   [
     'a scale that names another row',
@@ -184,6 +209,11 @@ test.each([
     ['Register,Name,Type,SF', '0,W,u16,W_SF', '1,W_SF,u32,'],
     {},
     ['2: The row that its scale names is skipped, or is not one register of the same table'],
+  ],
+  [
+    ['Register,Start bit,Name', '5,16,Stop', '5,12,Trip'],
+    {},
+    ['2: Part of a register', '3: Part of a register'],
   ],
   [['Register,Bit,Name', '5,3,Fault', '6,,Flow'], {}, ['2: Part of a register']],
   [

@@ -1,4 +1,3 @@
-import { ADDRESS } from '../../constants/limits';
 import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { type MapValue, widthOf } from '../mapValue';
 import { type SkippedRow, skippedRow } from '../tables/sheet';

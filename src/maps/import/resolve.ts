@@ -79,11 +79,20 @@ function formulaOf(scaling: Scaling, shape: Shape, decisions: Decisions): Parsed
   );
 }
 
+/** A bit field's `1=Fan;2=Pump` may give masks or bits' numbers. Only a number such as 3 shows which. */
+function useOfList({ showAs, text }: NameList, { kind }: Shape): NameList['showAs'] | null {
+  if (kind !== 'flags' || showAs === 'bits') return showAs;
+  const numbers = Array.from(text.matchAll(/\b(\d+) ?[=:-]/g), ([, digits]) => Number(digits));
+  return numbers.some((number) => number & (number - 1)) ? 'bits' : null;
+}
+
 /** Null if the list does not suit the type, and the number shows instead. */
-function withNames(plain: RegisterSettings, { showAs, text }: NameList): RegisterSettings | null {
+function withNames(plain: RegisterSettings, list: NameList, shape: Shape): RegisterSettings | null {
   const displayMode = plain.displayMode ?? DEFAULT_MODE;
-  const names = checkKind(showAs, displayMode).ok && parseNames(text, { displayMode, showAs });
-  return names && names.ok && names.value ? { ...plain, showAs, names: names.value } : null;
+  const showAs = useOfList(list, shape);
+  if (!showAs || !checkKind(showAs, displayMode).ok) return null;
+  const names = parseNames(list.text, { displayMode, showAs });
+  return names.ok && names.value ? { ...plain, showAs, names: names.value } : null;
 }
 
 /** Without the name, so that rows can share the work. */
@@ -94,7 +103,7 @@ function settingsOf(entry: Entry, shape: Shape, decisions: Decisions): Parsed<Re
   const formula = formulaOf(entry.scaling, shape, decisions);
   if (!formula.ok) return formula;
   const isScaled = formula.value !== '' || scaleAddress !== undefined;
-  const named = entry.nameList && !isScaled && !plain.showAs && withNames(plain, entry.nameList);
+  const named = entry.nameList && !isScaled && !plain.showAs && withNames(plain, entry.nameList, shape);
   if (named) return accept(named);
   if (plain.displayMode === 'hex16' && !isScaled) return accept(plain);
   const scalePlace = scaleAddress && placeOf(entry, decisions.counting, scaleAddress);
@@ -118,7 +127,7 @@ export function resolver(decisions: Decisions): (entry: Entry) => Parsed<MapValu
     if (!layout.ok) return layout;
     const { table, address, shape } = layout.value;
     const ofScaling = known.get(entry.scaling) ?? new Map<string, Parsed<RegisterSettings>>();
-    const key = `${table} ${entry.typeText} ${shape.width} ${entry.order} ${entry.nameList?.text}`;
+    const key = `${table} ${shape.kind} ${shape.width} ${shape.isSwapped} ${entry.order} ${entry.nameList?.text}`;
     const settings = ofScaling.get(key) ?? settingsOf(entry, shape, decisions);
     known.set(entry.scaling, ofScaling.set(key, settings));
     if (!settings.ok) return settings;

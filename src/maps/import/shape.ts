@@ -35,7 +35,8 @@ function textShape(type: ValueType, entry: Entry): Parsed<Shape> {
 }
 
 function numberShape(type: ValueType, entry: Entry): Parsed<Shape> {
-  const kind = type.kind === 'bit' ? 'uint' : type.kind;
+  const isInteger = type.kind === 'int' || type.kind === 'uint';
+  const kind = type.kind === 'bit' ? 'uint' : (isInteger && entry.sign) || type.kind;
   const width = registersOf(type);
   const { length = width, room } = entry;
   // A length may count values, or be a slip that the next address shows up.

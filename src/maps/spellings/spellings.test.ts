@@ -81,7 +81,7 @@ spell(
     'uint 8': 'u8 | BYTE | 8bit | USINT',
     'uint 16':
       'uint16 | UINT_16 | uint16_t | U16 | Word | unsigned short | 16-bit unsigned integer | INT16U | enum16',
-    'int 16': 's16 | INT | Short | Signed 16 | 16 bit signed | sunssf',
+    'int 16': 's16 | 16 S | INT | Short | Signed 16 | 16 bit signed | sunssf',
     'uint 32': 'U32 | DWORD | UDINT | unit32 | acc32 | Unsigned Long',
     'int 32': 'DINT | INT2 | long | 32 bits signed',
     'uint 64': 'uint64 | ULINT',

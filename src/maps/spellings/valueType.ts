@@ -2,7 +2,7 @@ import type { Order32 } from '../../types/model';
 import { readOrder } from './byteOrder';
 import { meaningOf, plain, type Spellings, squeezed } from './cellText';
 
-export type NumberKind = 'int' | 'uint' | 'float' | 'flags' | 'hex';
+type NumberKind = 'int' | 'uint' | 'float' | 'flags' | 'hex';
 
 export interface ValueType {
   /** `foreign` is a known type that the app cannot show. */
@@ -77,7 +77,8 @@ const SIZES = [8, 16, 32, 64];
 
 function readText(word: string, cell: string): ValueType | null {
   const found = TEXT.exec(word);
-  if (!found) return null;
+  // `>16s` is a text to Python, but `16S` is signed.
+  if (!found || (found[1] && /^\d/.test(cell))) return null;
   const size = Number(found[1] || found[2] || found[3]) || undefined;
   return {
     kind: 'text',
