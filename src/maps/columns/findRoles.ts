@@ -119,7 +119,7 @@ const judgeUnit: Judge = (column, hint) => {
 };
 
 const judgeName: Judge = (column, hint) => {
-  const fit = share(column.cells, (cell) => /[^\d\s.,+~-]/.test(cell) && !/^0x/i.test(cell));
+  const fit = share(column.cells, (cell) => /[^\d\s.,+~-]/.test(cell) && !/^(0x|\d+ ?=)/i.test(cell));
   if (fit < SOME || column.hints.other || holdsFlags(column) || (!hint && variety(column) < SOME)) return 0;
   // A column that repeats a few texts names groups, whatever its heading.
   return ((variety(column) < FEW ? 0 : hint) + 2 * fit + variety(column)) * column.fill;

@@ -158,6 +158,12 @@ test.each([
     {},
     ['HR0 A hex16 bits 0=Ready;3=Fault', 'HR1 B hex16'],
   ],
+  [
+    'a named value of a quantity',
+    ['Register,Unit,Values', '0,0.1V,0=Off'],
+    {},
+    ['HR0 uint16 x*0.1 V names 0=Off'],
+  ],
   ['decimals that place the point', ['Register,Decimals', '0,2'], { scale: 'divide' }, ['HR0 uint16 x/100']],
   [
     'a scale that names another row',
@@ -187,6 +193,8 @@ test.each([
   ['{"0": "Off", "1": "On"}', 'names 0=Off;1=On'],
   ['State of the pump (10 = Off, 20 = On)', 'names 10=Off;20=On'],
   ['Relays. b0: Fan, b3: Heater', 'bits 0=Fan;3=Heater'],
+  ['0 => Off, 1 -> On', 'names 0=Off;1=On'],
+  ['0->1: Start the pump', ''],
   ['For example 490 = 49 degrees', ''],
   ['Relay 1 = on, Relay 2 = off', ''],
   ['0001: Fan 0010: Pump', ''],

@@ -80,19 +80,24 @@ function formulaOf(scaling: Scaling, shape: Shape, decisions: Decisions): Parsed
 }
 
 /** A bit field's `1=Fan;2=Pump` may give masks or bits' numbers. Only a number such as 3 shows which. */
-function useOfList({ showAs, text }: NameList, { kind }: Shape): NameList['showAs'] | null {
+function kindOfList({ showAs, text }: NameList, { kind }: Shape): NameList['showAs'] | null {
   if (kind !== 'flags' || showAs === 'bits') return showAs;
   const numbers = Array.from(text.matchAll(/\b(\d+) ?[=:-]/g), ([, digits]) => Number(digits));
   return numbers.some((number) => number & (number - 1)) ? 'bits' : null;
 }
 
-/** Null if the list does not suit the type, and the number shows instead. */
-function withNames(plain: RegisterSettings, list: NameList, shape: Shape): RegisterSettings | null {
+/** A list that does not suit the value is left out, and the number shows instead. */
+function withNames(plain: RegisterSettings, list: NameList, shape: Shape): RegisterSettings {
   const displayMode = plain.displayMode ?? DEFAULT_MODE;
-  const showAs = useOfList(list, shape);
-  if (!showAs || !checkKind(showAs, displayMode).ok) return null;
+  const showAs = kindOfList(list, shape);
+  if (!showAs || plain.showAs || !checkKind(showAs, displayMode).ok) return plain;
   const names = parseNames(list.text, { displayMode, showAs });
-  return names.ok && names.value ? { ...plain, showAs, names: names.value } : null;
+  if (!names.ok || !names.value || (showAs === 'bits' && isScaled(plain))) return plain;
+  return { ...(showAs === 'bits' ? BLANK_REGISTER : plain), displayMode, showAs, names: names.value };
+}
+
+function isScaled({ formula, scaleRegister }: RegisterSettings): boolean {
+  return formula !== '' || scaleRegister !== undefined;
 }
 
 /** Without the name, so that rows can share the work. */
@@ -102,21 +107,20 @@ function settingsOf(entry: Entry, shape: Shape, decisions: Decisions): Parsed<Re
   if (!isNumber(shape)) return accept(plain);
   const formula = formulaOf(entry.scaling, shape, decisions);
   if (!formula.ok) return formula;
-  const isScaled = formula.value !== '' || scaleAddress !== undefined;
-  const named = entry.nameList && !isScaled && !plain.showAs && withNames(plain, entry.nameList, shape);
-  if (named) return accept(named);
-  if (plain.displayMode === 'hex16' && !isScaled) return accept(plain);
   const scalePlace = scaleAddress && placeOf(entry, decisions.counting, scaleAddress);
   if (scalePlace && !scalePlace.ok) return reject(`Its scale register: ${scalePlace.error}`);
-  return accept({
+  const measured = {
     ...plain,
-    // Hex takes no formula.
-    displayMode: plain.displayMode === 'hex16' ? 'uint16' : plain.displayMode,
     formula: formula.value,
     unit,
     ...(decimals !== undefined && { decimals }),
     ...(scalePlace && { scaleRegister: scalePlace.value.address }),
-  });
+  };
+  let settings: RegisterSettings = measured;
+  // Hex takes no formula or unit.
+  if (plain.displayMode === 'hex16')
+    settings = isScaled(measured) ? { ...measured, displayMode: 'uint16' } : plain;
+  return accept(entry.nameList ? withNames(settings, entry.nameList, shape) : settings);
 }
 
 /** Turns entries into values under one set of decisions. */

@@ -6,7 +6,7 @@ export interface NameList {
   text: string;
 }
 
-const ENTRY_START = /(?:^|[ ;,(/|])(bit ?)?(?:0x[\da-f]+|-?\d+) ?(?:[=:]|-(?! ?(?:bit ?)?[\d-]))/gi;
+const ENTRY_START = /(?:^|[ ;,(/|])(bit ?)?(?:0x[\da-f]+|-?\d+) ?(?:[=:]|-(?! ?(?:bit ?)?[\d-]))(?!>)/gi;
 /** 0010 may be two, ten or sixteen. */
 const PADDED = /(^|[^\dx])0+[1-9]\d/i;
 
@@ -16,6 +16,8 @@ export function findNameList(cell: string): NameList | null {
   const text = toPlain(cell.replace(/\n/g, ';'))
     .replace(/[{}"]|;(?=")/g, '')
     .replace(/\bb(?=\d\d? ?[=:])/gi, 'bit')
+    // `0->1` is a change of state, not a name.
+    .replace(/[-=]>(?! ?\d)/g, '=')
     .trim();
   const starts = [...text.matchAll(ENTRY_START)];
   const first = starts.find(([, bit]) => bit) ?? starts[0];
