@@ -233,6 +233,11 @@ test.each([
       '4: The scale “1,000” may be 1000 or 1',
     ],
   ],
+  [
+    ['Register,Scale', '0,10 Jan 2027'],
+    {},
+    ["2: A spreadsheet made the scale a date, “10 Jan 2027”: type 1/10 as '1/10"],
+  ],
   [['Register,Scale,Unit', '0,1/100,0.1V'], {}, ['2: Two scales: “0.1V” and “1/100”']],
   [
     ['Register,FC', '300001,3', '400000,3', '500001,3'],

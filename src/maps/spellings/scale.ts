@@ -18,6 +18,7 @@ const FACTORS: [spelling: RegExp, operator?: '*' | '/'][] = [
   [spelled(String.raw`scale(?:_int)? ?\( ?N ?\)|multiply by N`), '*'],
 ];
 const UNSCALED = /^(raw|enum|taglist|utf8|no)$/;
+const DATE = /^\d\d? [a-z]{3} \d{4}$|^\d\d?-[a-z]{3}$|^\d+([./-])\d+\1\d+$/;
 const VARIABLE = /\b(raw ?value|raw|value|val|reg|register|wert)\b/g;
 
 const ungrouped = (cell: string): string => plain(cell).replace(/(\d)[ '’](?=\d{3}\b)/g, '$1');
@@ -57,6 +58,8 @@ export function readScale(cell: string, decimalMark?: string): Parsed<Scale | nu
     if (found) return readFactor(found[1] ?? found[2], operator, decimalMark);
   }
   if (/^fix\d$/.test(text)) return readFactor(`1e${text[3]}`, '/');
+  if (DATE.test(text))
+    return reject(`A spreadsheet made the scale a date, ${quoted(cell)}: type 1/10 as '1/10`);
   const formula = text.replace(VARIABLE, 'x').replace(/ ?([-+*/]) ?/g, '$1');
   return /\bx\b/.test(formula) && parseFormula(formula).ok
     ? accept({ kind: 'formula', formula: formula.replaceAll(',', '.') })
