@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { Provider as StoreProvider, useStore } from 'react-redux';
 
 import { colors } from '../../../constants/colors';
 import type { Row } from '../../../values/registers/rows';
@@ -23,8 +22,6 @@ interface Props {
 
 export function ModeField({ hint, onChange, ...props }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  // A Portal is drawn outside the screen, and would get every reply without the screen's pace.
-  const pacedStore = useStore();
   const label = choiceLabel(props.current);
   const changesBlock = props.current.blockMode !== props.row.block.displayMode;
   const open = (): void => {
@@ -54,9 +51,7 @@ export function ModeField({ hint, onChange, ...props }: Props): ReactNode {
       </Pressable>
       {isOpen && (
         <Portal>
-          <StoreProvider store={pacedStore}>
-            <ModePicker {...props} onPick={pick} onClose={() => setOpen(false)} />
-          </StoreProvider>
+          <ModePicker {...props} onPick={pick} onClose={() => setOpen(false)} />
         </Portal>
       )}
     </FieldFrame>
