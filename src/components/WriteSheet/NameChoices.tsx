@@ -1,10 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../constants/metrics';
 import { namedValues } from '../../values/codecs/names';
 import type { Row } from '../../values/registers/rows';
 import { parseValue } from '../../values/writes/typedValue';
+import { RadioGroup } from '../dialogs/RadioGroup';
 import { TickRow } from '../ui/TickRow';
 
 interface Props {
@@ -20,7 +19,7 @@ export function NameChoices({ row, value, onChange }: Props): ReactNode {
   const typed = parseValue(row, value);
   const prefixLength = row.mode?.radix?.prefix.length;
   return (
-    <View role="radiogroup" aria-label="Named values" style={styles.list}>
+    <RadioGroup label="Named values">
       {choices.map(({ label, text, words }) => (
         <TickRow
           key={text}
@@ -30,8 +29,6 @@ export function NameChoices({ row, value, onChange }: Props): ReactNode {
           onPress={() => onChange(text.slice(prefixLength))}
         />
       ))}
-    </View>
+    </RadioGroup>
   );
 }
-
-const styles = StyleSheet.create({ list: { marginHorizontal: -space.side } });
