@@ -27,7 +27,7 @@ export function useLogging(connectionId: string): { isLogging: boolean; toggle()
       catalog.session(connectionId).startLog();
       if (status === 'paused')
         return services.notify('info', 'Polling is paused: the log fills once it resumes');
-      if (Platform.OS !== 'ios' || wasTold) return;
+      if (services.background || Platform.OS === 'web' || wasTold) return;
       services.notify('info', STAY_IN_FRONT);
       setWasTold(true);
     },

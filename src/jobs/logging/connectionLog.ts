@@ -107,7 +107,7 @@ export class ConnectionLog {
   }
 
   /** `at` may be a guess, for a pause that is noticed only after it. */
-  pollPaused(at: number = this.context.services.clock.wall()): void {
+  pollPaused(at: number): void {
     this.pausedAt = Math.max(at, this.readAt);
   }
 

@@ -61,3 +61,11 @@ test('a delete that a kill cut short stays out of the list, and ends after the n
   await until(() => countRows('connections') === 1);
   expect(['log_sessions', 'log_rows'].map(countRows)).toEqual([1, 15_000]);
 });
+
+test('closing abandoned logs gives the time of their last save, once', async () => {
+  await launch();
+  storeLog(sqlite(), (await jobs.catalog.add(tcpSettings(502))).id, 1);
+  sqlite().exec('UPDATE log_sessions SET ended_at = NULL, written_at = 42');
+  const { endAbandoned } = jobs.services.logs;
+  expect([await endAbandoned(), await endAbandoned()]).toEqual([42, null]);
+});

@@ -16,8 +16,8 @@ export interface LogStorage {
   /** Whether this log's rows come faster than they can be saved. */
   isOverrun(id: string): boolean;
   end(id: string, at: number): Promise<void>;
-  /** Ends the logs that were open when the app was killed. */
-  endAbandoned(): Promise<void>;
+  /** Ends the logs that were open when the app was killed. Gives the time of their last save, if any. */
+  endAbandoned(): Promise<number | null>;
   /** Newest first. */
   list(connectionId: string): Promise<LogSession[]>;
   page(id: string, afterId: number, size: number, withMarks?: boolean): Promise<LogPage>;
@@ -49,7 +49,14 @@ export function logStorage(database: Database): LogStorage {
     append: (id, rows, byteCount, at) => backlog.add({ id, rows, byteCount, at }),
     isOverrun: (id) => backlog.isOverrun(id),
     end: (id, at) => execute('UPDATE log_sessions SET ended_at = ? WHERE id = ?', at, id),
-    endAbandoned: () => execute('UPDATE log_sessions SET ended_at = written_at WHERE ended_at IS NULL'),
+    endAbandoned: () =>
+      run(async (db) => {
+        const open = await db.getFirstAsync<{ at: number | null }>(
+          'SELECT max(written_at) AS at FROM log_sessions WHERE ended_at IS NULL AND NOT deleted',
+        );
+        await db.runAsync('UPDATE log_sessions SET ended_at = written_at WHERE ended_at IS NULL');
+        return open?.at ?? null;
+      }),
     list: (connectionId) =>
       run((db) =>
         db.getAllAsync<LogSession>(
