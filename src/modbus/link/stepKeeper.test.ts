@@ -5,6 +5,7 @@ import {
   memoryRig,
   rtuRig,
   TIMEOUT_MS,
+  upTo,
 } from '../../../tools/testing/rigs';
 import { wordAt } from '../pdu/bytes';
 
@@ -141,11 +142,22 @@ describe.each([
     expect(sent().slice(1)).toEqual(['sent 6:5:1', 'check 3:100:2', 'sent 6:5:1']);
   });
 
-  test('a write behind unanswered checks is never tried', async () => {
+  test('a unit that takes writes and answers nothing gets them again after two silent checks', async () => {
     rig.peer.chooseFault = () => 'drop';
-    await rig.write(16, 5, [1]);
-    for (let turn = 0; turn < 4; turn++) expect((await rig.write(16, 5, [2])).status).toBe('not-sent');
-    expect(rig.peer.device.holding[5]).toBe(1);
+    const outcomes = [];
+    for (const value of upTo(5))
+      outcomes.push([(await rig.write(16, 5, [value])).status, rig.peer.device.holding[5]].join(' '));
+    expect(outcomes).toEqual(['unconfirmed 1', 'not-sent 1', 'not-sent 1', 'unconfirmed 4', 'unconfirmed 5']);
+    expect(rig.counts()).toEqual([5, 0, 5]);
+  });
+
+  test('a write sent after two silent checks is not confirmed by the late echo of the one before', async () => {
+    rig.peer.script.push(null, 'late');
+    rig.peer.lateMs = 3.5 * TIMEOUT_MS;
+    rig.peer.chooseFault = () => 'drop';
+    await rig.read(100);
+    for (const status of ['unconfirmed', 'not-sent', 'not-sent', 'unconfirmed'])
+      expect((await rig.write(6, 5, [1])).status).toBe(status);
   });
 
   describe('a unit that answers only its documented ranges', () => {
@@ -163,6 +175,30 @@ describe.each([
       rig.peer.lateMs = timeouts * TIMEOUT_MS;
       expectRecovery(await rig.poll([[100], [150]], 8), [A, B]);
       expect(sent().join()).not.toMatch('check');
+    });
+
+    test('is given the whole 10 s once it has been seen to answer late', async () => {
+      rig.peer.script.push('drop');
+      await rig.poll([[100], [150]], 8);
+      rig.peer.script.push('late');
+      await rig.read(100);
+      await rig.wait(TIMEOUT_MS);
+      const delays = [1.5, 4];
+      rig.peer.chooseFault = () => {
+        rig.peer.lateMs = (delays.shift() ?? 0) * TIMEOUT_MS;
+        return 'late';
+      };
+      expectRecovery(await rig.poll([[100], [150]], 8), [A, B]);
+    });
+
+    test('gets one check after a minute, in case a bad line had lost the others', async () => {
+      rig.peer.script.push('drop');
+      await rig.poll([[100], [150]], 8);
+      await rig.wait(60_000);
+      rig.traffic.reset();
+      rig.peer.script.push('drop');
+      expectRecovery(await rig.poll([[100], [150]], 8), [A, B]);
+      expect(sent().filter((frame) => frame.startsWith('check'))).toEqual(['check 3:150:1']);
     });
 
     test('waits at most 10 s for quiet', async () => {

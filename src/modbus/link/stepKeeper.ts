@@ -11,9 +11,8 @@ import type { Response } from './transport';
 import { Unanswered } from './unanswered';
 import { UnitHabits } from './unitHabits';
 
-const MAX_QUIET_MS = 10_000;
 /** More than a full record takes to settle. Only a line that keeps making new doubt gets this far. */
-const MAX_STEPS = 80;
+const MAX_STEPS = 128;
 
 export interface StepKeeperOptions {
   clock: Clock;
@@ -94,11 +93,12 @@ export class StepKeeper {
     if (++this.steps > MAX_STEPS) return this.finish({ ok: false, failure: TIMEOUT, sent: request.sent });
 
     const habits = this.habitsOf(request);
-    if (needsProof || habits.isWorthChecking || isWrite(request.pdu[0])) {
+    if (needsProof || habits.isWorthChecking(request.pdu)) {
       this.check(request, isAwake);
-    } else if (habits.ignoresChecks && this.quietMs > 0) {
+    } else if (habits.wholeOnly && this.quietMs > 0) {
       this.quiet.set(this.options.clock.now() + this.quietMs);
     } else {
+      if (isRead(request.pdu[0])) habits.beginTrial();
       carrier.carry(request);
     }
   }
@@ -106,11 +106,10 @@ export class StepKeeper {
   private check(request: Exchange, isAwake: boolean): void {
     const { unitId, pdu, user, timeoutMs } = request;
     const habits = this.habitsOf(request);
-    const { answered, provenChecks: proven, twinFirst } = habits;
-    const read = chooseCheck({ pdu, answered, proven, twinFirst, isAwake, owed: this.record.owedBy(unitId) });
+    const read = chooseCheck({ pdu, habits, isAwake, owed: this.record.owedBy(unitId) });
     const check = { unitId, pdu: read, isCheck: true, user: this.search ?? user, timeoutMs, sent: false };
     if (!this.carrier.needsProof(check)) return this.carrier.carry(check);
-    habits.missedCheck();
+    habits.missedCheck(read);
     this.step(request);
   }
 
@@ -135,7 +134,8 @@ export class StepKeeper {
     if (exchange.isCheck) return this.afterCheck(request, response);
     if (response !== DOUBTFUL) return this.finish(response);
     // The margin covers a unit whose delay varies a little.
-    this.quietMs = Math.min((this.sorter.doubtMs ?? 0) + request.timeoutMs / 2, MAX_QUIET_MS);
+    const doubtMs = (this.sorter.doubtMs ?? 0) + request.timeoutMs / 2;
+    this.quietMs = this.habitsOf(request).quietMsAfter(doubtMs, this.sorter.now);
     this.step(request);
   }
 
@@ -146,26 +146,35 @@ export class StepKeeper {
   }
 
   private outlivesMissedCheck(request: Exchange): boolean {
-    return this.search !== null || (this.quietMs > 0 && this.habitsOf(request).ignoresChecks);
+    return this.search !== null || (this.quietMs > 0 && this.habitsOf(request).wholeOnly);
   }
 
   private learnFrom(exchange: Exchange, response: Response): void {
     if (exchange.user.isProbing || !isRead(exchange.pdu[0])) return;
     const habits = this.habitsOf(exchange);
-    if (response.ok) return exchange.isCheck ? habits.answeredCheck() : habits.gaveValues(exchange.pdu);
-    const { failure } = response;
-    if (!exchange.isCheck) {
-      habits.wasAsked(response === DOUBTFUL);
-      if (exchange.user.triesFirst && !isFinalException(failure)) habits.isSilentAtHoles = true;
-    } else if (isFinalException(failure)) {
-      habits.answeredCheck();
-      // Exceptions differ by function code alone.
-      if (this.sorter.doubtMs !== null) habits.twinFirst = !habits.twinFirst;
-    } else if (failure.kind !== 'cancelled') {
-      habits.missedCheck();
-    }
+    if (exchange.isCheck) this.learnFromCheck(habits, exchange.pdu, response);
+    else this.learnFromRead(habits, exchange, response);
+    const failure = response.ok ? null : response.failure;
     // A unit that sends twice the bytes answers half a range as the whole should have been.
-    if (failure.kind === 'length' && failure.got === 2 * failure.expected) habits.twinFirst = true;
+    if (failure?.kind === 'length' && failure.got === 2 * failure.expected) habits.twinFirst = true;
+  }
+
+  private learnFromRead(habits: UnitHabits, { pdu, user }: Exchange, response: Response): void {
+    if (response.ok) return habits.gaveValues(pdu);
+    if (isFinalException(response.failure)) return habits.refusedRead();
+    if (response === DOUBTFUL) habits.repliedDoubtfully(this.sorter.now);
+    else habits.missedRead();
+    if (user.triesFirst) habits.wholeFirst = true;
+  }
+
+  private learnFromCheck(habits: UnitHabits, check: Uint8Array, response: Response): void {
+    if (response.ok) return habits.answeredCheck(check);
+    if (isFinalException(response.failure)) {
+      habits.answeredCheck(check);
+      if (this.sorter.doubtMs !== null) habits.refusedDoubtfully(check);
+    } else if (response.failure.kind !== 'cancelled') {
+      habits.missedCheck(check);
+    }
   }
 
   /** A device that accepts and closes is not reached, so it is tried until one timeout has passed. */
@@ -176,14 +185,16 @@ export class StepKeeper {
   }
 
   private onLate(answered: Request): void {
-    if (answered.isCheck) this.habitsOf(answered).answeredCheck();
+    const habits = this.habitsOf(answered);
+    habits.lateAt = this.sorter.now;
+    if (answered.isCheck) habits.answeredCheck(answered.pdu);
     const { request } = this;
     if (!this.quiet.isSet || request?.unitId !== answered.unitId) return;
     this.quiet.set(this.sorter.now + (this.needsQuiet(request) ? this.quietMs : 0));
   }
 
   private needsQuiet(request: Exchange): boolean {
-    return this.habitsOf(request).ignoresChecks && this.record.hasLookalike(request);
+    return this.habitsOf(request).wholeOnly && this.record.hasLookalike(request);
   }
 
   private onQuiet(): void {
