@@ -31,7 +31,7 @@ const WIDEST_NUMBER = 4;
 const SAMPLE_CELLS = 200;
 const POWER_OF_TEN = /^(1\/|[x*])?(10*([.,]0)?|0[.,]0*1)$/i;
 const CODE = /^[a-z]?\d{1,2}$/i;
-const FLAG = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|read.*)$/i;
+const FLAG = /^(r|w|r\/?[wo-]|wo|true|false|yes|no|x|(read|write)(able|[\W_]|only|and|write)*)$/i;
 
 function share(cells: string[], suits: (cell: string) => unknown): number {
   return cells.length === 0 ? 0 : cells.filter(remembered(suits)).length / cells.length;

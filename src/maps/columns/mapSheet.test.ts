@@ -26,6 +26,7 @@ test.each([
     'address name type - scale',
     ['Address,Name,Data type,Information model,Data format', '1,Flow,U32,120,FIX2'],
   ],
+  ['address name -', ['Address,Name,Data type', '1,Reading 1,Read only', '2,Ready,read/write']],
   ['address name', ['Slave register,Name', '1,Flow', '2,Heat']],
   ['address offset name', ['Register,Offset,Name', '1,0,Flow', '2,-40,Heat']],
   [
