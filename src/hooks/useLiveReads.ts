@@ -47,11 +47,12 @@ export function useLiveReads(device: ConnectionSettings | null, ranges: ReadRang
 
   const note = (key: string, outcome: ReadOutcome): void => {
     const at = outcome.ok ? jobs.services.clock.wall() : null;
-    setResults((last) => ({
-      ...last,
-      readAt: last.readAt ?? at,
-      outcomes: { ...last.outcomes, [key]: outcome },
-    }));
+    // A reply may come between a change of device and the end of the old one's visit.
+    setResults((last) =>
+      last.device === device
+        ? { ...last, readAt: last.readAt ?? at, outcomes: { ...last.outcomes, [key]: outcome } }
+        : last,
+    );
   };
   const wanted = new Map(ranges.map((range) => [keyOf(range), range]));
   const unread = [...wanted].filter(([key]) => !outcomes[key]);

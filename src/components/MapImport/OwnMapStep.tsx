@@ -6,6 +6,7 @@ import { onEachUnit } from '../../maps/addContents';
 import type { OwnMap } from '../../maps/own/readOwnMap';
 import type { ConnectionContents, ConnectionSettings } from '../../types/model';
 import { typedName } from '../../values/connections/names';
+import { DEFAULT_UNIT } from '../../values/input/connectionForm';
 import { countText } from '../../values/numbers/counts';
 import { Fields, FORM_SCROLLING } from '../forms/Fields';
 import { FormScroll } from '../forms/FormScroll';
@@ -20,7 +21,7 @@ import { useBackStep } from './useBackStep';
 
 /** A name that the app made from the target goes with it. */
 function withoutTarget({ target, ...settings }: Partial<ConnectionSettings>): Partial<ConnectionSettings> {
-  const { name = '', defaultUnit = 1 } = settings;
+  const { name = '', defaultUnit = DEFAULT_UNIT } = settings;
   return target ? { ...settings, name: typedName({ name, target, defaultUnit }) } : settings;
 }
 
@@ -40,7 +41,7 @@ export function OwnMapStep(props: OpenedProps & { map: OwnMap }): ReactNode {
   const question = useBackStep(false, onBack);
   const lacksUsb = !useSupportsUsb() && !connection && settings.target?.type === 'rtu';
   const known = lacksUsb ? withoutTarget(settings) : settings;
-  const { target, defaultUnit = 1 } = connection ?? known;
+  const { target, defaultUnit = DEFAULT_UNIT } = connection ?? known;
 
   const fileUnits = [...new Set(contents.blocks.map(({ unitId }) => unitId))];
   const isOneUnit = fileUnits.length === 1;
