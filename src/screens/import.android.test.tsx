@@ -185,3 +185,23 @@ test('the editor moves imported blocks with the default unit, and leaves none on
   await user.tap('Move');
   await user.seesIn('U5.HR0', 'Speed');
 });
+
+test('a list of several units keeps each row on its own, and never reads the broadcast ID', async () => {
+  const asked = new Set();
+  const { bus } = phone.usb;
+  bus.deviceAt = (unitId) => asked.add(unitId) && bus.device;
+  await user.launch();
+  await user.addRtu();
+  await user.tap('Import a map');
+  await pick('Slave,Register,Name,Type\n0,0,Alarm,U16\n3,0,Flow,U16\n9,0,Level,U16');
+  await user.sees('1234');
+  await user.seesNo('…');
+  await choose('radio', 'U9.HR0 Level');
+  await user.tap('Preview');
+  await user.sees(/^Slave IDs: 0/);
+  await choose('checkbox', /Alarm/);
+  await user.tap('Add blocks');
+  await user.seesIn('U3.HR0', 'Flow');
+  await user.seesIn('U9.HR0', 'Level');
+  expect([...asked]).toEqual([3, 9]);
+});

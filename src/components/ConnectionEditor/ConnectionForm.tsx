@@ -3,12 +3,10 @@ import { type ReactNode, useRef } from 'react';
 import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useForm } from '../../hooks/useForm';
 import { useRoutes } from '../../hooks/useRoutes';
-import { isSlaveId } from '../../modbus/framing/rtu';
-import { framingOf } from '../../modbus/link/route';
 import type { Connection, ConnectionContents, ConnectionSettings, Target } from '../../types/model';
 import { blocksOnDefaultUnit, changeSettings, newConnection } from '../../values/connections/connectionEdits';
 import { unitWord } from '../../values/connections/describeTarget';
-import { checkConnection, connectionDraft, DEFAULT_UNIT } from '../../values/input/connectionForm';
+import { canRead, checkConnection, connectionDraft, DEFAULT_UNIT } from '../../values/input/connectionForm';
 import { countText } from '../../values/numbers/counts';
 import type { Ask, Question } from '../dialogs/useQuestion';
 import { Editor } from '../forms/Editor';
@@ -33,9 +31,9 @@ function moveQuestion(connection: Connection, { target, defaultUnit }: Connectio
   const unit = unitWord(target.type).toLowerCase();
   const old = `${unit} ${connection.defaultUnit}`;
   const move = { title: `Move ${countText(count, 'block')} to ${unit} ${defaultUnit}?`, yes: 'Move' };
-  return framingOf(target) === 'rtu' && !isSlaveId(connection.defaultUnit)
-    ? { ...move, message: `RTU cannot read ${old}.` }
-    : { ...move, message: `Otherwise reads and writes there keep going to ${old}.`, no: `Keep on ${old}` };
+  return canRead(target, connection.defaultUnit)
+    ? { ...move, message: `Otherwise reads and writes there keep going to ${old}.`, no: `Keep on ${old}` }
+    : { ...move, message: `RTU cannot read ${old}.` };
 }
 
 export function ConnectionForm({ type, connection, known, contents }: Props): ReactNode {

@@ -15,6 +15,11 @@ export function unitBoundsOf(target: Target): Bounds {
   return UNIT_BOUNDS[framingOf(target)];
 }
 
+export function canRead(target: Target, unitId: number): boolean {
+  const { min, max } = unitBoundsOf(target);
+  return unitId >= min && unitId <= max;
+}
+
 export function parseAdapter(adapterId: string): Parsed<string> {
   return adapterId ? accept(adapterId) : reject('Plug in an adapter and choose it');
 }
@@ -107,7 +112,7 @@ export function checkConnection(
   if (!target.ok || !rest.ok) {
     return { ok: false, errors: { ...(!target.ok && target.errors), ...(!rest.ok && rest.errors) } };
   }
-  const stray = keptUnitIds.find((unitId) => unitId < unitIds.min || unitId > unitIds.max);
+  const stray = keptUnitIds.find((unitId) => !canRead(target.value, unitId));
   if (stray !== undefined) {
     const error = `RTU takes IDs from ${unitIds.min} to ${unitIds.max}. First move or delete the blocks on ID ${stray}.`;
     return { ok: false, errors: { [draft.type === 'tcp' ? 'framing' : 'defaultUnit']: error } };

@@ -1,6 +1,11 @@
+import { useMemo } from 'react';
+
 import { DECIMALS } from '../../../constants/limits';
+import { blocksByUnit, blocksFor } from '../../../maps/blocksFor';
+import type { MapPreview } from '../../../maps/import/preview';
 import type { MapValue } from '../../../maps/mapValue';
 import { MAX_QUANTITY } from '../../../modbus/pdu/pdu';
+import type { NewBlock } from '../../../types/model';
 import { accept, type Parsed } from '../../../values/input/parsed';
 import { parseInteger } from '../../../values/input/typedNumber';
 
@@ -28,8 +33,26 @@ export function isUnroundedFloat({ settings }: MapValue): boolean {
   return settings.decimals === undefined && settings.displayMode?.startsWith('float') === true;
 }
 
-export function rounded(value: MapValue, decimals: number | null): MapValue {
+function rounded(value: MapValue, decimals: number | null): MapValue {
   return decimals !== null && isUnroundedFloat(value)
     ? { ...value, settings: { ...value.settings, decimals } }
     : value;
+}
+
+/** The blocks of the ticked rows, on one unit or, for null, each on its own. A field with an error counts as empty. */
+export function usePickedBlocks(
+  { rows }: MapPreview,
+  { unticked, limit, decimals }: Picks,
+  unitId: number | null,
+): NewBlock[] {
+  return useMemo(() => {
+    const [most, places] = [parseLimit(limit), parseDecimals(decimals)];
+    const ticked = rows
+      .filter(({ line }) => !unticked.has(line))
+      .map(({ value }) => rounded(value, places.ok ? places.value : null));
+    const choices = { listed: rows.map(({ value }) => value), maxQuantity: most.ok ? most.value : Infinity };
+    return unitId === null
+      ? blocksByUnit(ticked, choices)
+      : blocksFor(ticked, { ...choices, unitIds: [unitId] });
+  }, [rows, unticked, limit, decimals, unitId]);
 }

@@ -4,8 +4,8 @@ import { isBitCode } from '../../../modbus/pdu/pdu';
 import { TABLES } from '../../../values/registers/addressing';
 import { DEFAULT_MODE, MODES } from '../../../values/registers/displayModes';
 
-export function placeOf({ functionCode, address }: MapValue): string {
-  return `${TABLES[functionCode].short}${address}`;
+export function placeOf({ unitId, functionCode, address }: MapValue): string {
+  return `${unitId === undefined ? '' : `U${unitId}.`}${TABLES[functionCode].short}${address}`;
 }
 
 /** What the import made of a row, to hold against the file. */

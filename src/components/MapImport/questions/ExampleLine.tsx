@@ -7,7 +7,8 @@ import { blocksFor } from '../../../maps/blocksFor';
 import type { MapValue } from '../../../maps/mapValue';
 import type { Failure } from '../../../modbus/messages/failure';
 import { hex } from '../../../modbus/pdu/bytes';
-import type { Block } from '../../../types/model';
+import type { Block, ConnectionSettings } from '../../../types/model';
+import { canRead, DEFAULT_UNIT } from '../../../values/input/connectionForm';
 import { accept, type Parsed, reject } from '../../../values/input/parsed';
 import { type Row, rowAt } from '../../../values/registers/rows';
 import { CycleReads, Readers } from '../../../values/registers/scale';
@@ -25,7 +26,10 @@ export interface Example {
   blocks: Block[];
 }
 
-export function exampleOf(value: MapValue, unitId: number): Example {
+/** Null for a unit that the device's framing cannot read. */
+export function exampleOf(value: MapValue, device: ConnectionSettings | null): Example | null {
+  const unitId = value.unitId ?? device?.defaultUnit ?? DEFAULT_UNIT;
+  if (device && !canRead(device.target, unitId)) return null;
   const blocks = blocksFor([value], { unitIds: [unitId] }).map((block, at) => ({ ...block, id: String(at) }));
   const [row] = blocks.flatMap((block) => rowAt(block, value.address) ?? []);
   return { value, row, blocks };

@@ -19,12 +19,18 @@ import { DeviceSheet } from './DeviceSheet';
 interface Props {
   device: ConnectionSettings | null;
   isSaved: boolean;
+  /** Each row of the file names its unit. */
+  hasOwnUnits: boolean;
   reads: LiveReads;
   onChange(device: ConnectionSettings): void;
 }
 
 /** Where the values beside the answers come from. */
-export function LiveSource({ reads: { failure, readAt, readAgain }, ...props }: Props): ReactNode {
+export function LiveSource({
+  reads: { failure, readAt, readAgain },
+  hasOwnUnits,
+  ...props
+}: Props): ReactNode {
   const { device } = props;
   const [isEditing, setEditing] = useState(false);
   const edit = (): void => setEditing(true);
@@ -33,11 +39,14 @@ export function LiveSource({ reads: { failure, readAt, readAgain }, ...props }: 
       {device ? (
         <View style={styles.line}>
           <Text style={[text.detail, styles.words]}>
-            {`Values from ${describeTarget(device.target)}, ${unitWord(device.target.type).toLowerCase()} ${device.defaultUnit}`}
+            {`Values from ${describeTarget(device.target)}`}
+            {!hasOwnUnits && `, ${unitWord(device.target.type).toLowerCase()} ${device.defaultUnit}`}
             {readAt !== null && `, read at ${timeText(readAt)}`}
           </Text>
           <View style={styles.actions}>
-            <Action label="Change" accessibilityLabel="Change device" onPress={edit} />
+            {!(props.isSaved && hasOwnUnits) && (
+              <Action label="Change" accessibilityLabel="Change device" onPress={edit} />
+            )}
             <RowButton icon="refresh" label="Read again" onPress={readAgain} />
           </View>
         </View>

@@ -35,7 +35,9 @@ export function QuestionGroup({ question, assumed, reads, scrollsIntoView, ...pr
   }, [scrollsIntoView, reveal]);
 
   const assumptions = assumed.map(({ choices }) => choices[0].label).join('; ');
-  const readsNothing = examplesOf(question).every(({ row }) => reads?.outcomeOf(row.block)?.ok === false);
+  const examples = examplesOf(question);
+  const readsNothing =
+    examples.length > 0 && examples.every(({ row }) => reads?.outcomeOf(row.block)?.ok === false);
   return (
     <View ref={group} collapsable={false} role="radiogroup" aria-label={question.text}>
       <SectionBand
@@ -49,7 +51,7 @@ export function QuestionGroup({ question, assumed, reads, scrollsIntoView, ...pr
           advice="Pick the likeliest. These examples will follow your later answers."
         />
       )}
-      {question.choices.map(({ answer, label, examples }) => (
+      {question.choices.map(({ answer, label, examples: ofAnswer }) => (
         <TickRow
           key={answer}
           role="radio"
@@ -57,7 +59,7 @@ export function QuestionGroup({ question, assumed, reads, scrollsIntoView, ...pr
           ticked={answer === props.answer}
           onPress={() => props.onAnswer(answer)}
         >
-          {examples.map((example, at) => (
+          {ofAnswer.map((example, at) => (
             <ExampleLine key={at} example={example} reads={reads} />
           ))}
         </TickRow>

@@ -2,9 +2,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Text } from 'react-native';
 
 import { useLiveReads } from '../../../hooks/useLiveReads';
+import type { Answers, QuestionId } from '../../../maps/import/answers';
 import type { MapDraft } from '../../../maps/import/draft';
 import { examplesFor } from '../../../maps/import/preview';
-import { type Answers, type Question, type QuestionId, questionsOf } from '../../../maps/import/questions';
+import { type Question, questionsOf } from '../../../maps/import/questions';
 import type { ConnectionSettings } from '../../../types/model';
 import type { Parsed } from '../../../values/input/parsed';
 import { FORM_SCROLLING } from '../../forms/Fields';
@@ -16,11 +17,16 @@ import { exampleOf } from './ExampleLine';
 import { LiveSource } from './LiveSource';
 import { examplesOf, QuestionGroup, type ShownQuestion } from './QuestionGroup';
 
-function withExamples(question: Question, draft: MapDraft, answers: Answers, unitId: number): ShownQuestion {
+function withExamples(
+  question: Question,
+  draft: MapDraft,
+  answers: Answers,
+  device: Props['device'],
+): ShownQuestion {
   const choices = question.choices.map((choice) => ({
     ...choice,
-    examples: examplesFor(draft, answers, question.id, choice.answer).map((value) =>
-      exampleOf(value, unitId),
+    examples: examplesFor(draft, answers, question.id, choice.answer).flatMap(
+      (value) => exampleOf(value, device) ?? [],
     ),
   }));
   return { ...question, choices };
@@ -30,13 +36,13 @@ function withExamples(question: Question, draft: MapDraft, answers: Answers, uni
 function sortQuestions(
   draft: Parsed<MapDraft>,
   answers: Answers,
-  unitId: number,
+  device: Props['device'],
 ): { shown: ShownQuestion[]; open: Question[] } {
   if (!draft.ok) return { shown: [], open: [] };
   const all = questionsOf(draft.value, answers);
   const open = all.filter(({ id, choices }) => !choices.some(({ answer }) => answer === answers[id]));
   const shown = all.filter((question) => !open.includes(question, 1));
-  return { open, shown: shown.map((question) => withExamples(question, draft.value, answers, unitId)) };
+  return { open, shown: shown.map((question) => withExamples(question, draft.value, answers, device)) };
 }
 
 interface Props {
@@ -52,8 +58,7 @@ interface Props {
 }
 
 export function QuestionsStep({ draft, answers, device, ...props }: Props): ReactNode {
-  const unitId = device?.defaultUnit ?? 1;
-  const { shown, open } = useMemo(() => sortQuestions(draft, answers, unitId), [draft, answers, unitId]);
+  const { shown, open } = useMemo(() => sortQuestions(draft, answers, device), [draft, answers, device]);
   const reads = useLiveReads(
     device,
     shown.flatMap(examplesOf).flatMap(({ blocks }) => blocks),
@@ -66,7 +71,13 @@ export function QuestionsStep({ draft, answers, device, ...props }: Props): Reac
       <FormScroll {...FORM_SCROLLING}>
         {props.children}
         {shown.length > 0 && (
-          <LiveSource device={device} isSaved={props.isSaved} reads={reads} onChange={props.onDevice} />
+          <LiveSource
+            hasOwnUnits={draft.ok && draft.value.unitIds.length > 1}
+            device={device}
+            isSaved={props.isSaved}
+            reads={reads}
+            onChange={props.onDevice}
+          />
         )}
         {shown.map((question) => (
           <QuestionGroup
