@@ -18,8 +18,6 @@ import type { Entry } from './entry';
 import { isLooseBit, layoutOf, needsOffsetAnswer, scaledText } from './resolve';
 import { hasOrder, isNumber, type Shape } from './shape';
 
-export type { Answers, QuestionId };
-
 export interface Question {
   id: QuestionId;
   text: string;
