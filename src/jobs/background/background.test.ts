@@ -91,6 +91,16 @@ describe('with the service', () => {
   });
 });
 
+test('a poll that the user leaves as it starts waits for the return, without blaming Android', async () => {
+  void meter.session.start();
+  await leave();
+  await pass(100);
+  expect([meter.poll().status, android.holdsWakeLock]).toEqual(['paused', false]);
+  await comeBack();
+  await pass(100);
+  expect([meter.poll().status, android.holdsWakeLock, app.toasts]).toEqual(['polling', true, []]);
+});
+
 describe('the wake lock', () => {
   test('is held from the first poll to the last', async () => {
     const drive = await app.connect(tcpSettings(2), [range(0, 1)]);
@@ -156,12 +166,12 @@ describe('without the service, the poll pauses, the app says why, and the next r
     const setTimer = (name, ms) => app.jobs.services.clock.after(ms, () => fired.push(name));
     setTimer('before the service', 5000);
     await logAndLeave();
-    setTimer('under it', 43_000);
+    setTimer('under it', 5500);
     android.end({ byUser: false });
     setTimer('after it', 6000);
     expect(android.timerCount).toBe(0);
     await expectGap(/^Android ended/);
-    expect(fired).toEqual(['before the service', 'after it', 'under it']);
+    expect(fired).toEqual(['before the service', 'under it', 'after it']);
   });
 });
 
@@ -189,6 +199,24 @@ describe.each([
     expect([app.toasts, meter.poll().counters.err]).toEqual([TOLD, 0]);
     expect(after.run).not.toBe(before.run);
     expect(after.steadyAt - before.steadyAt).toBeGreaterThan(MINUTE);
+  });
+
+  test('counts no error for the request that it was waiting for', async () => {
+    meter = await app.connect(tcpSettings(1, { timeoutMs: 5000 }), [range(0, 1)], 1000);
+    tcp.script.push('drop');
+    await logAndLeave();
+    freeze();
+    await pass(10_000);
+    expect([meter.poll().counters.err, meter.feed().live]).toEqual([0, true]);
+  });
+
+  test('does not resume a poll that had just stopped', async () => {
+    await (await app.connect(tcpSettings(2), [range(0, 1)])).session.start();
+    await logAndLeave();
+    meter.session.stop();
+    freeze();
+    await pass(2000);
+    expect(meter.poll().status).toBe('stopped');
   });
 
   test('does not take a reply from before for a new one', async () => {
