@@ -25,6 +25,14 @@ test('messages from the background and from the return are shown together, once'
   ]);
 });
 
+test('a message from start-up waits for the screens', () => {
+  visibility = 'active';
+  messages.notify('error', 'Closed');
+  expect(shown).toEqual([]);
+  messages.showHeldMessages();
+  expect(shown).toEqual([['error', 'Closed']]);
+});
+
 test('a night of messages does not push an error out', () => {
   messages.notify('error', 'Adapter removed');
   for (let gap = 1; gap <= 500; gap++) {
