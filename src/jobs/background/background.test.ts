@@ -206,6 +206,7 @@ describe.each([
     tcp.script.push('drop');
     await logAndLeave();
     freeze();
+    await comeBack();
     await pass(10_000);
     expect([meter.poll().counters.err, meter.feed().live]).toEqual([0, true]);
   });
