@@ -20,7 +20,7 @@ test('messages from the background and from the return are shown together, once'
   messages.showHeldMessages();
   messages.notify('success', 'Saved');
   expect(shown).toEqual([
-    ['error', 'Log full\nResumed'],
+    ['error', 'Log full\n\nResumed'],
     ['success', 'Saved'],
   ]);
 });
@@ -41,5 +41,5 @@ test('a night of messages does not push an error out', () => {
   }
   visibility = 'active';
   messages.showHeldMessages();
-  expect(shown).toEqual([['error', 'Adapter removed\nGap 499\nFrozen\nGap 500']]);
+  expect(shown).toEqual([['error', 'Adapter removed\n\nGap 499\n\nFrozen\n\nGap 500']]);
 });

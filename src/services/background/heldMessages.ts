@@ -29,7 +29,7 @@ export function holdInBackground(lifecycle: Lifecycle, show: Notify): Messages {
       if (isAway() || held.length === 0) return;
       const kinds = new Set(held.map(({ kind }) => kind));
       const gravest = (['error', 'info'] as const).find((kind) => kinds.has(kind)) ?? 'success';
-      show(gravest, held.map(({ text }) => text).join('\n'));
+      show(gravest, held.map(({ text }) => text).join('\n\n'));
       held = [];
     },
   };
