@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import { connectionsLoaded } from '../reducers/connections';
 import { pollUpdated } from '../reducers/polls';
 import { preferencesChanged } from '../reducers/preferences';
@@ -27,7 +29,9 @@ async function tidyLastRun({ logs, files, notify }: Services): Promise<void> {
   try {
     // Exports wait until now, as the app that one was shared with may read it much later.
     files.remove();
-    await logs.endAbandoned();
+    const cutAt = await logs.endAbandoned();
+    if (cutAt)
+      notify('error', `Logging stopped on ${format(cutAt, "yyyy-MM-dd 'at' HH:mm")}: the app was closed`);
   } catch (error) {
     notify('error', `Could not tidy up storage: ${errorText(error)}`);
   }

@@ -13,6 +13,7 @@ import {
   toasts,
   until,
 } from '../../../tools/testing/storedApp';
+import { sqlite } from '../../../tools/testing/storedLogs';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,4 +45,17 @@ test('a freeze is a pause in the spreadsheet', async () => {
   const remarks = sharedRecords().map(({ errors }) => errors);
   expect(remarks.filter(Boolean)).toEqual([expect.stringMatching(/paused.* 10 min/i)]);
   expect(remarks.findIndex(Boolean)).toBe(rowCount);
+});
+
+test('a log that a killed app left open is told of at the next start, once', async () => {
+  await launch();
+  await logging([range(0, 1)], 2);
+  await launch();
+  sqlite()
+    .prepare('UPDATE log_sessions SET ended_at = NULL, written_at = ?')
+    .run(+new Date(2027, 0, 6, 3, 12));
+  await launch();
+  expect(toasts).toEqual(['Logging stopped on 2027-01-06 at 03:12: the app was closed']);
+  await launch();
+  expect(toasts).toEqual([]);
 });
