@@ -49,7 +49,7 @@ export async function until(isMet) {
   }
 }
 
-/** A connection that is polling and logging. */
+/** A connection that is polling and logging, on Android under the background service. */
 export async function logging(blocks, rows) {
   const { id } = await jobs.catalog.add(tcpSettings(simulator.port));
   for (const block of blocks) await jobs.catalog.edit(id, addBlock(block));
@@ -59,7 +59,7 @@ export async function logging(blocks, rows) {
   const poll = () => selectPoll(jobs.store.getState(), id);
   await session.start();
   session.startLog();
-  await until(() => poll().log.rowCount >= rows);
+  await until(() => poll().log.rowCount >= rows && phone.background?.holdsWakeLock !== false);
   return { id, session, poll, blockId: connection.blocks[0].id };
 }
 
