@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { SEEDED } from '../../../tools/testing/fixtures';
 import { bytes } from '../../../tools/testing/rigs';
 import { rtuFrame } from '../framing/rtu';
 import { describeException } from '../messages/failure';
@@ -22,6 +25,16 @@ test('requests have the layout of the Modbus application protocol', () => {
 test('replies decode to one cell an address', () => {
   expect([...decodeRead(bytes('03 06 02 2B 00 00 FF 64'), 3)]).toEqual([0x022b, 0, 0xff64]);
   expect([...decodeRead(bytes('01 02 CD FF'), 9)]).toEqual([1, 0, 1, 1, 0, 0, 1, 1, 1]);
+});
+
+test('any coils decode as they were packed', () => {
+  const coils = fc.array(fc.nat(1), { minLength: 1, maxLength: 1968, size: 'max' });
+  const readBack = (values) =>
+    decodeRead(Uint8Array.of(1, ...write(15, 0, values).subarray(5)), values.length);
+  fc.assert(
+    fc.property(coils, (values) => readBack(values).join() === values.join()),
+    SEEDED,
+  );
 });
 
 test.each([

@@ -106,14 +106,25 @@ export function encodeWrite(write: WriteRequest): Uint8Array {
   return pdu;
 }
 
-/** Takes a reply that the framing has already matched to its request. */
-export function decodeRead(reply: Uint8Array, quantity: number): Cells {
-  if (isBitCode(reply[0])) {
-    const bits = new Uint8Array(quantity);
-    for (let i = 0; i < quantity; i++) bits[i] = (reply[2 + (i >> 3)] >> (i & 7)) & 1;
-    return bits;
+/** By four bits: their four cells of one byte each. */
+const NIBBLE_CELLS = Int32Array.from(
+  { length: 16 },
+  (_, bits) => (bits & 1) | ((bits & 2) << 7) | ((bits & 4) << 14) | ((bits & 8) << 21),
+);
+
+function decodeBits(reply: Uint8Array, quantity: number): Uint8Array {
+  const count = 2 * (reply.length - 2);
+  const fours = new Int32Array(count);
+  for (let from = 2, to = 0; to < count; from++) {
+    fours[to++] = NIBBLE_CELLS[reply[from] & 0xf];
+    fours[to++] = NIBBLE_CELLS[reply[from] >> 4];
   }
+  return new Uint8Array(fours.buffer, 0, quantity);
+}
+
+/** Takes a reply that the framing has already matched to its request. Both phones are little-endian. */
+export function decodeRead(reply: Uint8Array, quantity: number): Cells {
+  if (isBitCode(reply[0])) return decodeBits(reply, quantity);
   // Two reversals swap each word's bytes in native code, which a loop cannot match without a JIT.
-  // Android and iOS run little-endian only.
   return new Uint16Array(reply.slice(2).reverse().buffer).reverse();
 }
