@@ -19,6 +19,8 @@ const SERIAL_OPEN_MS = 5000;
 const DAMAGED_REPLY_QUIET_MS = 60;
 /** A timer this late means that the thread was busy, and the reply may be queued behind it. */
 const STALL_MS = 40;
+/** A close explains these. Any other fault of a reply says more than the close that follows it. */
+const UNFINISHED: Failure['kind'][] = ['cut-off', 'garbled'];
 
 /** The device took the socket and closed it without a word. */
 export const DROPPED: Failure = { kind: 'unreachable', problem: 'dropped' };
@@ -242,7 +244,7 @@ export class Carrier {
     this.framing.reset();
     if (!this.isAwaiting) return socket.barrenSockets > 0 ? this.fail(DROPPED) : this.advance(now);
     const { outcome } = sorter;
-    if (outcome?.ok === false && outcome.failure.kind === 'not-modbus') this.end(outcome, now);
+    if (outcome?.ok === false && !UNFINISHED.includes(outcome.failure.kind)) this.end(outcome, now);
     else this.fail(gotNothing && !stale && socket.barrenSockets > 1 ? DROPPED : { kind: 'closed', stale });
   }
 

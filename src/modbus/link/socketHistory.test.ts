@@ -120,6 +120,13 @@ test.each([
   expect(rig.counts()).toEqual([9, 0, 9]);
 });
 
+test('a close does not hide what was wrong with the reply before it', async () => {
+  const rig = memoryRig();
+  rig.peer.idleMs = 10;
+  rig.peer.script.push('id-zero');
+  expect([await rig.read(100), ...rig.counts()]).toEqual(['Transaction id mismatch: sent 1, got 0', 1, 0, 1]);
+});
+
 test.each(['dial', 'write'])(
   'a link whose %s throws fails the request, and the next one works',
   async (call) => {
