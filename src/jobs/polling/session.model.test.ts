@@ -2,7 +2,7 @@ import { randomSource } from '../../../tools/simulator/randomSource';
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { witnessedLinks } from '../../../tools/testing/witnessedLinks';
-import { Unanswered } from '../../modbus/link/unanswered';
+import { Unanswered } from '../../modbus/link/inStep/unanswered';
 import {
   changeBlock,
   changeInterval,

@@ -2,7 +2,7 @@ import type { Pacing } from '../link/carrier';
 import type { Clock } from '../link/clock';
 import type { Exchange, LinkUser } from '../link/exchange';
 import { type Route, sameSettings } from '../link/route';
-import { StepKeeper } from '../link/stepKeeper';
+import { StepKeeper } from '../link/inStep/stepKeeper';
 import { cancelled, type Response } from '../link/transport';
 import { isWrite } from '../pdu/pdu';
 

@@ -7,7 +7,7 @@ import { Alarm, type Clock } from './clock';
 import { Connector } from './connector';
 import type { Exchange } from './exchange';
 import type { LinkFault } from './link';
-import type { ReplySorter } from './replySorter';
+import type { ReplySorter } from './inStep/replySorter';
 import { type FramingName, FRAMINGS, type Route } from './route';
 import { characterMs, silenceMs } from './serialLine';
 import { type Lag, SocketHistory } from './socketHistory';

@@ -6,8 +6,8 @@ import {
   rtuRig,
   TIMEOUT_MS,
   upTo,
-} from '../../../tools/testing/rigs';
-import { wordAt } from '../pdu/bytes';
+} from '../../../../tools/testing/rigs';
+import { wordAt } from '../../pdu/bytes';
 
 const TIMEOUT = 'Timeout: no reply';
 const REFUSED = 'Exception 02 Illegal data address';

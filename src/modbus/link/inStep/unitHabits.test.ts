@@ -1,5 +1,5 @@
-import { gatewayRig, TIMEOUT_MS } from '../../../tools/testing/rigs';
-import { wordAt } from '../pdu/bytes';
+import { gatewayRig, TIMEOUT_MS } from '../../../../tools/testing/rigs';
+import { wordAt } from '../../pdu/bytes';
 
 const [ANSWERS, REFUSES, IGNORES] = [null, 'exception', 'drop'];
 const MAX_QUIET_MS = 10_000;

@@ -1,6 +1,6 @@
-import { isAnswer, isAnyUnit, judgeHead, type Request } from '../framing/framing';
-import { repliesLookAlike } from '../pdu/sizes';
-import type { LinkUser } from './exchange';
+import { isAnswer, isAnyUnit, judgeHead, type Request } from '../../framing/framing';
+import { repliesLookAlike } from '../../pdu/sizes';
+import type { LinkUser } from '../exchange';
 
 /** With two checks to each real request, this holds 96 timeouts in a row. */
 const MAX_ENTRIES_A_UNIT = 64;

@@ -1,6 +1,6 @@
-import { sameBytes } from '../pdu/bytes';
-import { isWrite } from '../pdu/pdu';
-import { repliesLookAlike } from '../pdu/sizes';
+import { sameBytes } from '../../pdu/bytes';
+import { isWrite } from '../../pdu/pdu';
+import { repliesLookAlike } from '../../pdu/sizes';
 
 const MISSED_CHECKS_BEFORE_TRYING = 2;
 /** A unit that has answered a check before is more likely to have lost a few than to have changed. */

@@ -1,9 +1,9 @@
-import type { FrameSink, Request } from '../framing/framing';
-import { type Failure, GATEWAY_NO_PATH, INTERIM_EXCEPTIONS } from '../messages/failure';
-import { matchLength } from '../pdu/bytes';
-import { EXCEPTION_FLAG, isIdentityCode, isWrite } from '../pdu/pdu';
-import type { Exchange, LinkUser } from './exchange';
-import { cancelled, type FrameKind, type Response } from './transport';
+import type { FrameSink, Request } from '../../framing/framing';
+import { type Failure, GATEWAY_NO_PATH, INTERIM_EXCEPTIONS } from '../../messages/failure';
+import { matchLength } from '../../pdu/bytes';
+import { EXCEPTION_FLAG, isIdentityCode, isWrite } from '../../pdu/pdu';
+import type { Exchange, LinkUser } from '../exchange';
+import { cancelled, type FrameKind, type Response } from '../transport';
 import type { Entry, Unanswered } from './unanswered';
 
 const MAX_REFUSED_READS = 1000;

@@ -1,8 +1,8 @@
-import type { ReadCode } from '../../types/model';
-import type { Request } from '../framing/framing';
-import { wordAt } from '../pdu/bytes';
-import { byteCountOf, encodeRead, isBitCode, isRead, isWrite } from '../pdu/pdu';
-import { repliesLookAlike } from '../pdu/sizes';
+import type { ReadCode } from '../../../types/model';
+import type { Request } from '../../framing/framing';
+import { wordAt } from '../../pdu/bytes';
+import { byteCountOf, encodeRead, isBitCode, isRead, isWrite } from '../../pdu/pdu';
+import { repliesLookAlike } from '../../pdu/sizes';
 import type { UnitHabits } from './unitHabits';
 
 const TWIN_TABLES: Record<ReadCode, ReadCode> = { 1: 2, 2: 1, 3: 4, 4: 3 };

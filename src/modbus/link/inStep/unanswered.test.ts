@@ -1,4 +1,4 @@
-import { SimulatedDevice } from '../../../tools/simulator/device';
+import { SimulatedDevice } from '../../../../tools/simulator/device';
 import {
   expectRecovery,
   gatewayRig,
@@ -6,9 +6,9 @@ import {
   rtuRig,
   socketRig,
   TIMEOUT_MS,
-} from '../../../tools/testing/rigs';
-import { rtuFrame } from '../framing/rtu';
-import { encodeRead } from '../pdu/pdu';
+} from '../../../../tools/testing/rigs';
+import { rtuFrame } from '../../framing/rtu';
+import { encodeRead } from '../../pdu/pdu';
 import { Unanswered } from './unanswered';
 
 const TIMEOUT = 'Timeout: no reply';
