@@ -188,6 +188,7 @@ describe.each([
       rig.peer.lateMs = 2.8 * TIMEOUT_MS;
       rig.clock.after(TIMEOUT_MS, () => (rig.peer.device.holding[150] = 7));
       expect(await rig.read(150)).not.toEqual(B);
+      await rig.wait(3 * TIMEOUT_MS);
       expect(await rig.read(150)).toEqual([7, 1151]);
     });
 
