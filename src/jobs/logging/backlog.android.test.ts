@@ -20,6 +20,7 @@ async function hastyLog(quantity) {
     values: async () => (await jobs.services.logs.page(logId, 0, 1000)).rows.map((row) => Number(row[4])),
     record(cycles) {
       for (let left = cycles; left > 0; left--) {
+        log.beginCycle();
         log.record(block, { at: 0, cells: new Uint16Array(quantity).fill(cycle++), failure: null });
         log.flush();
       }

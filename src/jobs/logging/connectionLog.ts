@@ -50,9 +50,8 @@ export class ConnectionLog {
     this.pausedAt = this.context.services.clock.wall();
     this.grid.restart();
     this.meter.restart();
-    // On a grid, half a cycle must not stand for a whole minute.
-    if (this.hasCycleReadings) this.isCycleLogged = this.everyMs === EACH_CYCLE;
-    else this.isCycleLogged = this.isDue();
+    // Half a cycle would open the spreadsheet with empty cells that no error explains.
+    this.isCycleLogged = !this.hasCycleReadings && this.isDue();
     this.openLog();
   }
 
@@ -121,12 +120,10 @@ export class ConnectionLog {
     notify('info', `Logging resumed after a gap of ${durationText(gapMs)}`);
   }
 
-  private get everyMs(): number {
-    return selectPreference(this.context.store.getState(), logEveryPreference(this.connection.id));
-  }
-
   private isDue(): boolean {
-    return this.grid.takes(this.context.services.clock.now(), this.everyMs, this.connection.pollMs);
+    const { store, services } = this.context;
+    const everyMs = selectPreference(store.getState(), logEveryPreference(this.connection.id));
+    return this.grid.takes(services.clock.now(), everyMs, this.connection.pollMs);
   }
 
   private openLog(): void {

@@ -29,11 +29,11 @@ test('an interval that does not divide the pace causes no drift', async () => {
   expect(secondsOf('U1.HR0')).toEqual(Array.from({ length: 31 }, (_, slot) => 10 * slot));
 });
 
-test('a log on a grid waits for a whole cycle', async () => {
-  const { app, meter } = await polling(1000, 60_000);
+test.each([0, 60_000])('a log of every %d ms waits for a whole cycle', async (everyMs) => {
+  const { app, meter } = await polling(1000, everyMs);
   await app.clock.advance(50);
   meter.session.startLog();
-  await app.clock.advance(5000);
+  await app.clock.advance(1500);
   expect(app.logged.map((row) => row[1])).toEqual(['U1.HR0', 'U2.HR0']);
 });
 
