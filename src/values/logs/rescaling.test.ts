@@ -24,6 +24,18 @@ test.each([
   expect(rescaledRegister([LOGGED], [LOGGED], [edited])).toBe(register);
 });
 
+test.each([
+  [{ formula: 'x/10' }, '0=Off;999=Open;5=Low', 'U1.HR0'],
+  [{ formula: 'x/10' }, '0=Off;998=Open', 'U1.HR0'],
+  [{ scaleRegister: 1 }, '0=Off', 'U1.HR0'],
+  [{ formula: 'x/10' }, '999=Broken;0=Idle', null],
+  [{}, '5=Low', null],
+])('on a row with %j, the names %s rescale %s', (scale, names, register) => {
+  const named = (names) => blockOf({}, { 0: { ...scale, showAs: 'names', names } });
+  const logged = named('0=Off;999=Open');
+  expect(rescaledRegister([logged], [logged], [named(names)])).toBe(register);
+});
+
 test('a register that comes back in a new block without its formula is rescaled', () => {
   expect(rescaledRegister([LOGGED], [], [blockOf({ id: 'new' })])).toBe('U1.HR1');
 });

@@ -7,6 +7,12 @@ function formulaText({ block, address, formula }: Row): string | undefined {
   return formula ? block.registers[address]?.formula.replace(/\s/g, '') : undefined;
 }
 
+/** A code with a name is logged raw, and one without is scaled. */
+function sameUnscaledCodes({ formula, scaleRegister, names }: Row, other: Row): boolean {
+  if (!formula && scaleRegister === null) return true;
+  return names.size === other.names.size && [...names.keys()].every((code) => other.names.has(code));
+}
+
 export function sameScale(a: Row, b: Row): boolean {
   return (
     a.address === b.address &&
@@ -16,7 +22,8 @@ export function sameScale(a: Row, b: Row): boolean {
     a.scaleRegister === b.scaleRegister &&
     a.notAvailable?.text === b.notAvailable?.text &&
     a.unit === b.unit &&
-    formulaText(a) === formulaText(b)
+    formulaText(a) === formulaText(b) &&
+    sameUnscaledCodes(a, b)
   );
 }
 
