@@ -61,7 +61,8 @@ function loggedText(bytes) {
 
 test.each([
   ...['=1+1', ' +A1', '-5', '@SUM(A1)', '00712', '1.2.3', '12E45'].map((text) => [text, `'${text.trim()}`]),
-  ...['SMA', 'a,"b"', '°C', 'SN 12'].map((text) => [text, text]),
+  ...['TRUE', 'falsch', '#N/A', '1-2', 'SEPT2', '3-Mar', '1 PM', '5 €'].map((text) => [text, `'${text}`]),
+  ...['SMA', 'a,"b"', '°C', 'SN 12', 'E1', 'T1', 'Main 1', 'May', 'True RMS'].map((text) => [text, text]),
 ])('the device’s text %j stays text in a spreadsheet as %j', (text, cell) => {
   expect(loggedText(text)).toBe(cell);
 });
