@@ -39,8 +39,8 @@ export const connections = () => jobs.store.getState().connections;
 export const countRows = (table) => sqlite().prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 export const exportedFolders = () =>
   new Directory(Paths.cache, 'exports').list().flatMap((connection) => connection.list());
-export const sharedRecords = () =>
-  parse(Buffer.from(new File(phone.shared.at(-1).uri).bytesSync()), { bom: true, columns: true });
+export const sharedBytes = () => Buffer.from(new File(phone.shared.at(-1).uri).bytesSync());
+export const sharedRecords = () => parse(sharedBytes(), { bom: true, columns: true });
 
 export async function until(isMet) {
   for (let waited = 0; !isMet(); waited += 10) {

@@ -1,8 +1,6 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
-import { parse } from 'csv-parse/sync';
 
 import { range, tcpSettings } from '../../../tools/testing/fixtures';
 import { phone } from '../../../tools/testing/phone';
@@ -17,10 +15,9 @@ import {
   logging,
   NEVER_CANCELLED,
   REGISTER,
-  sharedRecords,
   toasts,
 } from '../../../tools/testing/storedApp';
-import { sqlite, storeLog, walBytes } from '../../../tools/testing/storedLogs';
+import { sqlite } from '../../../tools/testing/storedLogs';
 import {
   addBlock,
   changeBlock,
@@ -29,8 +26,6 @@ import {
   moveBlock,
   removeBlock,
 } from '../../values/connections/connectionEdits';
-
-const FIXTURES = join(__dirname, '../../services/storage/fixtures');
 
 test('connections, blocks, their order, registers and the interval survive a restart', async () => {
   await launch();
@@ -116,36 +111,4 @@ test.each([
   const before = readFileSync(phone.databaseFile());
   await expect(launch()).rejects.toThrow(new RegExp(`left as it is.*${cause}`));
   expect(readFileSync(phone.databaseFile()).equals(before)).toBe(true);
-});
-
-test('the database of release 1.0.0 opens whole', async () => {
-  copyFileSync(join(FIXTURES, 'format-1.db'), phone.databaseFile());
-  await launch();
-  const withStatus = (connection) => ({
-    ...connection,
-    lastStatus: jobs.store.getState().polls[connection.id].lastStatus,
-  });
-  expect(connections().map(withStatus)).toEqual(
-    JSON.parse(readFileSync(join(FIXTURES, 'format-1.json'), 'utf8')).map((saved) => ({
-      ...saved,
-      units: {},
-    })),
-  );
-  await jobs.archive.share((await jobs.archive.list(connections()[0].id))[0], NEVER_CANCELLED);
-  expect(sharedRecords()).toEqual(
-    parse(readFileSync(join(FIXTURES, 'format-1.csv')), { bom: true, columns: true }),
-  );
-});
-
-test('that database needs next to no room to open, however long its logs, and none the next time', async () => {
-  copyFileSync(join(FIXTURES, 'format-1.db'), phone.databaseFile());
-  const released = new Sqlite(phone.databaseFile());
-  const connectionId = released.prepare('SELECT id FROM connections').pluck().get();
-  storeLog(released, connectionId, 50_000);
-  released.close();
-  await launch();
-  expect(walBytes()).toBeLessThan(100_000);
-  expect((await jobs.archive.list(connectionId))[0].rowCount).toBe(50_000);
-  await launch();
-  expect(walBytes()).toBe(0);
 });

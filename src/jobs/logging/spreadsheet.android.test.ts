@@ -1,8 +1,6 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { File } from 'expo-file-system';
-
 import { ROOT } from '../../../tools/node/folders';
 import { blockOf, range, tcpSettings } from '../../../tools/testing/fixtures';
 import { ON_WIFI } from '../../../tools/standIns/netInfo';
@@ -15,14 +13,13 @@ import {
   launch,
   logging,
   NEVER_CANCELLED,
+  sharedBytes,
   sharedRecords,
   simulator,
   until,
 } from '../../../tools/testing/storedApp';
 import { sqlite, storeLog } from '../../../tools/testing/storedLogs';
 import { selectPoll } from '../../reducers/store';
-
-const sharedText = () => Buffer.from(new File(phone.shared.at(-1).uri).bytesSync()).toString();
 
 const METER = {
   100: { alias: 'Voltage L1', unit: 'V', displayMode: 'float32-abcd' },
@@ -93,7 +90,7 @@ test('the spreadsheet of a mixed log holds the values of its CSV, under the name
   ]);
 
   await jobs.archive.shareSpreadsheet(log, ';', NEVER_CANCELLED);
-  expect(sharedText().split('\r\n')[1]).toBe(
+  expect(sharedBytes().toString().split('\r\n')[1]).toBe(
     `${times[0].replace('.', ',')};229,5;4;v1.2;-0,7;;229,5;4;v1.2;-1,4;;;U1.HR20000: Exception 02 Illegal data address`,
   );
 });
