@@ -87,7 +87,8 @@ async function soak(user: User, port: number, device: TroubledDevice, minutes: n
   );
   const rows = await rowsInLog(user);
   checkAll('exported rows', rows);
-  check('the log stopped at its cap', rows.length === MAX_LOG_ROWS);
+  const logEnd = await jobs.evaluate(({ store }) => Object.values(store.getState().polls)[0]?.logEnd?.cause);
+  check(`the log stopped at its cap (${logEnd})`, rows.length === MAX_LOG_ROWS);
   check(
     `${user.problems.length} page errors or outside requests ${user.problems.join()}`,
     user.problems.length === 0,
