@@ -56,6 +56,7 @@ export function SpreadsheetOptions({ startText, onShare, onClose }: Props): Reac
             />
           ))}
         </RadioGroup>
+        <Text style={text.detail}>In LibreOffice, tick “Detect special numbers” to chart by time.</Text>
       </Sheet>
     </Portal>
   );
