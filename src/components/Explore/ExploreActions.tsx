@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useNotify } from '../../hooks/useNotify';
+import { useSaveBlocks } from '../../hooks/useSaveBlocks';
 import { spanKey } from '../../maps/search/spans';
 import type { Connection, NewBlock } from '../../types/model';
 import { addBlocks } from '../../values/connections/connectionEdits';
@@ -8,7 +9,6 @@ import { countText } from '../../values/numbers/counts';
 import { sameRange } from '../../values/registers/addressing';
 import { Action } from '../ui/Action';
 import type { Explorer } from './useExplorer';
-import { useFinish } from './useFinish';
 
 /** The saved block shows all that the found one would. */
 function covers(saved: NewBlock, found: NewBlock): boolean {
@@ -27,13 +27,13 @@ export function ExploreActions({
   explorer: Explorer;
 }): ReactNode {
   const { suggestions, accepted } = explorer;
-  const [isSaving, finish] = useFinish(connection.id);
+  const [isSaving, saveBlocks] = useSaveBlocks();
   const notify = useNotify();
   const add = (blocks: NewBlock[]): void => {
     const added = blocks.filter((block) => !connection.blocks.some((saved) => covers(saved, block)));
     const repeats = blocks.length - added.length;
     if (repeats > 0) notify('info', `Left out ${countText(repeats, 'block')} that the table has already`);
-    void finish(addBlocks(added));
+    void saveBlocks(connection.id, async () => addBlocks(added));
   };
   if (explorer.isFormOpen)
     return <Action look="filled" label="Find registers" onPress={explorer.findRegisters} />;

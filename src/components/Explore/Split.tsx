@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { usePartSearch } from '../../hooks/useExploring';
+import { useSaveBlocks } from '../../hooks/useSaveBlocks';
 import { lostAddresses, replaceWithParts } from '../../maps/search/splitBlock';
 import type { Block, Connection, ReadRange } from '../../types/model';
 import { unitTitle } from '../../values/connections/units';
@@ -18,7 +19,6 @@ import { OfflineBanner } from '../ui/OfflineBanner';
 import { text } from '../ui/textStyles';
 import { LatchNote } from './LatchNote';
 import { SearchStatus } from './SearchStatus';
-import { useFinish } from './useFinish';
 
 const PURPOSE =
   'This finds the addresses of the block that the device serves, and makes blocks of those. Aliases and other settings stay with their registers.';
@@ -48,14 +48,15 @@ function lossQuestion(block: Block, parts: Block[]): Question | null {
 export function Split({ connection, block }: { connection: Connection; block: Block }): ReactNode {
   const { target } = connection;
   const search = usePartSearch(connection);
-  const [isSaving, finish] = useFinish(connection.id);
+  const [isSaving, saveBlocks] = useSaveBlocks();
   const [dialog, ask] = useQuestion();
   const { parts, spans = [] } = search.found ?? {};
   const obstacle = parts && whyNotSplit(block, parts, spans);
   const start = (): void => search.start(block);
-  const split = async (into: Block[]): Promise<void> => {
-    if (await agrees(ask, lossQuestion(block, into))) await finish(replaceWithParts(block.id, into));
-  };
+  const split = (into: Block[]): Promise<void> =>
+    saveBlocks(connection.id, async () =>
+      (await agrees(ask, lossQuestion(block, into))) ? replaceWithParts(block.id, into) : null,
+    );
 
   return (
     <>

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import type { MapSheet } from '../../maps/columns/mapSheet';
 import type { ConnectionSettings } from '../../types/model';
 import { countText } from '../../values/numbers/counts';
+import { useBackStep } from '../dialogs/useBackStep';
 import { MapBand, type OpenedProps } from './MapBand';
 import { type Picks, UNTOUCHED } from './preview/picks';
 import { PreviewStep } from './preview/PreviewStep';
 import { QuestionsStep } from './questions/QuestionsStep';
 import { SheetFields } from './questions/SheetFields';
-import { useBackStep } from './useBackStep';
 import { useSheets } from './useSheets';
 
 /** Someone else's map: first the questions, then the preview. Going back and forth loses nothing. */
@@ -21,7 +21,10 @@ export function OtherMap(props: OpenedProps & { sheets: MapSheet[] }): ReactNode
   const [isPreview, setPreview] = useState(false);
 
   const hasWork = sheets.isTouched || Object.keys(picksBySheet).length > 0 || device !== connection;
-  const question = useBackStep(hasWork && !isPreview, isPreview ? () => setPreview(false) : props.onBack);
+  const question = useBackStep({
+    losesWork: hasWork && !isPreview,
+    stepBack: isPreview ? () => setPreview(false) : props.onBack,
+  });
 
   const changePicks = (changes: Partial<Picks>): void =>
     setPicksBySheet((last) => ({ ...last, [index]: { ...UNTOUCHED, ...last[index], ...changes } }));

@@ -8,6 +8,7 @@ import type { ConnectionContents, ConnectionSettings } from '../../types/model';
 import { typedName } from '../../values/connections/names';
 import { DEFAULT_UNIT } from '../../values/input/connectionForm';
 import { countText } from '../../values/numbers/counts';
+import { useBackStep } from '../dialogs/useBackStep';
 import { Fields, FORM_SCROLLING } from '../forms/Fields';
 import { FormScroll } from '../forms/FormScroll';
 import { SectionBand } from '../ui/Bands';
@@ -17,7 +18,6 @@ import { FinishBar } from './FinishBar';
 import { MapBand, type OpenedProps } from './MapBand';
 import { SkippedLine } from './SkippedLine';
 import { parseUnits, UnitsField, unitsLabel } from './UnitsField';
-import { useBackStep } from './useBackStep';
 
 /** A name that the app made from the target goes with it. */
 function withoutTarget({ target, ...settings }: Partial<ConnectionSettings>): Partial<ConnectionSettings> {
@@ -38,7 +38,7 @@ function onUnits({ blocks, units = {}, ...rest }: ConnectionContents, unitIds: n
 export function OwnMapStep(props: OpenedProps & { map: OwnMap }): ReactNode {
   const { map, connection, fileName, onBack, onFinish } = props;
   const { settings, contents, skipped } = map;
-  const question = useBackStep(false, onBack);
+  const question = useBackStep({ stepBack: onBack });
   const lacksUsb = !useSupportsUsb() && !connection && settings.target?.type === 'rtu';
   const known = lacksUsb ? withoutTarget(settings) : settings;
   const { target, defaultUnit = DEFAULT_UNIT } = connection ?? known;

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants/colors';
 import { useMapSource } from '../../hooks/useMapSource';
 import type { OpenedMap } from '../../maps/import/openMap';
+import { useBackStep } from '../dialogs/useBackStep';
 import { Fields, FORM_SCROLLING } from '../forms/Fields';
 import { FormScroll } from '../forms/FormScroll';
 import { TextField } from '../forms/TextField';
@@ -12,7 +13,6 @@ import { Banner } from '../ui/Banner';
 import { BottomBar, BottomSpace } from '../ui/BottomBar';
 import { EmptyState } from '../ui/EmptyState';
 import { shortName } from '../ui/shortName';
-import { useBackStep } from './useBackStep';
 
 interface Props {
   pasted: string;
@@ -23,7 +23,7 @@ interface Props {
 export function SourceStep({ pasted, onPaste, onOpened }: Props): ReactNode {
   const { isOpening, problem, openFile, openText } = useMapSource(onOpened);
   const hasCells = pasted.trim() !== '';
-  const question = useBackStep(hasCells);
+  const question = useBackStep({ losesWork: hasCells });
   return (
     <>
       {problem && (

@@ -1,8 +1,7 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 
-import { useAttempt } from '../../hooks/useAttempt';
-import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useRoutes } from '../../hooks/useRoutes';
+import { useSaveBlocks } from '../../hooks/useSaveBlocks';
 import { addContents, repeatedBlocks } from '../../maps/addContents';
 import type { Block, Connection, ConnectionContents, ConnectionSettings, NewBlock } from '../../types/model';
 import { unitWord } from '../../values/connections/describeTarget';
@@ -51,20 +50,15 @@ async function blocksToReplace(
 /** Adds the blocks to the connection, once. Without one, opens the editor with what is `known`. */
 export function useFinish(connection: Connection | undefined): [dialog: ReactNode, finish: Finish] {
   const navigation = useRoutes();
-  const changes = useConnectionChanges();
-  const attempt = useAttempt();
+  const [, saveBlocks] = useSaveBlocks();
   const [dialog, ask] = useQuestion();
-  const isTaken = useRef(false);
   const finish: Finish = async (contents, known) => {
     if (!connection)
       return navigation.navigate('ConnectionEditor', { type: known.target?.type ?? 'tcp', known, contents });
-    if (isTaken.current) return;
-    isTaken.current = true;
-    const replaced = await blocksToReplace(connection, contents.blocks, ask);
-    isTaken.current =
-      replaced !== null &&
-      (await attempt('import', () => changes.edit(connection.id, addContents(contents, replaced))));
-    if (isTaken.current) navigation.popTo('PollTable', { connectionId: connection.id });
+    await saveBlocks(connection.id, async () => {
+      const replaced = await blocksToReplace(connection, contents.blocks, ask);
+      return replaced && addContents(contents, replaced);
+    });
   };
   return [dialog, finish];
 }

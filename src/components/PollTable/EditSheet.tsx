@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { useAttempt } from '../../hooks/useAttempt';
 import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import type { Form } from '../../hooks/useForm';
+import { useSaveOnce } from '../../hooks/useSaveOnce';
 import type { ConnectionEdit } from '../../values/connections/connectionEdits';
 import { Sheet } from '../dialogs/Sheet';
-import { useDismissGuard } from '../dialogs/useQuestion';
+import { useDiscardGuard } from '../dialogs/useQuestion';
 import { Action } from '../ui/Action';
 
 interface Props<Draft, Value> {
@@ -23,16 +23,12 @@ interface Props<Draft, Value> {
 export function EditSheet<Draft, Value>(props: Props<Draft, Value>): ReactNode {
   const { connectionId, title, saveLabel = 'Save', form, edit, onClose, children } = props;
   const changes = useConnectionChanges();
-  const attempt = useAttempt();
-  const [question, dismiss] = useDismissGuard(form.isDirty, onClose);
-  const [isSaving, setSaving] = useState(false);
+  const [question, discardAnd] = useDiscardGuard(form.isDirty);
+  const [isSaving, saveOnce] = useSaveOnce();
 
   const save = async (): Promise<void> => {
-    const value = isSaving ? null : form.submit();
-    if (value === null) return;
-    setSaving(true);
-    if (await attempt('save', () => changes.edit(connectionId, edit(value)))) onClose();
-    else setSaving(false);
+    const value = form.submit();
+    if (value !== null && (await saveOnce(() => changes.edit(connectionId, edit(value))))) onClose();
   };
   const actions = (
     <>
@@ -41,7 +37,7 @@ export function EditSheet<Draft, Value>(props: Props<Draft, Value>): ReactNode {
     </>
   );
   return (
-    <Sheet title={title} onDismiss={dismiss} actions={actions}>
+    <Sheet title={title} onDismiss={() => discardAnd(onClose)} actions={actions}>
       {children(save)}
       {question}
     </Sheet>

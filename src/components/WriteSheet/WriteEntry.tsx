@@ -12,7 +12,7 @@ import { presentFacts } from '../../values/writes/describeWrite';
 import { takesRawValue } from '../../values/writes/typedValue';
 import { writableRun, type WriteDraft, type WritePlan } from '../../values/writes/writePlan';
 import { Sheet } from '../dialogs/Sheet';
-import { useDismissGuard } from '../dialogs/useQuestion';
+import { useDiscardGuard } from '../dialogs/useQuestion';
 import { TextField } from '../forms/TextField';
 import { Action } from '../ui/Action';
 import { Facts } from '../ui/Facts';
@@ -52,7 +52,7 @@ export function WriteEntry({
 }: Props): ReactNode {
   const run = useMemo(() => writableRun(row), [row]);
   const { texts, preferMultiple } = form.draft;
-  const [question, dismiss] = useDismissGuard(texts.some(Boolean), onCancel);
+  const [question, discardAnd] = useDiscardGuard(texts.some(Boolean));
   const coils = isBitCode(row.block.functionCode);
   const setTexts = (next: string[]): void => form.change({ texts: next });
   const setText = (index: number) => (typed: string) =>
@@ -67,7 +67,7 @@ export function WriteEntry({
   return (
     <Sheet
       title={`Write ${coils ? 'coil' : 'register'} ${spanText(row.address, row.width)}`}
-      onDismiss={dismiss}
+      onDismiss={() => discardAnd(onCancel)}
       actions={actions}
     >
       <LinkBanner

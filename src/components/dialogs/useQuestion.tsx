@@ -24,7 +24,7 @@ export async function agrees(ask: Ask, question: Question | null): Promise<boole
   return !question || (await ask(question)) === 'yes';
 }
 
-export const DISCARD_QUESTION: Question = {
+const DISCARD_QUESTION: Question = {
   title: 'Discard changes?',
   message: 'What you entered here will be lost.',
   yes: 'Discard',
@@ -60,14 +60,13 @@ export function useQuestion(): [dialog: ReactNode, ask: Ask] {
   return [dialog, ask];
 }
 
-/** For a sheet's Back and outside tap, which may be slips: asks before typed text is dropped. */
-export function useDismissGuard(
+/** For Back and a tap outside a sheet, which may be slips: asks before typed text is dropped. */
+export function useDiscardGuard(
   isDirty: boolean,
-  close: () => void,
-): [dialog: ReactNode, dismiss: () => void] {
+): [dialog: ReactNode, discardAnd: (leave: () => void) => void] {
   const [dialog, ask] = useQuestion();
-  const dismiss = async (): Promise<void> => {
-    if (!isDirty || (await ask(DISCARD_QUESTION)) === 'yes') close();
+  const discardAnd = async (leave: () => void): Promise<void> => {
+    if (!isDirty || (await ask(DISCARD_QUESTION)) === 'yes') leave();
   };
-  return [dialog, dismiss];
+  return [dialog, discardAnd];
 }

@@ -1,12 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { space } from '../../constants/metrics';
-import { useAttempt } from '../../hooks/useAttempt';
 import type { Form } from '../../hooks/useForm';
 import { useRoutes } from '../../hooks/useRoutes';
-import { type Ask, DISCARD_QUESTION, useQuestion } from '../dialogs/useQuestion';
+import { useSaveOnce } from '../../hooks/useSaveOnce';
+import { useBackStep } from '../dialogs/useBackStep';
+import { type Ask, useQuestion } from '../dialogs/useQuestion';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';
 import { text } from '../ui/textStyles';
@@ -27,23 +27,19 @@ interface Props<Draft, Value> {
 /** A form screen: scrolls above the keyboard, saves once, and asks before dropping edits. */
 export function Editor<Draft, Value>({ form, save, leave, next, children }: Props<Draft, Value>): ReactNode {
   const navigation = useRoutes();
-  const attempt = useAttempt();
   const [question, ask] = useQuestion();
-  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
-
-  usePreventRemove(form.isDirty, async ({ data }) => {
-    if (stage.current === 'saved' || (await ask(DISCARD_QUESTION)) === 'yes')
-      navigation.dispatch(data.action);
-  });
+  const [, saveOnce] = useSaveOnce();
+  const hasSaved = useRef(false);
+  const discardQuestion = useBackStep({ losesWork: form.isDirty, hasSaved });
 
   const saveAnd = async (goOn: () => void): Promise<void> => {
-    const value = stage.current === 'editing' ? form.submit() : null;
-    if (value === null) return;
-    stage.current = 'saving';
-    let saved = false;
-    await attempt('save', async () => (saved = await save(value, ask)));
-    stage.current = saved ? 'saved' : 'editing';
-    if (saved) goOn();
+    const saved = await saveOnce(async () => {
+      const value = form.submit();
+      return value !== null && save(value, ask);
+    });
+    if (!saved) return;
+    hasSaved.current = true;
+    goOn();
   };
 
   return (
@@ -59,6 +55,7 @@ export function Editor<Draft, Value>({ form, save, leave, next, children }: Prop
         </View>
       </BottomBar>
       {question}
+      {discardQuestion}
     </AboveKeyboard>
   );
 }

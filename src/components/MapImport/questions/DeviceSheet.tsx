@@ -7,7 +7,7 @@ import { unitWord } from '../../../values/connections/describeTarget';
 import { checkConnection, connectionDraft } from '../../../values/input/connectionForm';
 import { RtuFields, TcpFields } from '../../ConnectionEditor/TargetFields';
 import { Sheet } from '../../dialogs/Sheet';
-import { useDismissGuard } from '../../dialogs/useQuestion';
+import { useDiscardGuard } from '../../dialogs/useQuestion';
 import { type Choice, SelectField } from '../../forms/SelectField';
 import { TextField } from '../../forms/TextField';
 import { Action } from '../../ui/Action';
@@ -28,7 +28,7 @@ interface Props {
 export function DeviceSheet({ device, isSaved, onChange, onClose }: Props): ReactNode {
   const supportsUsb = useSupportsUsb();
   const form = useForm(connectionDraft(device?.target.type ?? 'tcp', device ?? {}), checkConnection);
-  const [question, dismiss] = useDismissGuard(form.isDirty, onClose);
+  const [question, discardAnd] = useDiscardGuard(form.isDirty);
   const { type } = form.draft;
 
   const read = (): void => {
@@ -44,7 +44,7 @@ export function DeviceSheet({ device, isSaved, onChange, onClose }: Props): Reac
     </>
   );
   return (
-    <Sheet title="Device to read" onDismiss={dismiss} actions={actions}>
+    <Sheet title="Device to read" onDismiss={() => discardAnd(onClose)} actions={actions}>
       {!isSaved && supportsUsb && (
         <SelectField label="Connection type" choices={TYPES} {...form.bind('type')} />
       )}
