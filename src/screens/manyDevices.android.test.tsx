@@ -69,6 +69,12 @@ test('a search finds folded rows, and no filter hides a new block', async () => 
   await user.sees('No row matches');
   await user.tap('Close search');
   await seesRows('U1.HR0 U1.HR1');
+  await user.tap('Search');
+  await user.fill({ 'Alias or address': '40003' });
+  await user.sees('No row matches');
+  pressBack();
+  await seesRows('U1.HR0 U1.HR1');
+  expect(screen.queryByLabelText('Alias or address')).toBeNull();
 
   await user.tap('Table menu');
   await user.pick('Named rows only');

@@ -7,6 +7,7 @@ import { useRoutes } from '../../hooks/useRoutes';
 import type { Block, Connection } from '../../types/model';
 import { unitSettings } from '../../values/connections/units';
 import type { Row } from '../../values/registers/rows';
+import { useBackStep } from '../dialogs/useBackStep';
 import { layout } from '../ui/textStyles';
 import { useWriteSheet } from '../WriteSheet/useWriteSheet';
 import { BlockHeader } from './blocks/BlockHeader';
@@ -34,6 +35,7 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
     if (filter.query !== '') changeFilter({ query: '' });
     setSearching(!isSearching);
   };
+  useBackStep({ stepBack: isSearching ? toggleSearch : undefined });
   const openDetail = useCallback(
     ({ block, address }: Row) =>
       navigation.navigate('RegisterDetail', { connectionId, blockId: block.id, address, ...filter }),
@@ -64,15 +66,15 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
     [connection, folded, toggleFold, openBlockMenu],
   );
 
-  // Between the head and the keyboard there would be no room for the matches.
-  const isTyping = useIsKeyboardOpen() && isSearching;
+  // On a short screen the head scrolls away to leave room for the rows.
+  const isHeadFixed = !useIsShortScreen();
+  // There, or above the keyboard, it would leave no room for the matches of a search.
+  const isCramped = useIsKeyboardOpen() || !isHeadFixed;
   const head = (
-    <View style={isTyping && styles.hidden}>
+    <View style={isSearching && isCramped && styles.hidden}>
       <PollHead connection={connection} />
     </View>
   );
-  // On a short screen the head scrolls away to leave room for the rows.
-  const isHeadFixed = !useIsShortScreen();
   return (
     <View style={layout.fill}>
       <FilterBar blocks={blocks} view={view} isSearching={isSearching} />
