@@ -161,6 +161,27 @@ test('a map imported again asks before it replaces its blocks, and floats can be
   expect(screen.getAllByTestId('U1.HR0')).toHaveLength(1);
 });
 
+test('a full table takes the map that replaces its blocks, and no more', async () => {
+  await startInPollTable();
+  const open = async (unitIds) => {
+    await pick('table,address,name,mode\nHR,0,Speed,uint16\nIR,0,Flow,uint16');
+    await user.fill({ 'Unit IDs': unitIds });
+  };
+  await open('1-250');
+  await user.tap('Add blocks');
+  await user.tap('Table menu');
+  await user.pick('Import a map');
+  await open('249-251');
+  await user.sees(/6 blocks, but the connection has room for 4 by replacing 4/);
+  expect(user.field('Add blocks')).toBeDisabled();
+  await user.fill({ 'Unit IDs': '249-250' });
+  await user.tap('Add blocks');
+  await user.sees('Replace 4 blocks?');
+  expect(screen.queryByText('Keep both')).toBeNull();
+  await user.tap('Replace');
+  await user.seesNo('Add blocks');
+});
+
 test('the editor moves imported blocks with the default unit, and leaves none on unit 0 of an RTU line', async () => {
   await user.launch();
   await user.tap('Import');

@@ -90,7 +90,8 @@ export function OwnMapStep(props: OpenedProps & { map: OwnMap }): ReactNode {
       />
       <FinishBar
         connection={connection}
-        blockCount={contents.blocks.length * (isOneUnit && units.ok ? units.value.length : 1)}
+        blocks={contents.blocks}
+        unitIds={isOneUnit && units.ok ? units.value : null}
         skippedCount={skipped.length}
         problem={units.ok ? null : `${unitsLabel(target)}: ${units.error}`}
         onFinish={finish}

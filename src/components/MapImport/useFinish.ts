@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MAX_BLOCKS } from '../../constants/limits';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useSaveBlocks } from '../../hooks/useSaveBlocks';
 import { addContents, repeatedBlocks } from '../../maps/addContents';
@@ -42,7 +43,7 @@ async function blocksToReplace(
     message:
       `The table already reads ${blocksText(connection, wholly)}. Replace deletes the aliases and formulas there, and takes the map’s. ${overlaps}`.trim(),
     yes: 'Replace',
-    no: 'Keep both',
+    no: connection.blocks.length + imported.length <= MAX_BLOCKS ? 'Keep both' : undefined,
   });
   return { yes: wholly, no: [], cancel: null }[answer];
 }

@@ -10,13 +10,17 @@ export function useWaysToAdd(connection: Connection): Record<'block' | 'map' | '
   const navigation = useRoutes();
   const notify = useNotify();
   const params = { connectionId: connection.id };
-  const ifRoom = (route: 'BlockEditor' | 'MapImport') => (): void => {
-    if (connection.blocks.length < MAX_BLOCKS) navigation.navigate(route, params);
+  const addBlock = (): void => {
+    if (connection.blocks.length < MAX_BLOCKS) navigation.navigate('BlockEditor', params);
     else notify('error', TOO_MANY_BLOCKS);
   };
   return {
-    block: { label: 'Add block', icon: 'plus', run: ifRoom('BlockEditor') },
-    map: { label: 'Import a map', icon: 'file-import-outline', run: ifRoom('MapImport') },
+    block: { label: 'Add block', icon: 'plus', run: addBlock },
+    map: {
+      label: 'Import a map',
+      icon: 'file-import-outline',
+      run: () => navigation.navigate('MapImport', params),
+    },
     explore: {
       label: 'Explore the device',
       icon: 'compass-outline',

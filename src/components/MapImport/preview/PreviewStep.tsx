@@ -89,7 +89,8 @@ export function PreviewStep(props: Props): ReactNode {
       </PreviewList>
       <FinishBar
         connection={connection}
-        blockCount={blocks.length * (hasOwnUnits ? 1 : unitIds.length)}
+        blocks={blocks}
+        unitIds={hasOwnUnits ? null : unitIds}
         skippedCount={preview.skipped.length}
         problem={problem()}
         onFinish={() => onFinish(hasOwnUnits ? blocks : onEachUnit(blocks, unitIds))}
