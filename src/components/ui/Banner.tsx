@@ -41,9 +41,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: space.side,
     paddingRight: space.medium,
-    gap: space.small,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: space.small },
+  // Indented as the action's label is, so that the two line up when it wraps.
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 158,
+    paddingVertical: space.small,
+    paddingLeft: space.small,
+  },
   message: { fontWeight: '600' },
 });

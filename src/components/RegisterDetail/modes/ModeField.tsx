@@ -3,6 +3,7 @@ import { Keyboard, Pressable, StyleSheet, Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { colors } from '../../../constants/colors';
+import { hideToast } from '../../../services/toast';
 import type { Row } from '../../../values/registers/rows';
 import { FieldFrame } from '../../forms/FieldFrame';
 import { SELECT_BOX } from '../../forms/SelectField';
@@ -26,6 +27,8 @@ export function ModeField({ hint, onChange, ...props }: Props): ReactNode {
   const changesBlock = props.current.blockMode !== props.row.block.displayMode;
   const open = (): void => {
     Keyboard.dismiss();
+    // It would cover the first modes of the list.
+    hideToast();
     setOpen(true);
   };
   const pick = (choice: ModeChoice): void => {
