@@ -69,7 +69,7 @@ export function PollTable({ connection }: { connection: Connection }): ReactNode
   // On a short screen the head scrolls away to leave room for the rows.
   const isHeadFixed = !useIsShortScreen();
   // There, or above the keyboard, it would leave no room for the matches of a search.
-  const isCramped = useIsKeyboardOpen() || !isHeadFixed;
+  const isCramped = useIsKeyboardOpen() || (!isHeadFixed && filter.query !== '');
   const head = (
     <View style={isSearching && isCramped && styles.hidden}>
       <PollHead connection={connection} />
