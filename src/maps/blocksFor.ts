@@ -13,7 +13,7 @@ interface BlockChoices {
   maxQuantity?: number;
 }
 
-interface Span {
+interface Span extends Pick<MapValue, 'readGroup'> {
   start: number;
   end: number;
   registers: NewBlock['registers'];
@@ -45,13 +45,13 @@ function withScaleRegisters(wanted: MapValue[], listedAt: Map<number, MapValue>)
   return all;
 }
 
-/** The listed values that fill the addresses from `start` up to `end`, or null if there is a hole. */
-function valuesBetween(start: number, end: number, listedAt: Map<number, MapValue>): MapValue[] | null {
+/** The listed values that fill the addresses from the span up to `end`, or null if its group has a hole there. */
+function valuesBetween(span: Span, end: number, listedAt: Map<number, MapValue>): MapValue[] | null {
   const between: MapValue[] = [];
-  let address = start;
+  let address = span.end;
   while (address < end) {
     const value = listedAt.get(address);
-    if (!value) return null;
+    if (!value || value.readGroup !== span.readGroup) return null;
     between.push(value);
     address += widthOf(value);
   }
@@ -65,9 +65,12 @@ function spansFor(wanted: MapValue[], listed: MapValue[], limit: number): Span[]
   let span: Span | undefined;
   for (const value of withScaleRegisters(wanted, listedAt).sort(byAddress)) {
     const end = value.address + widthOf(value);
+    const { readGroup } = value;
     const crossed =
-      span && end - span.start <= limit ? valuesBetween(span.end, value.address, listedAt) : null;
-    if (!span || !crossed) spans.push((span = { start: value.address, end, registers: {} }));
+      span && span.readGroup === readGroup && end - span.start <= limit
+        ? valuesBetween(span, value.address, listedAt)
+        : null;
+    if (!span || !crossed) spans.push((span = { start: value.address, end, readGroup, registers: {} }));
     for (const { functionCode, address, settings } of crossed ?? []) {
       if (!isBitCode(functionCode) && (settings.displayMode || settings.showAs?.startsWith('text')))
         span.registers[address] = typeOnly(settings);

@@ -12,6 +12,8 @@ export interface MapValue {
   settings: RegisterSettings;
   /** If the map names one. */
   unitId?: number;
+  /** A request holds values of one group only. A number is the start of a read that the device has served. */
+  readGroup?: 'write-only' | number;
 }
 
 /** How many addresses the value takes. */

@@ -1,3 +1,4 @@
+import { readAccess } from '../spellings/access';
 import { addressReader } from '../spellings/address';
 import { readOrder } from '../spellings/byteOrder';
 import { isNothing, remembered } from '../spellings/cellText';
@@ -129,6 +130,11 @@ const judgeValues: Judge = ({ cells, fill, hints }) => (hints.notes ? 0 : share(
 
 const judgeNotes: Judge = ({ cells, fill }, hint) => hint && fill * (hint + 20 * share(cells, findNameList));
 
+/** A column of nothing but `W` may hold watts, or mark what can be written too. */
+const judgeAccess: Judge = ({ cells }, hint) =>
+  hint ||
+  (share(cells, readAccess) >= NEARLY_ALL ? share(cells, (cell) => readAccess(cell) === 'readable') : 0);
+
 /** In the order in which the roles take their columns. */
 const JUDGES: Record<Role, Judge> = {
   address: judgeAddress,
@@ -150,6 +156,7 @@ const JUDGES: Record<Role, Judge> = {
   name: judgeName,
   values: judgeValues,
   notes: judgeNotes,
+  access: judgeAccess,
 };
 
 /** Reads on until it has enough cells, so a column that starts far down is still seen. */

@@ -18,6 +18,7 @@ const HEADINGS: [spelling: string, hints: Hints][] = [
     '^ipaddr|(hi|lo|high|low)byte|(addr|address|hex)(hi|lo|high|low)$|bacnet|details|default|initial|^(min|max)|interval|version',
     { other: SURE },
   ],
+  ['^(access(type|mode)?|rw|readwrite|zugriff(sart)?)$', { access: SURE }],
   ['^(access|rw|read(write|only)|writ|zugriff|step|group|category|page)|path', { other: SURE }],
   [`(end|last|stop)(${ADDRESS}|reg)|(addr|address|register)end`, { end: SURE }],
   ['endian|(byte|word)(order|swap)|^swap|reihenfolge', { order: SURE }],

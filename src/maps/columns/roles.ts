@@ -17,6 +17,7 @@ export const ROLE_LABELS = {
   values: 'Named values',
   notes: 'Description',
   unitId: 'Unit ID',
+  access: 'Access',
 };
 
 export type Role = keyof typeof ROLE_LABELS;

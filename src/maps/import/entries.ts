@@ -4,6 +4,7 @@ import { accept, type Parsed, reject } from '../../values/input/parsed';
 import { parseInteger } from '../../values/input/typedNumber';
 import { cellsOf, headingOf, type MapSheet } from '../columns/mapSheet';
 import { type Role, ROLE_LABELS, ROLES } from '../columns/roles';
+import { isWriteOnly } from '../spellings/access';
 import { addressReader, type WrittenAddress } from '../spellings/address';
 import { readOrder } from '../spellings/byteOrder';
 import { isNothing, oneLine, quoted, remembered } from '../spellings/cellText';
@@ -78,6 +79,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
   const scalingOf = scalingReader(sheet, addresses);
   const listOf = remembered(findNameList);
   const isMeasure = remembered(isCommonUnit);
+  const barsReads = remembered(isWriteOnly);
   const unitIds = readUnitIds(cells.unitId);
 
   return (index, section) => {
@@ -112,6 +114,7 @@ export function entryReader(sheet: MapSheet): (index: number, section?: ReadCode
       length: address.length ?? lengthOf(cells.length[index]),
       room: Infinity,
       isShared: false,
+      isWriteOnly: barsReads(cells.access[index] || cells.table[index]),
       order: cells.order[index] === '' ? types[index]?.order : order.value,
       name: oneLine(
         [cells.name[index], cells.notes[index]].find((cell) => !isNothing(cell)) ?? '',

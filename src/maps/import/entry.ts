@@ -39,6 +39,7 @@ export interface Entry {
   room: number;
   /** Another row has a bit or a byte of the same address. */
   isShared: boolean;
+  isWriteOnly: boolean;
   order?: Order32;
   name: string;
   scaling: Scaling;

@@ -318,3 +318,28 @@ test.each(
 )('refuses with %s', async (message, text) => {
   expect((await imported(text)).error).toMatch(message);
 });
+
+describe('write-only rows', () => {
+  async function valuesUnder(heading, cells) {
+    const lines = cells.split(' ').map((cell, at) => `${at};Point ${at};u16;${cell}`);
+    const { rows } = await imported([`Register;Name;Data type;${heading}`, ...lines], { table: 'HR' });
+    return rows.map(({ value }) => value);
+  }
+  const quantities = (blocks) => blocks.map(({ quantity }) => quantity);
+
+  test.each([
+    ['Access', 'R RW W WO R', [2, 2, 1]],
+    ['R/W', '- - W W -', [2, 2, 1]],
+    ['Attribute', 'RO R/W write-only -/W RO', [2, 2, 1]],
+    ['Function code', '03 03/06 06/16 0x10 03', [2, 2, 1]],
+    ['Unit', '- - W W -', [5]],
+    ['Writable', '- - W W -', [5]],
+  ])('under “%s”, %s gives blocks of %j', async (heading, cells, expected) => {
+    expect(quantities(blocksByUnit(await valuesUnder(heading, cells)))).toEqual(expected);
+  });
+
+  test('are not read in passing when they are unticked', async () => {
+    const listed = await valuesUnder('Access', 'R W R');
+    expect(quantities(blocksByUnit([listed[0], listed[2]], { listed }))).toEqual([1, 1]);
+  });
+});

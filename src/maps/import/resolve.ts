@@ -140,6 +140,7 @@ export function resolver(decisions: Decisions): (entry: Entry) => Parsed<MapValu
       address,
       settings: { ...settings.value, alias: entry.name },
       unitId: entry.unitId,
+      readGroup: entry.isWriteOnly ? 'write-only' : undefined,
     });
   };
 }

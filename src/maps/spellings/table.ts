@@ -35,15 +35,19 @@ const TABLE_OF_FUNCTION: Partial<Record<number, ReadCode>> = {
 };
 
 /** `4`, `0x04`, `03H`, `FC=03,06,16`. */
-function readFunctions(cell: string): ReadCode | undefined {
+export function functionCodesIn(cell: string): number[] {
   const codes =
     plain(cell)
       .replace(/fun[ck]tions?|codes?|fc|\bf(?=\d)/g, ' ')
       .match(/\w+/g) ?? [];
-  const tables = codes.map((code) => TABLE_OF_FUNCTION[Number(code.replace(/^(\w+)h$|^(0f)$/, '0x$1$2'))]);
+  return codes.map((code) => Number(code.replace(/^(\w+)h$|^(0f)$/, '0x$1$2')));
+}
+
+function readFunctions(cell: string): ReadCode | undefined {
+  const tables = functionCodesIn(cell).map((code) => TABLE_OF_FUNCTION[code]);
   // A value that both functions read is taken as the one that cannot be written, unless a write is listed.
   if (tables.includes(4) && tables.every((table) => table === 3 || table === 4))
-    return codes.length > 2 ? 3 : 4;
+    return tables.length > 2 ? 3 : 4;
   return tables.every((table) => table === tables[0]) ? tables[0] : undefined;
 }
 

@@ -53,6 +53,11 @@ function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Convers
   if (open.some(({ id }) => !(id in OPTIONAL))) return reject(asked);
   if (asked) console.error(asked);
   const { rows, skipped } = previewMap(draft.value, { ...OPTIONAL, ...answers });
+  const writeOnly = rows.filter(({ value }) => value.readGroup === 'write-only').map(({ line }) => line);
+  if (writeOnly.length > 0)
+    console.error(
+      `Write-only rows have blocks of their own, which the device may refuse to read: ${writeOnly.join(', ')}.`,
+    );
   const blocks = blocksByUnit(rows.map(({ value }) => value));
   return accept({ text: rows.length > 0 ? mapText({ blocks }) : null, skipped });
 }
