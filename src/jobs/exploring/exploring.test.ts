@@ -226,3 +226,10 @@ it('calls silence at the SunSpec addresses a failure only if the unit gives no i
   serve(null);
   expect((await app.clock.until(run(portray, 1))).failure).toEqual({ kind: 'timeout' });
 });
+
+it('names an inverter that takes 20 registers at most', async () => {
+  serve(new SimulatedInverter()).identity = null;
+  tcp.exceptionCode = 3;
+  tcp.chooseFault = ({ pdu }) => (pdu[4] > 20 ? 'exception' : null);
+  expect((await app.clock.until(run(portray, 1))).title).toBe('Simulated Inverter 5K 1.2.0');
+});

@@ -19,16 +19,15 @@ export interface Portrait extends Identity {
 
 /** Few inverters offer FC43, but all name themselves in SunSpec's first model. */
 async function sunSpecTitle(visit: Visit, unitId: number, models: SunSpecModel[]): Promise<string> {
-  const common = models.find(({ id }) => id === COMMON_MODEL);
-  const block = common && sunSpecBlocks([common], unitId).at(0);
-  if (!block) return '';
-  const outcome = await visit.read(block);
-  if (!outcome.ok) return '';
-  return rowsOf({ ...block, id: '' })
-    .filter(({ alias }) => TITLE_POINTS.includes(alias))
-    .map((row) => valueOf(row, outcome.cells))
-    .flatMap((value) => (value === NOT_AVAILABLE ? [] : value.text))
-    .join(' ');
+  const common = models.filter(({ id }) => id === COMMON_MODEL);
+  const values = [];
+  for (const block of sunSpecBlocks(common.slice(0, 1), unitId)) {
+    const outcome = await visit.read(block);
+    if (!outcome.ok) break;
+    const rows = rowsOf({ ...block, id: '' }).filter(({ alias }) => TITLE_POINTS.includes(alias));
+    values.push(...rows.map((row) => valueOf(row, outcome.cells)));
+  }
+  return values.flatMap((value) => (value === NOT_AVAILABLE ? [] : value.text)).join(' ');
 }
 
 /** SunSpec comes first, since some devices take seconds to get over a function code that they lack. */

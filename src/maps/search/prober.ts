@@ -5,7 +5,7 @@ import { encodeRead } from '../../modbus/pdu/pdu';
 import { repliesLookAlike } from '../../modbus/pdu/sizes';
 import type { ReadRange } from '../../types/model';
 import { endsSearch, isOutOfReach, readPatiently } from './patientRead';
-import type { SearchLine } from './searchPlan';
+import type { SearchLine, Serves } from './searchPlan';
 
 const WITNESS_TRIES = 4;
 const SILENCES_TO_BE_SURE = 3;
@@ -40,6 +40,8 @@ export class Prober {
   get hasAnswered(): boolean {
     return this.witnesses.length > 0 || this.lastRefused !== null;
   }
+
+  readonly serves: Serves = async (range) => (await this.probe(range)).ok;
 
   /** A failure is a refusal. Throws `SearchStopped` if the unit gives no verdict. */
   async probe(range: ReadRange): Promise<ReadOutcome> {

@@ -49,7 +49,7 @@ export class RegisterSearch {
   async run(afterwards?: (spans: Span[], serves: Serves) => Promise<void>): Promise<Findings> {
     try {
       for (const walk of this.walks) await walk.run();
-      await afterwards?.(this.findings().spans, async (range) => (await this.prober.probe(range)).ok);
+      await afterwards?.(this.findings().spans, this.prober.serves);
     } catch (error) {
       if (!(error instanceof SearchStopped)) throw error;
       this.stoppedBy = error.failure;

@@ -6,9 +6,13 @@ import {
   isFinalException,
   isGatewayException,
 } from '../../modbus/messages/failure';
+import type { ReadRange } from '../../types/model';
+import { countText } from '../../values/numbers/counts';
 import { endsSearch, isOutOfReach, readPatiently } from '../search/patientRead';
+import { Prober, SearchStopped } from '../search/prober';
 import type { SearchLine } from '../search/searchPlan';
-import { modelAt, type SunSpecModel } from './sunSpecModel';
+import { servedValues } from './servedValues';
+import { modelAt, type ModelHeader, type SunSpecModel } from './sunSpecModel';
 
 export interface SunSpecResult {
   /** The address of the marker, or null if none was found. */
@@ -16,7 +20,7 @@ export interface SunSpecResult {
   /** What left open whether there is a marker. Null after a cancel. */
   failure: Failure | null;
   models: SunSpecModel[];
-  /** Why the list of models ended early. Null after a cancel. */
+  /** Why the list of models ended early, unless by a cancel, and what the device refused. */
   problem: string | null;
 }
 
@@ -66,10 +70,9 @@ async function readHeader(read: Read, at: number): Promise<ReadOutcome> {
 async function walk(
   read: Read,
   first: number,
-  report: (soFar: SunSpecModel[]) => void,
+  take: (header: ModelHeader) => Promise<void>,
 ): Promise<string | null> {
-  let models: SunSpecModel[] = [];
-  for (let at = first; ;) {
+  for (let at = first, count = 0; ; count++) {
     const noEnd = `The SunSpec list has no end mark after address ${at - 1}`;
     if (at > ADDRESS.max) return noEnd;
     const header = await readHeader(read, at);
@@ -82,26 +85,46 @@ async function walk(
     if (address + length > ADDRESS.max + 1)
       return `SunSpec model ${id} at address ${at} runs past address ${ADDRESS.max}`;
     if (length === 0) return `SunSpec model ${id} at address ${at} has length 0`;
-    if (models.length === MAX_MODELS) return `The SunSpec list has no end mark after ${MAX_MODELS} models`;
-    report((models = [...models, modelAt({ id, address, length }, models)]));
+    if (count === MAX_MODELS) return `The SunSpec list has no end mark after ${MAX_MODELS} models`;
+    await take({ id, address, length });
     at = address + length;
   }
 }
 
-/** Reads only the marker and each model's id and length. */
+/** Reads the marker, each model's id and length, and the values of the models that the app knows. */
 export async function discoverSunSpec(
   line: SearchLine,
   unitId: number,
   report?: (soFar: SunSpecModel[]) => void,
 ): Promise<SunSpecResult> {
-  const read: Read = (startAddress, quantity) =>
-    readPatiently(line, { unitId, functionCode: 3, startAddress, quantity });
+  const rangeAt = (startAddress: number, quantity: number): ReadRange => ({
+    unitId,
+    functionCode: 3,
+    startAddress,
+    quantity,
+  });
+  const read: Read = (startAddress, quantity) => readPatiently(line, rangeAt(startAddress, quantity));
   const { base, failure } = await findMarker(read, BASES, false);
+  if (base === null)
+    return { base, failure: failure?.kind === 'cancelled' ? null : failure, models: [], problem: null };
+
+  const { serves } = new Prober(line, () => [rangeAt(base, MARKER.length)]);
+  const listed: ModelHeader[] = [];
+  const refused: string[] = [];
   let models: SunSpecModel[] = [];
-  const keep = (soFar: SunSpecModel[]): void => {
-    models = soFar;
-    report?.(soFar);
-  };
-  const problem = base === null ? null : await walk(read, base + MARKER.length, keep);
-  return { base, failure: failure?.kind === 'cancelled' ? null : failure, models, problem };
+  const badEnd = await walk(read, base + MARKER.length, async (header) => {
+    const model = modelAt(header, listed);
+    listed.push(header);
+    const values = await servedValues(model.values, unitId, serves).catch((error: unknown) => {
+      // No verdict on this model. The read of the next header tells whether the unit is gone.
+      if (error instanceof SearchStopped) return model.values;
+      throw error;
+    });
+    const lost = model.values.length - values.length;
+    if (lost > 0) refused.push(`${countText(lost, 'value')} of SunSpec model ${model.id}`);
+    if (lost === 0 || values.length > 0) models = [...models, { ...model, values }];
+    report?.(models);
+  });
+  const leftOut = refused.length > 0 && `The device refuses some reads. Left out: ${refused.join(', ')}`;
+  return { base, failure, models, problem: [badEnd, leftOut].filter(Boolean).join('. ') || null };
 }

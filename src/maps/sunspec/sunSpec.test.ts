@@ -15,14 +15,14 @@ const SILENCE = { kind: 'timeout' };
 const BUSY = { kind: 'exception', code: 6 };
 const model = (id, length) => [id, length, ...Array(length).fill(0)];
 
-/** `mishap` gets each read's number, and may give a failure in place of its outcome. */
+/** `mishap` gets each read's number, start and quantity, and may give a failure in place of its outcome. */
 async function discover(parts, { base = 40000, failure = NO_SUCH_ADDRESS, mishap = () => null } = {}) {
   const words = [MARKER, ...parts].flat();
   const asked = [];
   async function read({ startAddress: start, quantity }) {
     expect(rangeProblem(3, start, quantity)).toBeNull();
     const cells = Uint16Array.from(start < base ? [] : words.slice(start - base, start - base + quantity));
-    const trouble = mishap(asked.push(start)) || (cells.length < quantity && failure);
+    const trouble = mishap(asked.push(start), start, quantity) || (cells.length < quantity && failure);
     return trouble ? { ok: false, failure: trouble } : { ok: true, cells };
   }
   const result = await discoverSunSpec({ read, wait: async () => {} }, 1);
@@ -144,7 +144,7 @@ test.each([SILENCE, { kind: 'unreachable', problem: 'dropped' }])(
 );
 
 test.each([SILENCE, BUSY, { kind: 'crc' }])('one %j, at any read, loses no model', async (failure) => {
-  for (const unlucky of [1, 2, 3, 4]) {
+  for (const unlucky of [1, 2, 3, 4, 5, 6]) {
     const mishap = (count) => count === unlucky && failure;
     const found = await discover([model(1, 66), model(103, 50), END], { mishap });
     expect(found).toMatchObject({ ids: [1, 103], failure: null, problem: null });
@@ -158,4 +158,39 @@ test.each([
   const mishap = (count) => count > reads && { kind: 'cancelled', reason: 'Cancelled' };
   const found = await discover([model(1, 66), model(103, 50), END], { mishap });
   expect(found).toMatchObject({ ids, failure: null, problem: null });
+});
+
+describe('a device that refuses some reads', () => {
+  const parts = [model(1, 66), model(103, 50), model(160, 248), model(213, 124), END];
+  const settingsIn = (blocks) => blocks.flatMap(({ registers }) => Object.entries(registers));
+
+  test.each([
+    [100, { kind: 'exception', code: 3 }],
+    [16, NO_SUCH_ADDRESS],
+    [40, SILENCE],
+  ])('past %i registers, with %j, gives every value in blocks that it serves', async (limit, failure) => {
+    const { models, problem } = await discover(parts, {
+      mishap: (_, __, quantity) => quantity > limit && failure,
+    });
+    const blocks = sunSpecBlocks(models, 1);
+    expect([problem, blocks.filter(({ quantity }) => quantity > limit)]).toEqual([null, []]);
+    expect(settingsIn(blocks)).toEqual(settingsIn(sunSpecBlocks((await discover(parts)).models, 1)));
+  });
+
+  test('of a scale factor loses only that and its values, and the result says so', async () => {
+    const hasFactor = (start, quantity) => start <= 40076 && start + quantity > 40076;
+    const { models, problem } = await discover(parts, {
+      mishap: (_, ...read) => hasFactor(...read) && NO_SUCH_ADDRESS,
+    });
+    expect(problem).toBe('The device refuses some reads. Left out: 5 values of SunSpec model 103');
+    expect(sunSpecBlocks(models, 1).filter((block) => hasFactor(block.startAddress, block.quantity))).toEqual(
+      [],
+    );
+  });
+
+  test('of a model that is not there is not asked for all of it', async () => {
+    const { ids, asked } = await discover([model(1, 66), [160, 20008]]);
+    expect(ids).toEqual([1]);
+    expect(asked.length).toBeLessThan(150);
+  });
 });

@@ -4,7 +4,7 @@ import { type MapValue, widthOf } from '../mapValue';
 import { MODELS } from './models';
 import type { ModelLayout, Point } from './points';
 
-interface ModelHeader {
+export interface ModelHeader {
   id: number;
   /** Of the first point, which follows the id and the length. */
   address: number;
@@ -54,7 +54,7 @@ export function modelAt(header: ModelHeader, earlier: readonly ModelHeader[]): S
   return { ...header, label: layout.label + suffix, values: valuesOf(place(layout, header), suffix) };
 }
 
-/** One block a model, or several where it is longer than a request. */
+/** One block a model, or several where it is longer than a request that the device serves. */
 export function sunSpecBlocks(models: readonly SunSpecModel[], unitId: number): NewBlock[] {
   return models.flatMap(({ values }) => blocksFor(values, { unitIds: [unitId] }));
 }
