@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { MAX_MAP_BYTES, MAX_MAP_ROWS } from '../../constants/limits';
+import { MAX_BLOCKS, MAX_MAP_BYTES, MAX_MAP_ROWS } from '../../constants/limits';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type {
   Connection,
@@ -76,17 +76,21 @@ export function mapText(contents: ConnectionContents, settings: Partial<Connecti
   return csvText(mapLines(contents, settings));
 }
 
+/** The limit for which a map of these blocks would be refused, such as `500 blocks`. */
+export function exceededLimit(blocks: NewBlock[]): string | null {
+  const rowCount = blocks.reduce((sum, { registers }) => sum + (Object.keys(registers).length || 1), 0);
+  if (rowCount > MAX_MAP_ROWS) return countText(MAX_MAP_ROWS, 'row');
+  return blocks.length > MAX_BLOCKS ? countText(MAX_BLOCKS, 'block') : null;
+}
+
 /** The file that Share writes. It throws rather than write one that Import would refuse. */
 export function connectionMapText(connection: Connection): string {
   const tooLarge = (limit: string): Error =>
     new Error(
       `A map holds at most ${limit}. Duplicate the connection, and share a part of its blocks from each.`,
     );
-  const rowCount = connection.blocks.reduce(
-    (sum, { registers }) => sum + (Object.keys(registers).length || 1),
-    0,
-  );
-  if (rowCount > MAX_MAP_ROWS) throw tooLarge(countText(MAX_MAP_ROWS, 'row'));
+  const limit = exceededLimit(connection.blocks);
+  if (limit) throw tooLarge(limit);
   // The byte-order mark makes spreadsheets read the file as UTF-8.
   const text = `\ufeff${mapText(connection, connection)}`;
   if (utf8Length(text) > MAX_MAP_BYTES) throw tooLarge(`${MAX_MAP_BYTES / 1e6} MB`);

@@ -46,6 +46,15 @@ it('says when a device answers everywhere', async () => {
   const { rows, stderr } = await explore('--table CO --range 0-199');
   expect(rows).toHaveLength(200);
   expect(stderr).toContain('answers everywhere');
+  expect(stderr).not.toContain('at most');
+});
+
+it('says when it has printed more than a map may hold', async () => {
+  const device = new RegisterDevice();
+  simulator.tcp.deviceAt = () => device;
+  const { rows, stderr } = await explore('--table CO --range 0-20000');
+  expect(rows).toHaveLength(20_001);
+  expect(stderr).toContain('poll --map take at most 20,000 rows');
 });
 
 it('prints the SunSpec map without a range, and names the models that it skips', async () => {

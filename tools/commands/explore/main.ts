@@ -1,6 +1,6 @@
 import { setTimeout as wait } from 'node:timers/promises';
 
-import { mapText } from '../../../src/maps/own/writeOwnMap';
+import { exceededLimit, mapText } from '../../../src/maps/own/writeOwnMap';
 import { RegisterSearch } from '../../../src/maps/search/registerSearch';
 import { failureNote, type Note, notesOn, noteText, problemOf } from '../../../src/maps/search/searchNotes';
 import type { SearchLine, SearchPlan } from '../../../src/maps/search/searchPlan';
@@ -76,6 +76,11 @@ async function main(): Promise<void> {
   const exploring = plan ? searchRange(line, plan, isSerial) : readSunSpec(line, unitId, isSerial);
   const { blocks, notes, problem } = await exploring.finally(release);
 
+  const limit = exceededLimit(blocks);
+  if (limit)
+    notes.push(
+      `Import and poll --map take at most ${limit}, and this map has more. Search a narrower range.`,
+    );
   process.stdout.write(mapText({ blocks }));
   for (const note of problem ? [...notes, noteText(problem)] : notes) console.error(note);
   if (problem) process.exitCode = 1;

@@ -4,7 +4,7 @@ import { draftMap } from '../../../src/maps/import/draft';
 import { openMap } from '../../../src/maps/import/openMap';
 import { previewMap } from '../../../src/maps/import/preview';
 import { type Question, questionsOf, topicOf } from '../../../src/maps/import/questions';
-import { mapText } from '../../../src/maps/own/writeOwnMap';
+import { exceededLimit, mapText } from '../../../src/maps/own/writeOwnMap';
 import type { SkippedRow } from '../../../src/maps/tables/sheet';
 import { accept, type Parsed, reject } from '../../../src/values/input/parsed';
 import { countText } from '../../../src/values/numbers/counts';
@@ -59,6 +59,8 @@ function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Convers
       `Write-only rows have blocks of their own, which the device may refuse to read: ${writeOnly.join(', ')}.`,
     );
   const blocks = blocksByUnit(rows.map(({ value }) => value));
+  const limit = exceededLimit(blocks);
+  if (limit) console.error(`This map has more than ${limit}. Delete rows before you import or poll it.`);
   return accept({ text: rows.length > 0 ? mapText({ blocks }) : null, skipped });
 }
 
