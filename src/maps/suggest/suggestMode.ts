@@ -17,7 +17,7 @@ const FLOAT_DOUBT: [FloatOrder, number][] = [
   ['badc', 5.5],
   ['dcba', 5.5],
 ];
-const DOUBT = { text: 5, swappedText: 9.5, oddAddress: 1.5, wordLeftOver: 3, usualOrder: 1, unusualOrder: 3 };
+const DOUBT = { text: 5, swappedText: 8.5, oddAddress: 1.5, wordLeftOver: 3, usualOrder: 1, unusualOrder: 3 };
 
 /** The longer a span, the less often all of it is one bank. */
 function bankDoubt({ length }: Uint16Array): number {
