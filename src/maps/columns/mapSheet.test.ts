@@ -9,7 +9,7 @@ async function rolesOf(lines) {
 }
 
 test.each([
-  ['address name -', ['Register,Description,Type', '5,Flow,R/W', '6,Level,R']],
+  ['address name access', ['Register,Description,Type', '5,Flow,R/W', '6,Level,R']],
   ['name type address', ['Point Name,Modbus Register,Point Address', 'Flow,>f,5', 'Level,>H,7']],
   ['- address table name', ['Address,Modbus Address,Function Code,Nickname', 'DF1,400005,"FC=03,06",Flow']],
   ['name address type scale -', ['Title;ID;Size;Factor;Max', 'Flow;5;s16;10;100']],
@@ -26,7 +26,7 @@ test.each([
     'address name type - scale',
     ['Address,Name,Data type,Information model,Data format', '1,Flow,U32,120,FIX2'],
   ],
-  ['address name -', ['Address,Name,Data type', '1,Reading 1,Read only', '2,Ready,read/write']],
+  ['address name access', ['Address,Name,Data type', '1,Reading 1,Read only', '2,Ready,read/write']],
   ['address name', ['Slave register,Name', '1,Flow', '2,Heat']],
   ['address offset name', ['Register,Offset,Name', '1,0,Flow', '2,-40,Heat']],
   [

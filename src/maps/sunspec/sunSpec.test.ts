@@ -23,7 +23,7 @@ async function discover(parts, { base = 40000, failure = NO_SUCH_ADDRESS, mishap
     expect(rangeProblem(3, start, quantity)).toBeNull();
     const cells = Uint16Array.from(start < base ? [] : words.slice(start - base, start - base + quantity));
     const trouble = mishap(asked.push(start), start, quantity) || (cells.length < quantity && failure);
-    return trouble ? { ok: false, failure: trouble } : { ok: true, cells };
+    return trouble ? { ok: false, failure: trouble, sent: true } : { ok: true, cells };
   }
   const result = await discoverSunSpec({ read, wait: async () => {} }, 1);
   return { ...result, ids: result.models.map(({ id }) => id), asked };
