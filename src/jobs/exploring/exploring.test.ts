@@ -4,6 +4,7 @@ import { SimulatedInverter } from '../../../tools/simulator/inverter';
 import { blockOf, range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { RTU_TARGET } from '../../../tools/testing/rigs';
+import { notesOn, problemOf } from '../../maps/search/searchNotes';
 import { portray } from './portrait';
 import { findParts, findRegisters } from './searches';
 import { visitDevice } from './visit';
@@ -232,4 +233,22 @@ it('names an inverter that takes 20 registers at most', async () => {
   tcp.exceptionCode = 3;
   tcp.chooseFault = ({ pdu }) => (pdu[4] > 20 ? 'exception' : null);
   expect((await app.clock.until(run(portray, 1))).title).toBe('Simulated Inverter 5K 1.2.0');
+});
+
+it.each([
+  ['a socket', 1100, {}, 'Its replies come late'],
+  ['a socket', 2500, {}, 'Its replies come late'],
+  ['a socket that is reopened meanwhile', 6000, {}, 'If the device is slow, raise the timeout'],
+  ['a bus', 1100, { target: RTU_TARGET }, 'Its replies come late'],
+  ['a bus', 2500, { target: RTU_TARGET }, 'Its replies come late'],
+])('advises a longer timeout if every reply on %s takes %i ms', async (_, lateMs, settings, advice) => {
+  for (const line of [tcp, app.usb.bus]) Object.assign(line, { lateMs, chooseFault: () => 'late' });
+  const findings = await app.clock.until(run(findRegisters, PLAN, settings));
+  expect(problemOf(findings, 'target' in settings).advice).toContain(advice);
+});
+
+it('warns that holes may be none if some addresses always answer late', async () => {
+  tcp.chooseFault = ({ pdu }) => (pdu[2] === 80 ? 'late' : null);
+  const findings = await app.clock.until(run(findRegisters, PLAN));
+  expect(notesOn(findings).at(-1).advice).toContain('raise the timeout');
 });

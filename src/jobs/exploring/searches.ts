@@ -26,6 +26,7 @@ export async function findRegisters(
   };
   const search = new RegisterSearch(plan, {
     timeoutMs: visit.timeoutMs,
+    traffic: visit.traffic,
     wait: (ms) => visit.wait(ms),
     read(range) {
       if (!isDue) void reportSoon();

@@ -9,6 +9,7 @@ const CANCELLED = cancelled('Cancelled', false);
 
 /** Reads beside a poll, on its channel and outside its counters. It waits while the phone cannot send. */
 export class Visit {
+  readonly traffic: Traffic;
   private readonly client: ModbusClient;
   private readonly cleanUps: (() => void)[];
   private readonly prepared: Promise<void>;
@@ -22,8 +23,9 @@ export class Visit {
   ) {
     const { channels, conditions, services } = context;
     const { target } = settings;
+    this.traffic = new Traffic(services.clock);
     this.client = channels.client(target, {
-      traffic: new Traffic(services.clock),
+      traffic: this.traffic,
       timing: () => settings,
       triesFirst: true,
       onAdapterLost: (failure) => this.end({ ok: false, failure, sent: false }),

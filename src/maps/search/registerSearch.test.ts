@@ -19,6 +19,7 @@ async function search(layout, changes = {}, alter = (outcome) => outcome) {
   const plan = { unitId: 1, tables: [layout.functionCode], first: 0, last: 999, ...changes };
   const findings = await new RegisterSearch(plan, {
     timeoutMs: 400,
+    traffic: { counters: () => ({ lateFrames: 0 }) },
     wait: async (ms) => void waits.push(ms),
     async read(range) {
       const reply = device.handle(encodeRead(range));

@@ -13,6 +13,7 @@ export interface Findings {
   fraction: number;
   requests: number;
   hasAnswered: boolean;
+  hasAnsweredLate: boolean;
   isSilentAtHoles: boolean;
   /** Skipped after exception 01. */
   missingTables: ReadCode[];
@@ -30,10 +31,11 @@ export class RegisterSearch {
 
   constructor(
     private readonly plan: SearchPlan,
-    line: SearchLine,
+    private readonly line: SearchLine,
   ) {
     const counted: SearchLine = {
       timeoutMs: line.timeoutMs,
+      traffic: line.traffic,
       wait: (ms) => line.wait(ms),
       read: async (range) => {
         const outcome = await line.read(range);
@@ -71,6 +73,7 @@ export class RegisterSearch {
       fraction: walks.reduce((sum, { next }) => sum + next - first, 0) / (walks.length * (last + 1 - first)),
       requests,
       hasAnswered: prober.hasAnswered,
+      hasAnsweredLate: this.line.traffic.counters().lateFrames > 0,
       isSilentAtHoles: prober.silentHoles > 0,
       missingTables: tablesWhere((walk) => walk.isMissing),
       wholeValueTables: tablesWhere((walk) => walk.untriedSingles.length > 0),

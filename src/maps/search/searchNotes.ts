@@ -28,23 +28,27 @@ export function failureNote(failure: Failure, isSerial: boolean): Note {
 }
 
 /** Why the search ended early, unless the user ended it. */
-export function problemOf({ stoppedBy, hasAnswered, requests }: Findings, isSerial: boolean): Note | null {
+export function problemOf(findings: Findings, isSerial: boolean): Note | null {
+  const { stoppedBy, hasAnswered, requests } = findings;
   if (!stoppedBy || stoppedBy.kind === 'cancelled') return null;
   const { message, advice } = failureNote(stoppedBy, isSerial);
-  if (hasAnswered)
+  // A unit that has served values in time is more likely gone than slow.
+  const answersLate = findings.hasAnsweredLate && findings.spans.length === 0;
+  if (hasAnswered || answersLate)
     return {
       message: `The search broke off. ${message}`,
-      advice: adviseOn(stoppedBy, { isSerial, hasAnswered }),
+      advice: adviseOn(stoppedBy, { isSerial, hasAnswered, answersLate }),
     };
   if (stoppedBy.kind !== 'timeout' && !isGatewayException(stoppedBy)) return { message, advice };
   return {
     message: `No answer to ${countText(requests, 'read')} across the range. ${message}`,
-    advice: `${advice} If the device ignores addresses that it lacks, start the range at one that it has.`,
+    advice: `${advice} If the device is slow, raise the timeout. If it ignores addresses that it lacks, start the range at one that it has.`,
   };
 }
 
 /** What the spans alone do not tell. */
-export function notesOn({ plan, spans, missingTables, wholeValueTables, isSilentAtHoles }: Findings): Note[] {
+export function notesOn(findings: Findings): Note[] {
+  const { plan, spans, missingTables, wholeValueTables, isSilentAtHoles, hasAnsweredLate } = findings;
   const size = plan.last + 1 - plan.first;
   const fullTables = spans
     .filter(({ quantity }) => quantity === size)
@@ -62,7 +66,9 @@ export function notesOn({ plan, spans, missingTables, wholeValueTables, isSilent
     },
     isSilentAtHoles && {
       message: 'It stays silent at addresses that it lacks',
-      advice: 'Each costs up to two timeouts, so a shorter timeout or range saves time.',
+      advice: hasAnsweredLate
+        ? 'Some replies came late, so some addresses may only be slow: raise the timeout.'
+        : 'Each costs up to two timeouts, so a shorter timeout or range saves time.',
     },
   ];
   return notes.filter((note) => note !== false);

@@ -1,4 +1,5 @@
 import type { ReadOutcome } from '../../modbus/client/client';
+import type { Traffic } from '../../modbus/client/traffic';
 import type { ReadCode, ReadRange } from '../../types/model';
 
 export interface SearchPlan {
@@ -14,6 +15,8 @@ export interface SearchLine {
   wait(ms: number): Promise<void>;
   /** What a silence costs. */
   timeoutMs: number;
+  /** Of these reads. It knows of the replies that came after their timeout. */
+  traffic: Pick<Traffic, 'counters'>;
 }
 
 export type Serves = (range: ReadRange) => Promise<boolean>;

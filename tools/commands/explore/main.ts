@@ -63,14 +63,15 @@ async function readSunSpec(line: SearchLine, unitId: number, isSerial: boolean):
 async function main(): Promise<void> {
   if (process.argv.includes('--help')) return console.log(USAGE);
   const { route, unitId, timeoutMs, plan } = parseExploreArguments(process.argv.slice(2));
+  const traffic = new Traffic(systemClock);
   const client = createClient({
     ...route,
     clock: systemClock,
-    traffic: new Traffic(systemClock),
+    traffic,
     timing: () => ({ timeoutMs, settleMs: 0, gapMs: 0 }),
     triesFirst: true,
   });
-  const line: SearchLine = { read: (range) => client.read(range), wait, timeoutMs };
+  const line: SearchLine = { read: (range) => client.read(range), wait, timeoutMs, traffic };
   const release = client.hold();
   const isSerial = route.framing === 'rtu';
   const exploring = plan ? searchRange(line, plan, isSerial) : readSunSpec(line, unitId, isSerial);
