@@ -13,7 +13,7 @@ export function describeValue(value: MapValue): string {
   const { displayMode, showAs, formula, unit } = value.settings;
   const hasMode = !isBitCode(value.functionCode) && !showAs?.startsWith('text');
   const mode = hasMode && MODES[displayMode ?? DEFAULT_MODE].label;
-  return [placeOf(value), mode, showAs, formula, unit].filter(Boolean).join(' · ');
+  return [placeOf(value), mode, showAs, formula, unit, value.readGroup].filter(Boolean).join(' · ');
 }
 
 export function searchPreview(preview: MapPreview, search: string): MapPreview {
