@@ -206,3 +206,11 @@ test.each([
 ])('%s of the non-finite float whose first word is %d shows %s', (formula, word, text) => {
   expect(show('float32-abcd', [word, 0], formula)).toBe(text);
 });
+
+test.each([
+  [0x6b00, '1.5474251e+26'],
+  [0xec80, '-1.2379401e+27'],
+  [0x0f80, '1.2621775e-29'],
+])('the power of two with the high word %i needs only eight digits', (high, text) => {
+  expect(show('float32-abcd', [high, 0])).toBe(text);
+});

@@ -167,7 +167,9 @@ function shortestFloat32(value: number): number {
     const candidate = Number(value.toPrecision(digits));
     if (Math.fround(candidate) === value) return candidate;
   }
-  return Number(value.toPrecision(9));
+  // Floats lie twice as far apart above a power of two, so eight digits that round up may still read back.
+  const above = Math.log2(Math.abs(value)) % 1 === 0 && Number((value * (1 + 2 ** -26)).toPrecision(8));
+  return above && Math.fround(above) === value ? above : Number(value.toPrecision(9));
 }
 
 export function rawValueText(mode: DisplayMode, value: RawNumber): string {
