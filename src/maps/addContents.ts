@@ -2,7 +2,7 @@ import type { Block, ConnectionContents, NewBlock } from '../types/model';
 import { addBlocks, type ConnectionEdit } from '../values/connections/connectionEdits';
 import { overlap } from '../values/registers/addressing';
 
-export function onEachUnit(blocks: NewBlock[], unitIds: readonly number[]): NewBlock[] {
+export function onEachUnit(blocks: Omit<NewBlock, 'unitId'>[], unitIds: readonly number[]): NewBlock[] {
   return unitIds.flatMap((unitId) => blocks.map((block) => ({ ...block, unitId })));
 }
 

@@ -3,6 +3,7 @@ import type { NewBlock, ReadCode, RegisterSettings } from '../types/model';
 import { READ_CODES } from '../values/registers/addressing';
 import { DEFAULT_MODE } from '../values/registers/displayModes';
 import { BLANK_REGISTER } from '../values/registers/rows';
+import { onEachUnit } from './addContents';
 import { type MapValue, widthOf } from './mapValue';
 
 interface BlockChoices {
@@ -102,7 +103,7 @@ export function blocksFor(
       registers,
     }));
   });
-  return unitIds.flatMap((unitId) => blocks.map((block) => ({ ...block, unitId })));
+  return onEachUnit(blocks, unitIds);
 }
 
 /** Reads each value from the unit that it names, or else from unit 1. */

@@ -16,6 +16,21 @@ export interface MapValue {
   readGroup?: 'write-only' | number;
 }
 
+/** Gives `width` places from `first` on to `owner`, unless one has an owner already. Then it returns that place. */
+export function claimPlaces<Owner>(
+  owners: Map<number, Owner>,
+  first: number,
+  width: number,
+  owner: Owner,
+): { place: number; owner: Owner } | null {
+  for (let place = first; place < first + width; place++) {
+    const earlier = owners.get(place);
+    if (earlier !== undefined) return { place, owner: earlier };
+  }
+  for (let place = first; place < first + width; place++) owners.set(place, owner);
+  return null;
+}
+
 /** How many addresses the value takes. */
 export function widthOf({ functionCode, settings }: MapValue): number {
   if (isBitCode(functionCode)) return 1;

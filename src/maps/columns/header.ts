@@ -5,7 +5,7 @@ import { MAX_COLUMNS } from '../tables/refusals';
 import type { SheetRow } from '../tables/sheet';
 import { hintsOf, mainHintOf } from './headings';
 
-export interface HeadedRows {
+interface HeadedRows {
   /** Empty if the sheet has no header. */
   headings: string[];
   /** Above the first header. */

@@ -1,5 +1,5 @@
 import { accept, type Parsed, reject } from '../../values/input/parsed';
-import { type MapValue, widthOf } from '../mapValue';
+import { claimPlaces, type MapValue, widthOf } from '../mapValue';
 import { type SkippedRow, skippedRow } from '../tables/sheet';
 import { type Answers, decide, type QuestionId } from './answers';
 import { type MapDraft, placeKey } from './draft';
@@ -23,16 +23,11 @@ const NO_SCALE_REGISTER = 'The row that its scale names is skipped, or is not on
 /** Gives a row its addresses, or says which earlier row has one of them. */
 function claim(owners: Map<number, PreviewRow>, row: PreviewRow): Parsed<PreviewRow> {
   const first = placeKey(row.value.unitId, row.value.functionCode, row.value.address);
-  const end = first + widthOf(row.value);
-  for (let place = first; place < end; place++) {
-    const owner = owners.get(place);
-    if (owner)
-      return reject(
-        `${owner.value.address === row.value.address ? 'Same address as' : 'Overlaps'} line ${owner.line}`,
-      );
-  }
-  for (let place = first; place < end; place++) owners.set(place, row);
-  return accept(row);
+  const owner = claimPlaces(owners, first, widthOf(row.value), row)?.owner;
+  if (!owner) return accept(row);
+  return reject(
+    `${owner.value.address === row.value.address ? 'Same address as' : 'Overlaps'} line ${owner.line}`,
+  );
 }
 
 function lacksScaleRegister(owners: Map<number, PreviewRow>, value: MapValue): boolean {

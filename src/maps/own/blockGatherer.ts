@@ -2,7 +2,7 @@ import type { NewBlock, ReadRange } from '../../types/model';
 import { accept, type Parsed } from '../../values/input/parsed';
 import { readsRegister, spanText } from '../../values/registers/addressing';
 import { blocksFor } from '../blocksFor';
-import { type MapValue, widthOf } from '../mapValue';
+import { claimPlaces, type MapValue, widthOf } from '../mapValue';
 import { type BlockNote, looksLikeDate, parseRange, rangeText } from './blockLines';
 import type { RowCells } from './header';
 import { parseRegisterCells } from './registerCells';
@@ -64,11 +64,8 @@ export class BlockGatherer {
     const group: Group = this.groups.get(key) ?? { unitId, note, values: [], takenBy: new Map() };
     // A row that is taken as saved may lie under a wider one, so it counts as in a table of its own.
     const first = ((isAsSaved ? 0 : functionCode) << 16) + address;
-    for (let at = first; at < first + width; at++) {
-      const other = group.takenBy.get(at);
-      if (other !== undefined) return `Line ${other} already uses address ${at & 0xffff}`;
-    }
-    for (let at = first; at < first + width; at++) group.takenBy.set(at, line);
+    const taken = claimPlaces(group.takenBy, first, width, line);
+    if (taken) return `Line ${taken.owner} already uses address ${taken.place & 0xffff}`;
     group.values.push(value);
     this.groups.set(key, group);
     return null;

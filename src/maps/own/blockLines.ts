@@ -5,7 +5,7 @@ import { accept, checkFields, type Parsed, reject } from '../../values/input/par
 import { parseIntegerList } from '../../values/input/typedList';
 import { parseInteger } from '../../values/input/typedNumber';
 import { toPlain } from '../../values/input/typedText';
-import { readsRegister, sameRange, TABLES } from '../../values/registers/addressing';
+import { overlap, sameRange, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE } from '../../values/registers/displayModes';
 import { parseTable } from './header';
 import { firstProblem } from './firstProblem';
@@ -27,10 +27,10 @@ export const looksLikeDate = ({ startAddress }: ReadRange): boolean =>
   startAddress >= 1 && startAddress <= 12;
 
 export function copyNumber(block: ReadRange, earlier: readonly ReadRange[]): number {
-  const overlaps = (other: ReadRange): boolean =>
-    readsRegister(other, block, block.startAddress) || readsRegister(block, other, other.startAddress);
   const isAlike = (other: ReadRange): boolean =>
-    looksLikeDate(block) && looksLikeDate(other) ? overlaps(other) : sameRange(block, other);
+    looksLikeDate(block) && looksLikeDate(other)
+      ? block.unitId === other.unitId && overlap(block, other)
+      : sameRange(block, other);
   return earlier.filter(isAlike).length + 1;
 }
 

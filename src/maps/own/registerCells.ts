@@ -24,7 +24,7 @@ export const REGISTER_COLUMNS = [
 
 export type RegisterCells = Record<(typeof REGISTER_COLUMNS)[number], string>;
 
-export interface CellsPlace {
+interface CellsPlace {
   address: number;
   block?: BlockSettings;
   /** The settings are a connection's, and are kept even where they no longer suit each other. */

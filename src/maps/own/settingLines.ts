@@ -18,7 +18,7 @@ import { keyOf } from './header';
 import { firstProblem } from './firstProblem';
 
 /** What the `#` lines above the header say. */
-export interface Preamble {
+interface Preamble {
   settings: Partial<ConnectionSettings>;
   contents: Omit<ConnectionContents, 'blocks'>;
   notes: BlockNote[];

@@ -14,7 +14,7 @@ import type { SearchLine } from '../search/searchPlan';
 import { servedValues } from './servedValues';
 import { modelAt, type ModelHeader, type SunSpecModel } from './sunSpecModel';
 
-export interface SunSpecResult {
+interface SunSpecResult {
   /** The address of the marker, or null if none was found. */
   base: number | null;
   /** What left open whether there is a marker. Null after a cancel. */

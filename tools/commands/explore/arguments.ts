@@ -1,12 +1,13 @@
 import { parseArgs } from 'node:util';
 
 import { type Bounds, RTU_UNIT, TCP_UNIT, TIMEOUT_MS } from '../../../src/constants/limits';
+import { firstProblem } from '../../../src/maps/own/firstProblem';
 import { checkSearch } from '../../../src/maps/search/searchForm';
 import type { SearchPlan } from '../../../src/maps/search/searchPlan';
 import type { Route } from '../../../src/modbus/link/route';
 import { toPlain } from '../../../src/values/input/typedText';
 import { READ_CODES, TABLES } from '../../../src/values/registers/addressing';
-import { integerArgument } from '../../node/commandLine';
+import { integerArgument, required } from '../../node/commandLine';
 import { parseTarget, TARGET_OPTIONS, TARGET_USAGE } from '../../node/target';
 
 export const USAGE = `Usage: npm run -s explore -- TARGET [--unit N] [--table CO|DI|IR|HR --range FIRST-LAST] [--timeout MS]
@@ -35,8 +36,7 @@ function parsePlan(
   const ends = toPlain(range).split('-');
   if (ends.length !== 2) throw new Error('--range: FIRST-LAST, such as 0-999');
   const checked = checkSearch({ unitId: unit, tables, first: ends[0], last: ends[1] }, unitIds);
-  if (!checked.ok) throw new Error(`--range: ${Object.entries(checked.errors)[0].join(': ')}`);
-  return checked.value;
+  return required('--range', firstProblem(checked));
 }
 
 export function parseExploreArguments(args: string[]): ExploreArguments {
