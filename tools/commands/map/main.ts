@@ -56,7 +56,7 @@ function convertSheet(sheets: MapSheet[], options: MapArguments): Parsed<Convers
   const writeOnly = rows.filter(({ value }) => value.readGroup === 'write-only').map(({ line }) => line);
   if (writeOnly.length > 0)
     console.error(
-      `Write-only rows have blocks of their own, which the device may refuse to read: ${writeOnly.join(', ')}.`,
+      `Write-only rows have blocks of their own, which the device may refuse to read. Lines: ${writeOnly.join(', ')}.`,
     );
   const blocks = blocksByUnit(rows.map(({ value }) => value));
   const limit = exceededLimit(blocks);

@@ -57,3 +57,10 @@ test('takes a sheet and the columns’ roles', async () => {
   const { stdout } = await map(workbook, '--sheet new --table CO --column address=2 --column name=4');
   expect(stdout).toMatch(/\nCO,0,Run,/);
 });
+
+test('names the write-only lines, and says if the map has too many blocks to poll', async () => {
+  const rows = Array.from({ length: 501 }, (_, at) => `${at},${at % 2 ? 6 : 3},u16`);
+  const { code, stderr } = await map(['Register,FC,Data type', ...rows].join('\n'));
+  expect(code).toBe(0);
+  expect(stderr).toMatch(/^Write-only .* Lines: 3, 5, .*\n.*more than 500 blocks/);
+});
