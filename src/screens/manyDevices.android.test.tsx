@@ -55,6 +55,16 @@ test('a dead unit shows under its name, also folded, until it is switched off', 
   await user.sees('OK');
 });
 
+test('Register Detail says that a unit is switched off, and not to start polling', async () => {
+  await user.pollDevice(0, 2);
+  await pickFor('Unit 1', 'Switch off polling of unit 1');
+  await user.seesIn('U1.HR0', 'polling off');
+  await user.addBlock(5, 1);
+  await user.tapRow('U1.HR5');
+  await user.sees('Polling switched off');
+  expect(await user.sees('No samples yet.')).toBeTruthy();
+});
+
 test('a search finds folded rows, and no filter hides a new block', async () => {
   await pollTwoUnits();
   fireEvent.press(await user.sees('Unit 2 · FC03'));

@@ -44,7 +44,7 @@ export function Diagnostics({ connection }: { connection: Connection }): ReactNo
           label={frozen ? 'Resume frames' : 'Freeze frames'}
           onPress={toggleFreeze}
         />
-        <Action stacked icon="share-variant" label="Share" onPress={share} />
+        <Action stacked icon="share-variant-outline" label="Share" onPress={share} />
         <Action stacked icon="restore" label="Reset" onPress={reset} />
       </BottomBar>
     </View>

@@ -84,18 +84,27 @@ function Figures({ connectionId, row, isCurrent }: Props & { isCurrent: boolean 
 }
 
 /** The chart of the last samples, with the last value, its words, min and max. */
-export function History({ connectionId, row }: Props): ReactNode {
+export function History({ connectionId, row, isOff }: Props & { isOff: boolean }): ReactNode {
   const hasSamples = usePoll(connectionId, (poll) => samplesOf(poll, row).length > 0);
+  const isStopped = usePoll(connectionId, (poll) => poll.status === 'stopped');
   const { isCurrent, problem } = useFeedState(connectionId, row.block.id);
-  if (!hasSamples)
-    return <Text style={[text.detail, styles.box]}>No samples yet. Start polling to see the trend.</Text>;
   return (
     <>
-      {problem && <Banner tone="failure" message={problem} />}
-      <View style={styles.box}>
-        {row.codec.isCharted && <Chart connectionId={connectionId} row={row} />}
-        <Figures connectionId={connectionId} row={row} isCurrent={isCurrent} />
-      </View>
+      {isOff ? (
+        <Banner tone="notice" message="Polling switched off" advice="Switch it on in the block’s menu." />
+      ) : (
+        problem && <Banner tone="failure" message={problem} />
+      )}
+      {hasSamples ? (
+        <View style={styles.box}>
+          {row.codec.isCharted && <Chart connectionId={connectionId} row={row} />}
+          <Figures connectionId={connectionId} row={row} isCurrent={isCurrent} />
+        </View>
+      ) : (
+        <Text style={[text.detail, styles.box]}>
+          {isStopped ? 'No samples yet. Start polling to see the trend.' : 'No samples yet.'}
+        </Text>
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useNotify } from '../../hooks/useNotify';
 import { useRegisterEdit } from '../../hooks/useRegisterEdit';
 import type { Connection, RegisterSettings } from '../../types/model';
 import type { RowFilter } from '../../values/connections/rowFilter';
-import { unitTitle } from '../../values/connections/units';
+import { unitSettings, unitTitle } from '../../values/connections/units';
 import { manualSpanText, placeText } from '../../values/registers/addressing';
 import { isWritable, type Row } from '../../values/registers/rows';
 import type { BitGoal } from '../../values/writes/bitWrite';
@@ -61,7 +61,7 @@ export function RegisterForm({ connection, row, filter, startsTyping, onNext }: 
         {isWritable(drafted) && <Action label="Write" onPress={() => write()} />}
       </HeadBand>
       <BitLamps {...live} onWrite={write} />
-      <History {...live} />
+      <History {...live} isOff={unitSettings(connection, block.unitId).isOff} />
       {used.notAvailable && form.draft.notAvailable === '' && (
         <NotAvailableOffer
           key={`${drafted.mode?.id} ${form.draft.kind}`}
