@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { mbpoll } from '../tools/checks/interop/programs';
-import { DRIVE, DRIVE_NAMES, SimulatedDrive } from '../tools/simulator/drive';
+import { DRIVE, DRIVE_NAMES, SimulatedDrive } from '../tools/simulator/devices/drive';
 import { check } from './check';
 
 const rowOf = (register) => `U1.HR${DRIVE[register]}`;

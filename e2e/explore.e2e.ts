@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 
-import { FloatMeter } from '../tools/simulator/floatMeter';
-import { FussyDevice } from '../tools/simulator/fussyDevice';
-import { SimulatedInverter } from '../tools/simulator/inverter';
-import { SDM630 } from '../tools/simulator/searchLayouts';
+import { FloatMeter } from '../tools/simulator/devices/floatMeter';
+import { FussyDevice } from '../tools/simulator/devices/fussyDevice';
+import { SimulatedInverter } from '../tools/simulator/devices/inverter';
+import { SDM630 } from '../tools/simulator/devices/searchLayouts';
 import { check } from './check';
 
 /** Counts from the scan hit on. `choose` works the Explore screen. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
-import { METER_MANUAL, METER_UNITS, METER_VALUES, startMeters } from '../tools/simulator/floatMeter';
+import { METER_MANUAL, METER_UNITS, METER_VALUES, startMeters } from '../tools/simulator/devices/floatMeter';
 import { check } from './check';
 
 async function importSixMeters(user, port) {

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { paceStore } from '../hooks/redrawPace';
+import { paceStore } from '../hooks/polling/redrawPace';
 import { useJobs } from '../hooks/useJobs';
 
 /** Keeps what is drawn outside the screens, dialogs and toasts, from rendering in the background. */

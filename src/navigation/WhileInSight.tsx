@@ -2,7 +2,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { paceStore, type Sight } from '../hooks/redrawPace';
+import { paceStore, type Sight } from '../hooks/polling/redrawPace';
 import { useJobs } from '../hooks/useJobs';
 import type { Lifecycle } from '../services/lifecycle';
 import type { Routes } from '../types/routes';

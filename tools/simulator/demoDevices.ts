@@ -1,9 +1,9 @@
 import type { Converter } from './converter';
-import { SimulatedDevice } from './device';
-import { SimulatedDrive } from './drive';
-import { startMeters } from './floatMeter';
-import { SimulatedInverter } from './inverter';
-import type { Device } from './registerDevice';
+import { SimulatedDevice } from './devices/device';
+import { SimulatedDrive } from './devices/drive';
+import { startMeters } from './devices/floatMeter';
+import { SimulatedInverter } from './devices/inverter';
+import type { Device } from './devices/registerDevice';
 import { type Simulator, startConverter, startSimulator } from './server';
 import type { TcpDevice } from './tcpDevice';
 

@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/modbus/link/clock';
 import type { ModbusTransport, Response, TransportListener } from '../../src/modbus/link/transport';
 import { TIMEOUT } from '../../src/modbus/messages/failure';
-import { SimulatedDevice } from './device';
+import { SimulatedDevice } from './devices/device';
 
 export type FakeFault = { exception: number } | { delayMs: number } | 'drop';
 

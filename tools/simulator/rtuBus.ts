@@ -4,9 +4,9 @@ import { rtuFrame } from '../../src/modbus/framing/rtu';
 import type { LineSettings } from '../../src/modbus/link/serialLine';
 import { joinBytes } from '../../src/modbus/pdu/bytes';
 import type { Parity } from '../../src/types/model';
-import { SimulatedDevice } from './device';
+import { SimulatedDevice } from './devices/device';
+import type { Device } from './devices/registerDevice';
 import type { Step } from './outbox';
-import type { Device } from './registerDevice';
 
 interface Exchange {
   unitId: number;

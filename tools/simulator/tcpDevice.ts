@@ -1,8 +1,8 @@
 import { Alarm, type Clock } from '../../src/modbus/link/clock';
 import { joinBytes, NO_BYTES, wordAt } from '../../src/modbus/pdu/bytes';
-import { SimulatedDevice } from './device';
+import { SimulatedDevice } from './devices/device';
+import type { Device } from './devices/registerDevice';
 import { Outbox } from './outbox';
-import type { Device } from './registerDevice';
 import { type Exchange, mbapFrame, TCP_FAULTS, type TcpFault } from './tcpFaults';
 
 /** The device's end of a socket, real or in memory. */

@@ -1,6 +1,6 @@
 import type { Block, ConnectionSettings, ModeId, Timing } from '../../src/types/model';
 import { BLANK_REGISTER } from '../../src/values/registers/rows';
-import { BUSY_FROM } from './device';
+import { BUSY_FROM } from './devices/device';
 
 export const HOST = '127.0.0.1';
 export const TIMING: Timing = { timeoutMs: 1000, settleMs: 0, gapMs: 0 };

@@ -1,5 +1,5 @@
 import { wordAt } from '../../src/modbus/pdu/bytes';
-import { SimulatedDevice } from '../simulator/device';
+import { SimulatedDevice } from '../simulator/devices/device';
 import { RTU_FAULT_NAMES } from '../simulator/rtuBus';
 import { TCP_FAULT_NAMES } from '../simulator/tcpFaults';
 import { tcpSettings } from './fixtures';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useConnectionChanges } from '../../hooks/useConnectionChanges';
-import { useForm } from '../../hooks/useForm';
+import { useConnectionChanges } from '../../hooks/editing/useConnectionChanges';
+import { useForm } from '../../hooks/editing/useForm';
 import { codeLabel, isBitCode, MAX_QUANTITY } from '../../modbus/pdu/pdu';
 import type { Block, BlockSettings, Connection } from '../../types/model';
 import {

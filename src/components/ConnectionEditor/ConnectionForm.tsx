@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 
-import { useConnectionChanges } from '../../hooks/useConnectionChanges';
-import { useForm } from '../../hooks/useForm';
+import { useConnectionChanges } from '../../hooks/editing/useConnectionChanges';
+import { useForm } from '../../hooks/editing/useForm';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection, ConnectionContents, ConnectionSettings, Target } from '../../types/model';
 import { blocksOnDefaultUnit, changeSettings, newConnection } from '../../values/connections/connectionEdits';

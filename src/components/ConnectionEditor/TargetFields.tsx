@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/editing/useForm';
 import type { FramingName } from '../../modbus/link/route';
 import type { ConnectionSettings } from '../../types/model';
 import { RTU_OVER_TCP } from '../../values/connections/describeTarget';

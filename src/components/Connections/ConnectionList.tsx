@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useConnectionChanges } from '../../hooks/editing/useConnectionChanges';
+import { useShareMap } from '../../hooks/maps/useShareMap';
 import { useSupportsUsb } from '../../hooks/useAdapters';
 import { useAppState } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useRoutes } from '../../hooks/useRoutes';
-import { useShareMap } from '../../hooks/useShareMap';
 import type { Connection, Target } from '../../types/model';
 import { describeTarget } from '../../values/connections/describeTarget';
 import { AboutAction } from '../About/AboutAction';

@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
-import { usePoll } from '../../hooks/useAppState';
 import { useReplugged } from '../../hooks/useAdapters';
+import { usePoll } from '../../hooks/useAppState';
 import { describeFailure } from '../../modbus/messages/failure';
 import type { Poll } from '../../reducers/polls';
 import type { Connection, LastStatus } from '../../types/model';

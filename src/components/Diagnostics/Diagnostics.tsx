@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useFrameFreeze } from '../../hooks/useFrames';
-import { usePollControls } from '../../hooks/usePollControls';
-import { useShareDiagnostics } from '../../hooks/useShareDiagnostics';
+import { useFrameFreeze } from '../../hooks/diagnostics/useFrames';
+import { useShareDiagnostics } from '../../hooks/diagnostics/useShareDiagnostics';
+import { usePollControls } from '../../hooks/polling/usePollControls';
 import type { Connection } from '../../types/model';
 import { Action } from '../ui/Action';
 import { BottomBar } from '../ui/BottomBar';

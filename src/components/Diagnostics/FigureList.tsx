@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useFigures } from '../../hooks/useFigures';
+import { useFigures } from '../../hooks/diagnostics/useFigures';
 import type { Connection } from '../../types/model';
 import { unitWord } from '../../values/connections/describeTarget';
 import { connectionFacts, countsText, ROUND_TRIP_LEGEND } from '../../values/diagnostics/figureText';

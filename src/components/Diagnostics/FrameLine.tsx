@@ -4,8 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { MONO_FONT, space } from '../../constants/metrics';
 import type { CapturedFrame } from '../../modbus/client/trafficFrames';
-import type { FrameKind } from '../../modbus/link/transport';
 import type { FramingName } from '../../modbus/link/route';
+import type { FrameKind } from '../../modbus/link/transport';
 import { frameHex } from '../../modbus/messages/frameText';
 import { frameHeading } from '../../values/diagnostics/frameHeading';
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/metrics';
-import { type FrozenFrames, useFrames } from '../../hooks/useFrames';
+import { type FrozenFrames, useFrames } from '../../hooks/diagnostics/useFrames';
 import { framingOf } from '../../modbus/link/route';
 import type { Connection } from '../../types/model';
 import { SectionBand } from '../ui/Bands';

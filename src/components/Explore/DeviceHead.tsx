@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { space } from '../../constants/metrics';
-import type { IdentifyTask } from '../../hooks/useExploring';
-import type { FieldBinding } from '../../hooks/useForm';
+import type { IdentifyTask } from '../../hooks/discovery/useExploring';
+import type { FieldBinding } from '../../hooks/editing/useForm';
 import { failureNote, type Note } from '../../maps/search/searchNotes';
 import { framingOf } from '../../modbus/link/route';
 import type { Connection, Target } from '../../types/model';

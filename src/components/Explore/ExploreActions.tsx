@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useSaveBlocks } from '../../hooks/editing/useSaveBlocks';
 import { useNotify } from '../../hooks/useNotify';
-import { useSaveBlocks } from '../../hooks/useSaveBlocks';
 import { spanKey } from '../../maps/search/spans';
 import type { Connection, NewBlock } from '../../types/model';
 import { addBlocks } from '../../values/connections/connectionEdits';

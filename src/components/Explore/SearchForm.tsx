@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/editing/useForm';
 import { type SearchDraft, USUAL_STARTS, usualRange } from '../../maps/search/searchForm';
 import type { SearchPlan } from '../../maps/search/searchPlan';
 import type { ReadCode } from '../../types/model';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import type { Task } from '../../hooks/useExploring';
+import type { Task } from '../../hooks/discovery/useExploring';
 import type { Findings } from '../../maps/search/registerSearch';
 import { notesOn, noteText, problemOf } from '../../maps/search/searchNotes';
 import { framingOf } from '../../modbus/link/route';

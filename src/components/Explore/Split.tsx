@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { usePartSearch } from '../../hooks/useExploring';
-import { useSaveBlocks } from '../../hooks/useSaveBlocks';
+import { usePartSearch } from '../../hooks/discovery/useExploring';
+import { useSaveBlocks } from '../../hooks/editing/useSaveBlocks';
 import { lostAddresses, replaceWithParts } from '../../maps/search/splitBlock';
 import type { Block, Connection, ReadRange } from '../../types/model';
 import { unitTitle } from '../../values/connections/units';

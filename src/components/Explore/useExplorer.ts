@@ -1,8 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { type IdentifyTask, type Task, useIdentify, useRegisterSearch } from '../../hooks/useExploring';
-import { type Form, useForm } from '../../hooks/useForm';
+import {
+  type IdentifyTask,
+  type Task,
+  useIdentify,
+  useRegisterSearch,
+} from '../../hooks/discovery/useExploring';
+import { type Form, useForm } from '../../hooks/editing/useForm';
 import type { Findings } from '../../maps/search/registerSearch';
 import { checkSearch, type SearchDraft, usualRange } from '../../maps/search/searchForm';
 import type { SearchPlan } from '../../maps/search/searchPlan';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { useLogs } from '../../hooks/useLogs';
+import { useLogs } from '../../hooks/logging/useLogs';
 import type { LogSession } from '../../types/model';
 import { countText, sizeText } from '../../values/numbers/counts';
 import { Sheet } from '../dialogs/Sheet';

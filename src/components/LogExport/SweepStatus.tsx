@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSweep } from '../../hooks/useSweep';
+import { useSweep } from '../../hooks/logging/useSweep';
 import { Banner } from '../ui/Banner';
 import { Progress } from '../ui/Progress';
 

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { MAX_LOG_ROWS } from '../../constants/limits';
-import { useFullText, useLogEvery } from '../../hooks/useLogging';
+import { useFullText, useLogEvery } from '../../hooks/logging/useLogging';
 import type { Connection } from '../../types/model';
 import { LOG_PACES, type LogPace } from '../../values/logs/pace';
 import { countText } from '../../values/numbers/counts';

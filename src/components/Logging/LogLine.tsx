@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
-import { useFullText, useLogEvery } from '../../hooks/useLogging';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
+import { useFullText, useLogEvery } from '../../hooks/logging/useLogging';
+import { usePacedPoll } from '../../hooks/polling/usePacedPoll';
 import type { Connection } from '../../types/model';
 import { paceText } from '../../values/logs/pace';
 import { countText } from '../../values/numbers/counts';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { useMapSource } from '../../hooks/useMapSource';
+import { useMapSource } from '../../hooks/maps/useMapSource';
 import type { OpenedMap } from '../../maps/import/openMap';
 import { useBackStep } from '../dialogs/useBackStep';
 import { Fields, FORM_SCROLLING } from '../forms/Fields';

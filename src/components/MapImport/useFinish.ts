@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { MAX_BLOCKS } from '../../constants/limits';
+import { useSaveBlocks } from '../../hooks/editing/useSaveBlocks';
 import { useRoutes } from '../../hooks/useRoutes';
-import { useSaveBlocks } from '../../hooks/useSaveBlocks';
 import { addContents, repeatedBlocks } from '../../maps/addContents';
 import type { Block, Connection, ConnectionContents, ConnectionSettings, NewBlock } from '../../types/model';
 import { unitWord } from '../../values/connections/describeTarget';

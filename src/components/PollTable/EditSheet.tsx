@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useConnectionChanges } from '../../hooks/useConnectionChanges';
-import type { Form } from '../../hooks/useForm';
-import { useSaveOnce } from '../../hooks/useSaveOnce';
+import { useConnectionChanges } from '../../hooks/editing/useConnectionChanges';
+import type { Form } from '../../hooks/editing/useForm';
+import { useSaveOnce } from '../../hooks/editing/useSaveOnce';
 import type { ConnectionEdit } from '../../values/connections/connectionEdits';
 import { Sheet } from '../dialogs/Sheet';
 import { useDiscardGuard } from '../dialogs/useQuestion';

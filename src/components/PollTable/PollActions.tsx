@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLogging } from '../../hooks/useLogging';
+import { useLogging } from '../../hooks/logging/useLogging';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { Connection } from '../../types/model';
 import { LogLine } from '../Logging/LogLine';

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-na
 
 import { colors } from '../../constants/colors';
 import { CORNER_RADIUS, space, TOUCH_SIZE } from '../../constants/metrics';
+import { useLastCells } from '../../hooks/polling/useLastCells';
 import { useFeedState } from '../../hooks/useAppState';
-import { useLastCells } from '../../hooks/useLastCells';
 import { bitsOf } from '../../values/codecs/bits';
 import { isWritable, type Row } from '../../values/registers/rows';
 import type { BitGoal } from '../../values/writes/bitWrite';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useShownValue } from '../../hooks/polling/usePacedPoll';
 import { useFeedState } from '../../hooks/useAppState';
-import { useShownValue } from '../../hooks/usePacedPoll';
 import type { Row } from '../../values/registers/rows';
 import { NO_VALUE } from '../../values/registers/shownValue';
 import { FieldNote } from '../forms/FieldFrame';

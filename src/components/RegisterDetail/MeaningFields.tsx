@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { RegisterEdit } from '../../hooks/useRegisterEdit';
+import type { RegisterEdit } from '../../hooks/editing/useRegisterEdit';
 import { KINDS, kindsFor } from '../../values/codecs/kinds';
 import { registerDraft } from '../../values/input/registerDraft';
 import { BLANK_REGISTER } from '../../values/registers/rows';

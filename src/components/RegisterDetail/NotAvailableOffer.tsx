@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { space } from '../../constants/metrics';
-import { useLastCells } from '../../hooks/useLastCells';
+import { useLastCells } from '../../hooks/polling/useLastCells';
 import { suggestNotAvailable } from '../../values/codecs/notAvailable';
 import type { Row } from '../../values/registers/rows';
 import { Banner } from '../ui/Banner';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { RegisterEdit } from '../../hooks/useRegisterEdit';
+import type { RegisterEdit } from '../../hooks/editing/useRegisterEdit';
 import { parseFormula } from '../../values/formula/formulaParser';
 import { type Row, whyNoValue } from '../../values/registers/rows';
 import { FieldPair, Fields } from '../forms/Fields';

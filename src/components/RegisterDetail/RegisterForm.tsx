@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useRegisterEdit } from '../../hooks/editing/useRegisterEdit';
 import { useNotify } from '../../hooks/useNotify';
-import { useRegisterEdit } from '../../hooks/useRegisterEdit';
 import type { Connection, RegisterSettings } from '../../types/model';
 import type { RowFilter } from '../../values/connections/rowFilter';
 import { unitSettings, unitTitle } from '../../values/connections/units';

@@ -1,4 +1,4 @@
-import type { RegisterEdit } from '../../hooks/useRegisterEdit';
+import type { RegisterEdit } from '../../hooks/editing/useRegisterEdit';
 import { KINDS } from '../../values/codecs/kinds';
 import { countText } from '../../values/numbers/counts';
 import type { Question } from '../dialogs/useQuestion';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type RtuTrial, useRtuTrial } from '../../hooks/useRtuTrial';
+import { type RtuTrial, useRtuTrial } from '../../hooks/discovery/useRtuTrial';
 import { adviseOn } from '../../modbus/messages/advice';
 import { describeFailure, type Failure } from '../../modbus/messages/failure';
 import { RTU_OVER_TCP } from '../../values/connections/describeTarget';

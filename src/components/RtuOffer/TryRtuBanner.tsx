@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useConnectionChanges } from '../../hooks/editing/useConnectionChanges';
 import { usePoll } from '../../hooks/useAppState';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useConnectionChanges } from '../../hooks/useConnectionChanges';
 import { useNotify } from '../../hooks/useNotify';
 import { isSlaveId } from '../../modbus/framing/rtu';
 import { framingOf } from '../../modbus/link/route';

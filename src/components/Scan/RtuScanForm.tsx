@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useScanControls } from '../../hooks/discovery/useScanControls';
+import { useRememberedForm } from '../../hooks/editing/useRememberedForm';
 import { useAppState } from '../../hooks/useAppState';
-import { useRememberedForm } from '../../hooks/useRememberedForm';
-import { useScanControls } from '../../hooks/useScanControls';
 import type { Preference } from '../../reducers/preferences';
 import { checkRtuScan, type RtuScanDraft } from '../../values/input/scanForms';
 import { AdapterField } from '../forms/AdapterField';

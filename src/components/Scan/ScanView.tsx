@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { useScanControls } from '../../hooks/discovery/useScanControls';
 import { useAppState } from '../../hooks/useAppState';
-import { useScanControls } from '../../hooks/useScanControls';
 import type { Target } from '../../types/model';
 import { AboveKeyboard, Fields, FORM_SCROLLING } from '../forms/Fields';
 import { FormScroll } from '../forms/FormScroll';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { useScanControls } from '../../hooks/discovery/useScanControls';
+import { useRememberedForm } from '../../hooks/editing/useRememberedForm';
 import { useAppState } from '../../hooks/useAppState';
-import { useRememberedForm } from '../../hooks/useRememberedForm';
-import { useScanControls } from '../../hooks/useScanControls';
 import type { Preference } from '../../reducers/preferences';
 import { checkTcpScan, type TcpScanDraft } from '../../values/input/scanForms';
 import { FieldPair } from '../forms/Fields';

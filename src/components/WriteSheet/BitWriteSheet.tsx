@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { useBitWrite } from '../../hooks/useBitWrite';
+import { useBitWrite } from '../../hooks/writing/useBitWrite';
 import type { ReadOutcome } from '../../modbus/client/client';
 import type { Connection } from '../../types/model';
 import type { Row } from '../../values/registers/rows';

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/editing/useForm';
 import type { ReadOutcome } from '../../modbus/client/client';
 import { isBitCode } from '../../modbus/pdu/pdu';
 import type { Connection } from '../../types/model';

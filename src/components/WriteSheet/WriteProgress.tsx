@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import type { Sending } from '../../hooks/useSending';
+import type { Sending } from '../../hooks/writing/useSending';
 import { Sheet } from '../dialogs/Sheet';
 import { Action } from '../ui/Action';
 import { text } from '../ui/textStyles';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useWriteFlow } from '../../hooks/useWriteFlow';
+import { useWriteFlow } from '../../hooks/writing/useWriteFlow';
 import type { Connection } from '../../types/model';
 import type { Row } from '../../values/registers/rows';
 import { WriteConfirmation } from './WriteConfirmation';

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 
+import type { FieldBinding } from '../../hooks/editing/useForm';
 import { useAdapters } from '../../hooks/useAdapters';
-import type { FieldBinding } from '../../hooks/useForm';
 import { describeFailure } from '../../modbus/messages/failure';
 import { describeAdapter } from '../../values/connections/describeTarget';
 import { SelectField } from './SelectField';

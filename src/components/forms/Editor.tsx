@@ -2,9 +2,9 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { space } from '../../constants/metrics';
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/editing/useForm';
+import { useSaveOnce } from '../../hooks/editing/useSaveOnce';
 import { useRoutes } from '../../hooks/useRoutes';
-import { useSaveOnce } from '../../hooks/useSaveOnce';
 import { useBackStep } from '../dialogs/useBackStep';
 import { type Ask, useQuestion } from '../dialogs/useQuestion';
 import { Action } from '../ui/Action';

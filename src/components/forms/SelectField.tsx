@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../constants/colors';
 import { space, TOUCH_SIZE } from '../../constants/metrics';
-import type { FieldBinding } from '../../hooks/useForm';
+import type { FieldBinding } from '../../hooks/editing/useForm';
 import { JustTapped } from '../ui/DoubleTapGuard';
 import { Icon } from '../ui/Icon';
 import { text } from '../ui/textStyles';

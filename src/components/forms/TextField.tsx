@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type KeyboardTypeOptions, Platform, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import type { FieldBinding } from '../../hooks/useForm';
+import type { FieldBinding } from '../../hooks/editing/useForm';
 import { TAKES_DOUBLE_TAPS } from '../ui/DoubleTapGuard';
 import { FieldFrame } from './FieldFrame';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/colors';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
+import { usePacedPoll } from '../../hooks/polling/usePacedPoll';
 
 /** An odd number, so that the usual even block counts still move the lit dot. */
 const DOTS = [0, 1, 2, 3, 4, 5, 6];

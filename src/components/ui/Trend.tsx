@@ -3,8 +3,8 @@ import { type ReactNode, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/colors';
+import { usePacedPoll } from '../../hooks/polling/usePacedPoll';
 import { usePoll } from '../../hooks/useAppState';
-import { usePacedPoll } from '../../hooks/usePacedPoll';
 import type { Row } from '../../values/registers/rows';
 import type { Sample } from '../../values/registers/sample';
 import { type Plot, trendPath } from '../../values/registers/trend';

@@ -1,6 +1,6 @@
-import { FloatMeter } from '../../../tools/simulator/floatMeter';
-import { FussyDevice, stretchesOf } from '../../../tools/simulator/fussyDevice';
-import { SimulatedInverter } from '../../../tools/simulator/inverter';
+import { FloatMeter } from '../../../tools/simulator/devices/floatMeter';
+import { FussyDevice, stretchesOf } from '../../../tools/simulator/devices/fussyDevice';
+import { SimulatedInverter } from '../../../tools/simulator/devices/inverter';
 import { blockOf, range, tcpSettings } from '../../../tools/testing/fixtures';
 import { pausedApp } from '../../../tools/testing/pausedApp';
 import { RTU_TARGET } from '../../../tools/testing/rigs';

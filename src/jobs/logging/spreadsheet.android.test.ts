@@ -2,8 +2,8 @@ import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT } from '../../../tools/node/folders';
-import { blockOf, range, tcpSettings } from '../../../tools/testing/fixtures';
 import { ON_WIFI } from '../../../tools/standIns/netInfo';
+import { blockOf, range, tcpSettings } from '../../../tools/testing/fixtures';
 import { phone } from '../../../tools/testing/phone';
 import {
   AWKWARD,

@@ -7,8 +7,8 @@ import { parseInteger } from '../../values/input/typedNumber';
 import { toPlain } from '../../values/input/typedText';
 import { overlap, sameRange, TABLES } from '../../values/registers/addressing';
 import { DEFAULT_MODE } from '../../values/registers/displayModes';
-import { parseTable } from './header';
 import { firstProblem } from './firstProblem';
+import { parseTable } from './header';
 import { parseMode } from './registerCells';
 
 /** What a file says of a block beside its rows. */

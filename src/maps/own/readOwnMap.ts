@@ -5,8 +5,8 @@ import { accept, checkFields, type Parsed, reject } from '../../values/input/par
 import { parseInteger } from '../../values/input/typedNumber';
 import { type SheetRow, type SkippedRow, skippedRow } from '../tables/sheet';
 import { BlockGatherer } from './blockGatherer';
-import { cellsOf, findHeader, isComment, parseTable, valueRows } from './header';
 import { firstProblem } from './firstProblem';
+import { cellsOf, findHeader, isComment, parseTable, valueRows } from './header';
 import { ownLikeness } from './likeness';
 import { readPreamble } from './settingLines';
 

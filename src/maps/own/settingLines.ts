@@ -14,8 +14,8 @@ import { parseLabel } from '../../values/input/typedText';
 import { type SheetRow, type SkippedRow, skippedRow } from '../tables/sheet';
 import { type BlockNote, parseBlockLine } from './blockLines';
 import { fromCell, toCell } from './cellText';
-import { keyOf } from './header';
 import { firstProblem } from './firstProblem';
+import { keyOf } from './header';
 
 /** What the `#` lines above the header say. */
 interface Preamble {

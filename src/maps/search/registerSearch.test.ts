@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { FussyDevice, stretchesOf } from '../../../tools/simulator/fussyDevice';
-import { addressesIn, SDM630, thousandWithHoles } from '../../../tools/simulator/searchLayouts';
+import { FussyDevice, stretchesOf } from '../../../tools/simulator/devices/fussyDevice';
+import { addressesIn, SDM630, thousandWithHoles } from '../../../tools/simulator/devices/searchLayouts';
 import { SEEDED } from '../../../tools/testing/fixtures';
 import { decodeRead, encodeRead } from '../../modbus/pdu/pdu';
 import { RegisterSearch } from './registerSearch';

@@ -1,8 +1,8 @@
 import type { Pacing } from '../link/carrier';
 import type { Clock } from '../link/clock';
 import type { Exchange, LinkUser } from '../link/exchange';
-import { type Route, sameSettings } from '../link/route';
 import { StepKeeper } from '../link/inStep/stepKeeper';
+import { type Route, sameSettings } from '../link/route';
 import { cancelled, type Response } from '../link/transport';
 import { isWrite } from '../pdu/pdu';
 

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { METER_VALUES, startMeters } from '../../simulator/floatMeter';
-import { SimulatedInverter } from '../../simulator/inverter';
-import { RegisterDevice } from '../../simulator/registerDevice';
+import { METER_VALUES, startMeters } from '../../simulator/devices/floatMeter';
+import { SimulatedInverter } from '../../simulator/devices/inverter';
+import { RegisterDevice } from '../../simulator/devices/registerDevice';
 import { runProgram } from '../../testing/commands';
 
 let simulator;

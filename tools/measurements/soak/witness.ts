@@ -6,7 +6,7 @@ import type { CDPSession, JSHandle } from 'playwright-core';
 import type { Jobs } from '../../../src/jobs';
 import type { Sample } from '../../../src/values/registers/sample';
 import type { User } from '../../preview/user';
-import { busyTag } from '../../simulator/device';
+import { busyTag } from '../../simulator/devices/device';
 import type { Tally } from './troubledDevice';
 
 /** Hashes every sample that reaches the store, as the device hashes what it sends. */

@@ -1,6 +1,6 @@
-import { DRIVE, DRIVE_NAMES, SimulatedDrive } from '../../simulator/drive';
-import { FloatMeter, METER_MANUAL, METER_UNITS } from '../../simulator/floatMeter';
-import { SimulatedInverter } from '../../simulator/inverter';
+import { DRIVE, DRIVE_NAMES, SimulatedDrive } from '../../simulator/devices/drive';
+import { FloatMeter, METER_MANUAL, METER_UNITS } from '../../simulator/devices/floatMeter';
+import { SimulatedInverter } from '../../simulator/devices/inverter';
 import type { Tour } from './tour';
 
 export const drive: Tour = async (user, { tcp, port }, shoot) => {

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 
-import type { FieldBinding } from '../../../hooks/useForm';
+import type { FieldBinding } from '../../../hooks/editing/useForm';
 import { onEachUnit } from '../../../maps/addContents';
+import type { Answers } from '../../../maps/import/answers';
 import type { MapDraft } from '../../../maps/import/draft';
 import { previewMap } from '../../../maps/import/preview';
-import type { Answers } from '../../../maps/import/answers';
 import type { Connection, ConnectionSettings, NewBlock } from '../../../types/model';
 import { DEFAULT_UNIT } from '../../../values/input/connectionForm';
 import { FieldPair, Fields } from '../../forms/Fields';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useLiveReads } from '../../../hooks/useLiveReads';
+import { useLiveReads } from '../../../hooks/maps/useLiveReads';
 import { describeFailure, isFinalException } from '../../../modbus/messages/failure';
 import type { ConnectionSettings, NewBlock } from '../../../types/model';
 import { placeText } from '../../../values/registers/addressing';

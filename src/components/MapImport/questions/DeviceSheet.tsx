@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useForm } from '../../../hooks/editing/useForm';
 import { useSupportsUsb } from '../../../hooks/useAdapters';
-import { useForm } from '../../../hooks/useForm';
 import type { ConnectionSettings, Target } from '../../../types/model';
 import { unitWord } from '../../../values/connections/describeTarget';
 import { checkConnection, connectionDraft } from '../../../values/input/connectionForm';

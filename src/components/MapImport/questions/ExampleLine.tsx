@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { space } from '../../../constants/metrics';
-import type { LiveReads } from '../../../hooks/useLiveReads';
+import type { LiveReads } from '../../../hooks/maps/useLiveReads';
 import { blocksFor } from '../../../maps/blocksFor';
 import type { MapValue } from '../../../maps/mapValue';
 import type { Failure } from '../../../modbus/messages/failure';

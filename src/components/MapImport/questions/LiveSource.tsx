@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { space } from '../../../constants/metrics';
-import type { LiveReads } from '../../../hooks/useLiveReads';
+import type { LiveReads } from '../../../hooks/maps/useLiveReads';
 import { adviseOn } from '../../../modbus/messages/advice';
 import { describeFailure } from '../../../modbus/messages/failure';
 import type { ConnectionSettings } from '../../../types/model';

@@ -1,7 +1,7 @@
 import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { LiveReads } from '../../../hooks/useLiveReads';
+import type { LiveReads } from '../../../hooks/maps/useLiveReads';
 import type { Question } from '../../../maps/import/questions';
 import { RevealField } from '../../forms/FormScroll';
 import { SectionBand } from '../../ui/Bands';

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { Text } from 'react-native';
 
-import { useLiveReads } from '../../../hooks/useLiveReads';
+import { useLiveReads } from '../../../hooks/maps/useLiveReads';
 import type { Answers, QuestionId } from '../../../maps/import/answers';
 import type { MapDraft } from '../../../maps/import/draft';
 import { examplesFor } from '../../../maps/import/preview';

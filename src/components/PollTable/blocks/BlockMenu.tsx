@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useConnectionChanges } from '../../../hooks/editing/useConnectionChanges';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useConnectionChanges } from '../../../hooks/useConnectionChanges';
 import { useNotify } from '../../../hooks/useNotify';
 import { useRoutes } from '../../../hooks/useRoutes';
 import type { Block, Connection } from '../../../types/model';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useForm } from '../../../hooks/useForm';
+import { useForm } from '../../../hooks/editing/useForm';
 import type { Block, Connection } from '../../../types/model';
 import { addBlocks } from '../../../values/connections/connectionEdits';
 import { unitWord } from '../../../values/connections/describeTarget';

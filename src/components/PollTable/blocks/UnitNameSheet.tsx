@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useForm } from '../../../hooks/useForm';
+import { useForm } from '../../../hooks/editing/useForm';
 import type { Connection } from '../../../types/model';
 import { changeUnit } from '../../../values/connections/connectionEdits';
 import { unitWord } from '../../../values/connections/describeTarget';

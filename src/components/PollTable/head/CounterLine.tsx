@@ -3,9 +3,9 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../../constants/colors';
 import { space, TOUCH_SIZE } from '../../../constants/metrics';
+import { usePacedPoll } from '../../../hooks/polling/usePacedPoll';
+import { usePollControls } from '../../../hooks/polling/usePollControls';
 import { usePoll } from '../../../hooks/useAppState';
-import { usePacedPoll } from '../../../hooks/usePacedPoll';
-import { usePollControls } from '../../../hooks/usePollControls';
 import { useRoutes } from '../../../hooks/useRoutes';
 import { Action } from '../../ui/Action';
 import { Icon } from '../../ui/Icon';

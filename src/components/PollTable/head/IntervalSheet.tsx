@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { POLL_MS } from '../../../constants/limits';
-import { useForm } from '../../../hooks/useForm';
+import { useForm } from '../../../hooks/editing/useForm';
 import type { Connection } from '../../../types/model';
 import { changeInterval } from '../../../values/connections/connectionEdits';
 import { checkFields } from '../../../values/input/parsed';

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { usePollControls } from '../../../hooks/polling/usePollControls';
 import { usePoll } from '../../../hooks/useAppState';
-import { usePollControls } from '../../../hooks/usePollControls';
 import { useRoutes } from '../../../hooks/useRoutes';
 import type { PollStatus } from '../../../reducers/polls';
 import type { Connection } from '../../../types/model';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { colors } from '../../../constants/colors';
-import { usePacedPoll } from '../../../hooks/usePacedPoll';
+import { usePacedPoll } from '../../../hooks/polling/usePacedPoll';
 import type { Connection } from '../../../types/model';
 import { intervalText } from '../../../values/numbers/durations';
 

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '../../../constants/colors';
 import { DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../../constants/metrics';
+import { useShownValue } from '../../../hooks/polling/usePacedPoll';
 import { useFeedState } from '../../../hooks/useAppState';
-import { useShownValue } from '../../../hooks/usePacedPoll';
 import type { FeedState } from '../../../reducers/feedState';
 import { registerKey, spanText } from '../../../values/registers/addressing';
 import { isWritable, type Row, whyNoValue } from '../../../values/registers/rows';

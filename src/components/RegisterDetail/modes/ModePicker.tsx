@@ -4,8 +4,8 @@ import { Modal } from 'react-native-paper';
 
 import { colors } from '../../../constants/colors';
 import { CORNER_RADIUS, DIVIDER_WIDTH, space, TOUCH_SIZE } from '../../../constants/metrics';
+import { useLastCells } from '../../../hooks/polling/useLastCells';
 import { useFeedState, usePoll } from '../../../hooks/useAppState';
-import { useLastCells } from '../../../hooks/useLastCells';
 import type { Row } from '../../../values/registers/rows';
 import { Action } from '../../ui/Action';
 import { Icon } from '../../ui/Icon';

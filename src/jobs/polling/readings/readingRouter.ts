@@ -2,8 +2,8 @@ import type { Block, Connection } from '../../../types/model';
 import type { Sample } from '../../../values/registers/sample';
 import { CycleReads } from '../../../values/registers/scale';
 import type { ConnectionLog } from '../../logging/connectionLog';
-import { PolledBlocks } from './polledBlocks';
 import type { ReadingSink } from '../readingSink';
+import { PolledBlocks } from './polledBlocks';
 import { ScaleQueue } from './scaleQueue';
 
 /** One cycle, or the reads after one write. */

@@ -2,12 +2,12 @@ import type { Request } from '../../framing/framing';
 import { type AdapterFailure, isFinalException, TIMEOUT } from '../../messages/failure';
 import { isIdentityCode, isRead, isWrite } from '../../pdu/pdu';
 import { Carrier, DROPPED, type Pacing } from '../carrier';
-import { chooseCheck } from './checkRead';
 import { Alarm, type Clock } from '../clock';
 import type { Exchange, LinkUser } from '../exchange';
-import { DOUBTFUL, ReplySorter } from './replySorter';
 import type { Route } from '../route';
 import type { Response } from '../transport';
+import { chooseCheck } from './checkRead';
+import { DOUBTFUL, ReplySorter } from './replySorter';
 import { Unanswered } from './unanswered';
 import { UnitHabits } from './unitHabits';
 

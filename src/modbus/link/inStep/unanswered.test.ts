@@ -1,4 +1,4 @@
-import { SimulatedDevice } from '../../../../tools/simulator/device';
+import { SimulatedDevice } from '../../../../tools/simulator/devices/device';
 import {
   expectRecovery,
   gatewayRig,
