@@ -15,6 +15,8 @@ export function integerArgument(name: string, text: string, bounds: Bounds): num
 
 /** Ends with a message and the usage in place of a stack trace. */
 export function runCommand(main: () => Promise<void>, usage: string = ''): void {
+  // The reader of a pipe, such as `head`, may leave first.
+  process.stdout.on('error', () => process.exit());
   main().catch((error: unknown) => {
     console.error(`${errorText(error)}\n${usage}`.trimEnd());
     process.exit(2);

@@ -87,6 +87,4 @@ async function main(): Promise<void> {
   if (problem) process.exitCode = 1;
 }
 
-// A reader such as `head` may leave early.
-process.stdout.on('error', () => process.exit(0));
 runCommand(main, USAGE);

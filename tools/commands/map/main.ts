@@ -95,6 +95,4 @@ async function main(): Promise<void> {
   process.stdout.write(text);
 }
 
-// A reader such as `head` may leave early.
-process.stdout.on('error', () => process.exit(0));
 runCommand(main, USAGE);

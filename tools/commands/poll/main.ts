@@ -75,6 +75,4 @@ async function main(): Promise<void> {
   print(JSON.stringify({ tx, rx, err }));
 }
 
-// A reader such as `head` may leave early.
-process.stdout.on('error', () => process.exit(0));
 runCommand(main, USAGE);
