@@ -62,9 +62,12 @@ const BY_ADAPTER_PROBLEM: Record<AdapterProblem, string> = {
 
 /** The address and port have worked, so they are not the cause. */
 const BY_LOST_CONNECTION: Partial<Record<ConnectProblem, string>> = {
-  refused: 'The device answered before. It may be off or restarting, or another client has taken its place.',
-  silent: 'The device answered before. It may be off or restarting; check its cable and the phone’s Wi-Fi.',
-  'no-route': 'The device answered before. It may be off or restarting, or the phone has left its network.',
+  refused:
+    'As the device answered before, it may be off or restarting, or another client has taken its place.',
+  silent:
+    'As the device answered before, it may be off or restarting; check its cable and the phone’s Wi-Fi.',
+  'no-route':
+    'As the device answered before, it may be off or restarting, or the phone has left its network.',
 };
 
 function adviseOnFirstSilence({ isSerial, hasConverter, isLinkMute }: Evidence): string {
@@ -86,8 +89,8 @@ function adviseOnSilence(evidence: Evidence): string {
   }
   if (!hasAnswered) return adviseOnFirstSilence(evidence);
   return isSerial
-    ? 'It answered before. Check its power and the A/B wiring, and whether its baud rate or parity has changed.'
-    : 'It answered before. It may be busy, off or restarting; check its power and cable.';
+    ? 'As it answered before, check its power and the A/B wiring, and whether its baud rate or parity has changed.'
+    : 'As it answered before, it may be busy, off or restarting; check its power and cable.';
 }
 
 function adviseOnTransaction(expected: number, got: number, { earlierWrongId }: Evidence): string {

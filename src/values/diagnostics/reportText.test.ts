@@ -33,7 +33,7 @@ test('a dead unit is named beside a unit that was late once, and is seen to reco
   expect(findingsIn(await reportAfter(2000))).toMatch(/^Unit 1: Recovered.*\n.*raise the timeout/);
   network.tcp.chooseFault = ({ unitId }) => (unitId === 2 ? 'drop' : null);
   const report = await reportAfter(3000);
-  expect(findingsIn(report)).toMatch(/^Unit 2: Timeout: no reply.*\n {2}It answered before/);
+  expect(findingsIn(report)).toMatch(/^Unit 2: Timeout: no reply.*\n {2}As it answered before/);
   expect(report).toMatch(/^Unit 1: TX \d+ · RX \d+ · ERR 1 /m);
   network.tcp.chooseFault = () => null;
   expect(findingsIn(await reportAfter(15_000))).toMatch(/^Unit 2: Recovered/m);
