@@ -3,9 +3,9 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { version } from '../../../package.json';
 import { user } from '../../../tools/testing/appUser';
 import { phone } from '../../../tools/testing/phone';
-import { version } from '../../package.json';
 
 test('acceptance 1: a fresh install shows the empty state, with RTU on Android only', async () => {
   await user.launch('No connections yet');
