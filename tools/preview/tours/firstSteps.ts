@@ -41,12 +41,6 @@ async function pollAndWrite(user: User, { tcp }: Simulator, shoot: Shoot): Promi
   await shoot('poll-table');
   await user.byId('U1.HR10').click();
   await shoot('register-detail');
-  await user.byId('Display mode list').click();
-  await shoot('display-modes');
-  await user.page
-    .getByRole('dialog')
-    .getByText(/^As the block/)
-    .click();
   await user.back();
   await user.longPress(user.byId('U1.HR20'));
   await shoot('write-hex');
@@ -61,7 +55,7 @@ async function pollAndWrite(user: User, { tcp }: Simulator, shoot: Shoot): Promi
   await user.sees('Device holds');
   await shoot('write-result');
   await user.tap('Close');
-  await user.text('Write done').waitFor({ state: 'hidden' });
+  await user.text(/^Write accepted/).waitFor({ state: 'hidden' });
   tcp.chooseFault = () => 'exception';
   await user.sees(/Server device busy/);
   await shoot('poll-table-failing');
