@@ -24,8 +24,8 @@ export function useFigures(connection: Connection): ConnectionFigures {
   const { id, blocks } = connection;
   const { traffic } = useJobs().catalog.session(id);
   // The store's counters only say when to look again. The totals are read with the units', so that they agree.
-  usePacedPoll(id, 'drawings', (poll) => poll.counters);
-  const cycle = usePacedPoll(id, 'drawings', (poll) => poll.cycle);
+  usePacedPoll(id, 'numbers', (poll) => poll.counters);
+  const cycle = usePacedPoll(id, 'numbers', (poll) => poll.cycle);
   const units = unitReports(traffic, blocks);
   return {
     counters: traffic.counters(),
