@@ -1,3 +1,4 @@
+import { lostAddresses } from '../../maps/search/splitBlock';
 import type { Block, BlockSettings, Connection } from '../../types/model';
 import { droppedAddresses, withSettings } from '../../values/connections/connectionEdits';
 import { shortList } from '../../values/connections/shortList';
@@ -9,7 +10,7 @@ import type { Question } from '../dialogs/useQuestion';
 import { shortName } from '../ui/shortName';
 
 /** As in `1 (Current), 4 and 12 more`. */
-export function listText({ registers }: Block, addresses: number[]): string {
+function listText({ registers }: Block, addresses: number[]): string {
   const listed = addresses.map((address) => {
     const alias = registers[address]?.alias;
     return alias ? `${address} (${shortName(alias)})` : address;
@@ -47,14 +48,22 @@ export function tableQuestion(block: Block, settings: BlockSettings): Question |
   };
 }
 
-export function dropQuestion(block: Block, settings: BlockSettings): Question | null {
-  const dropped = droppedAddresses(block, settings);
-  if (dropped.length === 0) return null;
+/** `cause` starts a sentence that the addresses end. */
+function lossQuestion(block: Block, lost: number[], cause: string, yes: string): Question | null {
+  if (lost.length === 0) return null;
   return {
-    title: `Drop the settings of ${countText(dropped.length, 'register')}?`,
-    message: `The new range leaves out ${listText(block, dropped)}. Alias, unit, mode and formula are deleted there.`,
-    yes: 'Drop and save',
+    title: `Drop the settings of ${countText(lost.length, 'register')}?`,
+    message: `${cause} ${listText(block, lost)}. Alias, unit, mode and formula are deleted there.`,
+    yes,
   };
+}
+
+export function dropQuestion(block: Block, settings: BlockSettings): Question | null {
+  return lossQuestion(block, droppedAddresses(block, settings), 'The new range leaves out', 'Drop and save');
+}
+
+export function splitQuestion(block: Block, parts: Block[]): Question | null {
+  return lossQuestion(block, lostAddresses(block, parts), 'The device does not serve', 'Drop and split');
 }
 
 export function hideQuestion(before: Block, after: Block): Question | null {

@@ -3,13 +3,13 @@ import { Text } from 'react-native';
 
 import { usePartSearch } from '../../hooks/discovery/useExploring';
 import { useSaveBlocks } from '../../hooks/editing/useSaveBlocks';
-import { lostAddresses, replaceWithParts } from '../../maps/search/splitBlock';
+import { replaceWithParts } from '../../maps/search/splitBlock';
 import type { Block, Connection, ReadRange } from '../../types/model';
 import { unitTitle } from '../../values/connections/units';
 import { countText } from '../../values/numbers/counts';
 import { placeText, sameRange } from '../../values/registers/addressing';
-import { listText } from '../BlockEditor/blockQuestions';
-import { agrees, type Question, useQuestion } from '../dialogs/useQuestion';
+import { splitQuestion } from '../BlockEditor/blockQuestions';
+import { agrees, useQuestion } from '../dialogs/useQuestion';
 import { Fields } from '../forms/Fields';
 import { FormScroll } from '../forms/FormScroll';
 import { Action } from '../ui/Action';
@@ -35,16 +35,6 @@ function whyNotSplit(block: Block, parts: Block[], readable: ReadRange[]): strin
   return `The device serves ${readable.map(rangeText).join(', ').toLowerCase()}, but its values start elsewhere than the block’s. Check the block’s start address and display mode.`;
 }
 
-function lossQuestion(block: Block, parts: Block[]): Question | null {
-  const lost = lostAddresses(block, parts);
-  if (lost.length === 0) return null;
-  return {
-    title: `Drop the settings of ${countText(lost.length, 'register')}?`,
-    message: `The device does not serve ${listText(block, lost)}. Alias, unit, mode and formula are deleted there.`,
-    yes: 'Drop and split',
-  };
-}
-
 export function Split({ connection, block }: { connection: Connection; block: Block }): ReactNode {
   const { target } = connection;
   const search = usePartSearch(connection);
@@ -55,7 +45,7 @@ export function Split({ connection, block }: { connection: Connection; block: Bl
   const start = (): void => search.start(block);
   const split = (into: Block[]): Promise<void> =>
     saveBlocks(connection.id, async () =>
-      (await agrees(ask, lossQuestion(block, into))) ? replaceWithParts(block.id, into) : null,
+      (await agrees(ask, splitQuestion(block, into))) ? replaceWithParts(block.id, into) : null,
     );
 
   return (
